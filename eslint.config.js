@@ -1,0 +1,70 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const globals = require('globals');
+
+/** Imports only point down this list. */
+const LAYERS = [
+  'app',
+  'components',
+  'hooks',
+  'stores',
+  'lib/feedback',
+  'lib/services',
+  'lib/device',
+  'lib/db',
+  'lib/documents',
+  'lib/i18n',
+  'lib/rules',
+  'constants',
+];
+const layerZones = LAYERS.slice(1).map((layer, index) => ({
+  target: `./${layer}`,
+  from: LAYERS.slice(0, index + 1).map((above) => `./${above}`),
+}));
+
+const MISSING_ON_HERMES = [
+  ...[
+    'PluralRules',
+    'DisplayNames',
+    'RelativeTimeFormat',
+    'ListFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ].map((property) => ({ object: 'Intl', property })),
+  ...['toSorted', 'formatToParts'].map((property) => ({ property })),
+].map((rule) => ({ ...rule, message: 'Hermes does not have it.' }));
+const SLOW_ON_HERMES = ['toLocaleString', 'toLocaleDateString', 'localeCompare'].map((property) => ({
+  property,
+  message: 'It stalls in loops on Hermes. Use a Locale formatter or searchKey.',
+}));
+
+module.exports = defineConfig([
+  { ignores: ['dist', '.cache', '.expo', 'test-results', 'android', 'ios'] },
+  expo,
+  { settings: { 'import/resolver': { typescript: { project: './testing/tsconfig.json' } } } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { zones: layerZones }],
+      'no-restricted-properties': ['error', ...MISSING_ON_HERMES, ...SLOW_ON_HERMES],
+    },
+  },
+  {
+    files: ['lib/{rules,i18n,documents,db,services}/**/*.ts'],
+    rules: {
+      'no-restricted-imports': ['error', { patterns: ['react', 'react-*', 'expo', 'expo-*', 'zustand'] }],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now']",
+          message: 'Take the clock as an argument.',
+        },
+      ],
+    },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+]);

@@ -1,0 +1,20 @@
+const codes = (list: string) => list.trim().split(/\s+/);
+
+// A fixed table, because Intl's answer differs between phones. These are CLDR's digits.
+const THREE_DECIMALS = codes('BHD JOD KWD LYD OMR TND');
+const NO_DECIMALS = codes(`
+  AFN ALL BIF CLP COP DJF GNF HUF IDR IQD IRR ISK JPY KMF KPW KRW LAK LBP MGA MMK PKR PYG RWF SOS SYP
+  UGX VND VUV XAF XOF XPF YER`);
+const TWO_DECIMALS = codes(`
+  AED AMD AOA ARS AUD AWG AZN BAM BBD BDT BMD BND BOB BRL BSD BTN BWP BYN BZD CAD CDF CHF CNY CRC CUP
+  CVE CZK DKK DOP DZD EGP ERN ETB EUR FJD FKP GBP GEL GHS GIP GMD GTQ GYD HKD HNL HTG ILS INR JMD KES
+  KGS KHR KYD KZT LKR LRD LSL MAD MDL MKD MNT MOP MRU MUR MVR MWK MXN MYR MZN NAD NGN NIO NOK NPR NZD
+  PAB PEN PGK PHP PLN QAR RON RSD RUB SAR SBD SCR SDG SEK SGD SHP SLE SRD SSP STN SZL THB TJS TMT TOP
+  TRY TTD TWD TZS UAH USD UYU UZS VES WST XCD XCG ZAR ZMW ZWG`);
+
+export const CURRENCIES = [...THREE_DECIMALS, ...NO_DECIMALS, ...TWO_DECIMALS].sort();
+
+export function decimalsOf(currency: string): number {
+  if (THREE_DECIMALS.includes(currency)) return 3;
+  return NO_DECIMALS.includes(currency) ? 0 : 2;
+}

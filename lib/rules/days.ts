@@ -1,0 +1,83 @@
+import { addDays as addDaysToDate } from 'date-fns/addDays';
+import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { getISODay } from 'date-fns/getISODay';
+
+/** A calendar day as `YYYY-MM-DD`. Days compare as text, and no time zone moves one. */
+export type Day = string;
+
+export interface DayRange {
+  from: Day;
+  to: Day;
+}
+
+export const FIRST_DAY: Day = '1000-01-01';
+export const LAST_DAY: Day = '9998-12-31';
+
+const twoDigits = (value: number) => (value < 10 ? `0${value}` : `${value}`);
+
+export function dayOf(instant: Date): Day {
+  return `${instant.getFullYear()}-${twoDigits(instant.getMonth() + 1)}-${twoDigits(instant.getDate())}`;
+}
+
+/** Local time. Noon, the default, exists on every day; midnight is skipped by some clock changes. */
+export function timeOn(day: Day, hour = 12): Date {
+  return new Date(Number(day.slice(0, 4)), Number(day.slice(5, 7)) - 1, Number(day.slice(8)), hour);
+}
+
+export const addDays = (day: Day, count: number): Day => dayOf(addDaysToDate(timeOn(day), count));
+export const addMonths = (day: Day, count: number): Day => dayOf(addMonthsToDate(timeOn(day), count));
+export const daysBetween = (from: Day, to: Day) => differenceInCalendarDays(timeOn(to), timeOn(from));
+export const later = (a: Day, b: Day): Day => (a > b ? a : b);
+export const earlier = (a: Day, b: Day): Day => (a < b ? a : b);
+
+export interface CalendarDay {
+  day: Day;
+  next: Day;
+  /** 1 is Monday, 7 is Sunday. */
+  weekday: number;
+  dayOfMonth: number;
+  week: DayRange;
+  month: DayRange;
+  /** Counts weeks from an arbitrary Monday, so that neighbouring weeks differ by one. */
+  weekNumber: number;
+}
+
+const A_MONDAY: Day = '2001-01-01';
+// Every client walks the same days, and local date arithmetic is slow on Hermes.
+const knownDays = new Map<Day, CalendarDay>();
+
+export function calendar(day: Day): CalendarDay {
+  const known = knownDays.get(day);
+  if (known) return known;
+  const noon = timeOn(day);
+  const weekday = getISODay(noon);
+  const monday = addDays(day, 1 - weekday);
+  const month = day.slice(0, 8);
+  const described: CalendarDay = {
+    day,
+    next: addDays(day, 1),
+    weekday,
+    dayOfMonth: noon.getDate(),
+    week: { from: monday, to: addDays(monday, 6) },
+    month: { from: `${month}01`, to: `${month}${getDaysInMonth(noon)}` },
+    weekNumber: daysBetween(A_MONDAY, monday) / 7,
+  };
+  knownDays.set(day, described);
+  return described;
+}
+
+/** The stored form of the instants that fall on these local days: `from` included, `before` not. */
+export function instantsOf(range: DayRange): { from: string; before: string } {
+  return { from: timeOn(range.from, 0).toISOString(), before: timeOn(range.to, 24).toISOString() };
+}
+
+export const YEARS_IN_REACH = 10;
+
+/** The days that a user may pick. Anything further off is a slip of the finger. */
+export function daysInReach(today: Day): DayRange {
+  return { from: addMonths(today, -12 * YEARS_IN_REACH), to: addMonths(today, 12 * YEARS_IN_REACH) };
+}
+
+export const isWithin = (day: Day, range: DayRange) => day >= range.from && day <= range.to;

@@ -1,0 +1,36 @@
+import type { Sql } from '../database';
+
+// Powers of ten are written into the statements: iOS binds numbers as doubles, which would not divide as integers.
+
+export async function hasTakenMoney(sql: Sql): Promise<boolean> {
+  return (
+    (await sql.first(
+      'SELECT 1 FROM charges WHERE collectedAt IS NOT NULL OR receiptNumber IS NOT NULL LIMIT 1',
+    )) !== null
+  );
+}
+
+const EVERY_AMOUNT = `
+  SELECT amount FROM clients UNION ALL SELECT usualAmount FROM service_types
+  UNION ALL SELECT subtotal FROM charges UNION ALL SELECT taxAmount FROM charges`;
+
+/** Whether every stored amount survives being moved by `shift` decimal places. */
+export function checkRescale(
+  sql: Sql,
+  shift: number,
+  max: number,
+): Promise<{ losesFraction: number; overflows: number }> {
+  return sql.one(
+    `SELECT coalesce(max(amount % ${10 ** Math.max(0, -shift)} <> 0), 0) AS losesFraction,
+       coalesce(max(amount * ${10 ** Math.max(0, shift)} > ?), 0) AS overflows
+     FROM (${EVERY_AMOUNT})`,
+    [max],
+  );
+}
+
+export async function rescaleAmounts(sql: Sql, shift: number): Promise<void> {
+  const scale = (column: string) => `${column} = ${column} ${shift > 0 ? '*' : '/'} ${10 ** Math.abs(shift)}`;
+  await sql.run(`UPDATE clients SET ${scale('amount')}`);
+  await sql.run(`UPDATE service_types SET ${scale('usualAmount')}`);
+  await sql.run(`UPDATE charges SET ${['subtotal', 'taxAmount', 'total'].map(scale).join(', ')}`);
+}

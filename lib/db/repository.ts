@@ -1,0 +1,107 @@
+import type { Sql, SqlValue } from './database';
+
+type ColumnKind = 'plain' | 'flag' | 'json';
+
+interface TableSpec<Entity> {
+  name: string;
+  columns: Record<keyof Entity & string, ColumnKind>;
+  key?: keyof Entity & string;
+  /** Stored for SQL's sake and never read back. */
+  searchKey?: (entity: Entity) => string;
+  orderBy?: string;
+}
+
+export type OnRows = (done: number) => void;
+
+// Each call crosses a bridge, so rows travel in batches, small enough for the screen to draw in between.
+const BATCH_SIZE = 2500;
+
+export const IN_JSON_LIST = 'IN (SELECT value FROM json_each(?))';
+
+export function repository<Entity extends object>({
+  name,
+  columns,
+  key,
+  searchKey,
+  orderBy = 'rowid',
+}: TableSpec<Entity>) {
+  const keyColumn = key ?? 'id';
+  const fields = Object.keys(columns) as (keyof Entity & string)[];
+  const flags = fields.filter((field) => columns[field] === 'flag');
+  const jsons = fields.filter((field) => columns[field] === 'json');
+  const stored: string[] = searchKey ? [...fields, 'searchKey'] : fields;
+  const columnList = fields.map((field) => `t.${field}`).join(', ');
+  const changeable = stored.filter((field) => field !== keyColumn);
+  // Not INSERT OR REPLACE, which deletes the old row and cascades to a client's charges.
+  const upsert = `
+    INSERT INTO ${name} (${stored.join(', ')})
+    SELECT ${stored.map((_, index) => `value ->> ${index}`).join(', ')} FROM json_each(?) WHERE true
+    ON CONFLICT (${keyColumn}) DO UPDATE SET ${changeable.map((field) => `${field} = excluded.${field}`).join(', ')}`;
+
+  function encode(entity: Entity): unknown[] {
+    const values: unknown[] = fields.map((field) => entity[field]);
+    if (searchKey) values.push(searchKey(entity));
+    return values;
+  }
+
+  /** Runs a query that selects `columnList`. */
+  async function query(sql: Sql, source: string, params?: SqlValue[]): Promise<Entity[]> {
+    const rows = await sql.all<Record<string, unknown>>(source, params);
+    for (const row of rows) {
+      for (const field of flags) row[field] = row[field] === 1;
+      for (const field of jsons) row[field] = typeof row[field] === 'string' ? JSON.parse(row[field]) : null;
+    }
+    return rows as Entity[];
+  }
+
+  const where = (sql: Sql, condition: string, params?: SqlValue[]) =>
+    query(sql, `SELECT ${columnList} FROM ${name} t WHERE ${condition}`, params);
+
+  return {
+    columnList,
+    query,
+    where,
+    list: (sql: Sql) => where(sql, `true ORDER BY ${orderBy}`),
+    get: async (sql: Sql, id: string | null) =>
+      id === null ? null : ((await where(sql, `${keyColumn} = ?`, [id]))[0] ?? null),
+    getMany: (sql: Sql, ids: readonly string[]) =>
+      where(sql, `${keyColumn} ${IN_JSON_LIST}`, [JSON.stringify(ids)]),
+    count: async (sql: Sql) =>
+      (await sql.one<{ count: number }>(`SELECT count(*) AS count FROM ${name}`)).count,
+
+    async save(sql: Sql, entities: readonly Entity[], onRows?: OnRows) {
+      for (let start = 0; start < entities.length; start += BATCH_SIZE) {
+        const batch = entities.slice(start, start + BATCH_SIZE);
+        await sql.run(upsert, [JSON.stringify(batch.map(encode))]);
+        onRows?.(start + batch.length);
+      }
+    },
+
+    async remove(sql: Sql, ids: readonly string[]) {
+      if (ids.length > 0)
+        await sql.run(`DELETE FROM ${name} WHERE ${keyColumn} ${IN_JSON_LIST}`, [JSON.stringify(ids)]);
+    },
+
+    /** Every row in the order it was stored, from the table or from its kept copy. */
+    async readAll(sql: Sql, source: 'current' | 'kept', onRows?: OnRows): Promise<Entity[]> {
+      const table = source === 'kept' ? `kept_${name}` : name;
+      const { last } = await sql.one<{ last: number }>(
+        `SELECT coalesce(max(rowid), 0) AS last FROM ${table}`,
+      );
+      const entities: Entity[] = [];
+      for (let after = 0; after < last; after += BATCH_SIZE) {
+        const batch = `SELECT ${columnList} FROM ${table} t WHERE rowid > ? AND rowid <= ? ORDER BY rowid`;
+        entities.push(...(await query(sql, batch, [after, after + BATCH_SIZE])));
+        onRows?.(entities.length);
+      }
+      return entities;
+    },
+
+    /** Empties the table into its kept copy. */
+    moveToKeptCopy: (sql: Sql) =>
+      sql.script(`
+        DROP TABLE IF EXISTS kept_${name};
+        CREATE TABLE kept_${name} AS SELECT ${columnList} FROM ${name} t ORDER BY rowid;
+        DELETE FROM ${name};`),
+  };
+}

@@ -1,0 +1,2 @@
+export const billingFailure = () =>
+  navigator.onLine ? new URLSearchParams(location.search).get('billing') : 'offline';

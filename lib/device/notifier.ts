@@ -1,0 +1,61 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import { NOTIFICATION_KINDS } from '@/lib/rules/reminders';
+import type { Notifier } from './ports';
+
+// Without a handler, nothing shows while the app is open.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  }),
+});
+
+export const notifier: Notifier = {
+  async permission() {
+    const { granted, status } = await Notifications.getPermissionsAsync();
+    if (granted) return 'granted';
+    return status === Notifications.PermissionStatus.UNDETERMINED ? 'undetermined' : 'denied';
+  },
+
+  async askPermission() {
+    // Android 13 can report "denied" before it has ever asked, so the status alone does not decide.
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
+  },
+
+  async nameChannels(names) {
+    if (Platform.OS !== 'android') return;
+    for (const kind of NOTIFICATION_KINDS) {
+      await Notifications.setNotificationChannelAsync(kind, {
+        name: names[kind],
+        importance: Notifications.AndroidImportance.DEFAULT,
+      });
+    }
+  },
+
+  async schedule(chargeId, kind, fireAt, text) {
+    if ((await notifier.permission()) !== 'granted') return null;
+    return Notifications.scheduleNotificationAsync({
+      content: { ...text, data: { chargeId }, sound: true },
+      trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: fireAt, channelId: kind },
+    });
+  },
+
+  cancel: (scheduledId) => Notifications.cancelScheduledNotificationAsync(scheduledId),
+  cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),
+
+  onOpen(listener) {
+    function open(response: Notifications.NotificationResponse | null) {
+      const chargeId = response?.notification.request.content.data?.chargeId;
+      if (typeof chargeId !== 'string') return;
+      Notifications.clearLastNotificationResponse();
+      listener(chargeId);
+    }
+    const subscription = Notifications.addNotificationResponseReceivedListener(open);
+    open(Notifications.getLastNotificationResponse());
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,70 @@
+import type { Entitlement, NotificationKind } from '@/lib/rules/entities';
+
+// What services need from the phone. They are handed these, so they run unchanged in tests and benchmarks.
+
+export interface Product {
+  id: string;
+  title: string;
+  price: string;
+}
+
+export interface Billing {
+  getProducts(): Promise<Product[]>;
+  /** Fails with a Refusal whose code is `cancelled`, `offline` or `refused`. */
+  purchase(productId: string): Promise<Entitlement>;
+  restore(): Promise<Entitlement | null>;
+  current(): Promise<Entitlement | null>;
+}
+
+export type NotificationPermission = 'granted' | 'denied' | 'undetermined' | 'unavailable';
+
+export interface NotificationText {
+  title: string;
+  body: string;
+}
+
+export interface Notifier {
+  /** Gives null, and does nothing, without permission. */
+  schedule(
+    chargeId: string,
+    kind: NotificationKind,
+    fireAt: Date,
+    text: NotificationText,
+  ): Promise<string | null>;
+  cancel(scheduledId: string): Promise<void>;
+  cancelAll(): Promise<void>;
+  permission(): Promise<NotificationPermission>;
+  askPermission(): Promise<void>;
+  /** Android shows each kind under a name in the system's settings. */
+  nameChannels(names: Record<NotificationKind, string>): Promise<void>;
+  /** Also reports the tap that launched the app. Returns a function that stops listening. */
+  onOpen(listener: (chargeId: string) => void): () => void;
+}
+
+/** `exports` lasts until the next export; `documents` is scratch space for what is being shared. */
+export type Folder = 'exports' | 'documents';
+
+export interface StoredFile {
+  folder: Folder;
+  name: string;
+}
+
+export interface Files {
+  /** The file appears whole or not at all. */
+  write(file: StoredFile, content: string | Uint8Array): Promise<void>;
+  list(folder: Folder): Promise<StoredFile[]>;
+  remove(file: StoredFile): Promise<void>;
+  share(file: StoredFile): Promise<void>;
+}
+
+export interface PrintedDocument {
+  name: string;
+  html: string;
+  /** Base64. Null in the browser, which makes no file. */
+  pdf: string | null;
+}
+
+export interface Printer {
+  print(name: string, html: string): Promise<PrintedDocument>;
+  share(document: PrintedDocument): Promise<void>;
+}

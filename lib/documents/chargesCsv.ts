@@ -1,0 +1,79 @@
+import { unparse } from 'papaparse';
+import type { Locale } from '@/lib/i18n/locale';
+import { byDueDate } from '@/lib/rules/charges';
+import { dayOf } from '@/lib/rules/days';
+import type { Book, Charge } from '@/lib/rules/entities';
+import { mapBatches } from './batches';
+
+const COLUMNS = [
+  'client',
+  'service',
+  'dueDate',
+  'status',
+  'datePaid',
+  'subtotal',
+  'taxName',
+  'tax',
+  'total',
+  'currency',
+  'receiptNumber',
+  'note',
+] as const;
+const USER_TEXT = COLUMNS.map((column) => ['client', 'service', 'taxName', 'note'].includes(column));
+// Papa's own pattern lets through a formula that has a line break in it.
+const FORMULA = /^(?:\s*[=+\-@]|[\t\r])/;
+const BYTE_ORDER_MARK = '\ufeff';
+
+export async function writeChargesCsv(
+  { clients, serviceTypes, charges }: Pick<Book, 'clients' | 'serviceTypes' | 'charges'>,
+  { t, typedAmount, decimalMark, currency }: Locale,
+  onCharges?: (done: number) => void,
+): Promise<string> {
+  const serviceNames = new Map<string | null, string>(serviceTypes.map((type) => [type.id, type.name]));
+  const owners = new Map(
+    clients.map((client) => [
+      client.id,
+      { name: client.name, service: serviceNames.get(client.serviceTypeId) },
+    ]),
+  );
+  const statuses = {
+    pending: t('status.pending'),
+    overdue: t('status.overdue'),
+    collected: t('status.collected'),
+    cancelled: t('status.cancelled'),
+  };
+
+  function rowOf(charge: Charge) {
+    const owner = owners.get(charge.clientId);
+    return [
+      owner?.name,
+      owner?.service,
+      charge.dueDate,
+      statuses[charge.status],
+      charge.collectedAt && dayOf(new Date(charge.collectedAt)),
+      typedAmount(charge.subtotal),
+      charge.taxName,
+      typedAmount(charge.taxAmount),
+      typedAmount(charge.total),
+      currency,
+      charge.receiptNumber,
+      charge.note,
+    ];
+  }
+  const linesOf = (rows: unknown[][]) =>
+    unparse(rows, {
+      delimiter: decimalMark === ',' ? ';' : ',',
+      newline: '\r\n',
+      escapeFormulae: FORMULA,
+      // Also for the separator not in use: a spreadsheet set to it would split the text and could run a piece.
+      quotes: (value: string, column: number) => USER_TEXT[column] === true && /[,;\t]/.test(value),
+    });
+
+  const header = linesOf([COLUMNS.map((column) => t(`columns.${column}`))]);
+  const body = await mapBatches(
+    [...charges].sort(byDueDate),
+    (batch) => linesOf(batch.map(rowOf)),
+    onCharges,
+  );
+  return `${BYTE_ORDER_MARK}${[header, ...body].join('\r\n')}\r\n`;
+}

@@ -1,0 +1,29 @@
+import * as Haptics from 'expo-haptics';
+import Toast from 'react-native-toast-message';
+import { create } from 'zustand';
+
+export interface NoticeProps {
+  onUndo?: () => void;
+}
+
+export const useFooterHeight = create<number>(() => 0);
+
+const buzz = (type: Haptics.NotificationFeedbackType) =>
+  void Haptics.notificationAsync(type).catch(() => undefined);
+
+export const notices = {
+  done(text: string, onUndo?: () => void) {
+    buzz(Haptics.NotificationFeedbackType.Success);
+    Toast.show({
+      type: 'success',
+      text1: text,
+      props: { onUndo } satisfies NoticeProps,
+      visibilityTime: onUndo ? 8000 : 3000,
+    });
+  },
+  problem(text: string) {
+    buzz(Haptics.NotificationFeedbackType.Error);
+    Toast.show({ type: 'error', text1: text, props: {}, visibilityTime: 8000 });
+  },
+  hide: () => Toast.hide(),
+};

@@ -1,0 +1,17 @@
+import type { Sql } from '@/lib/db/database';
+import { getEntitlement } from '@/lib/db/singletons';
+import { clients } from '@/lib/db/tables';
+import { hasPremium, mayAddClient } from '@/lib/rules/plans';
+import { Refusal } from '@/lib/rules/refusal';
+import type { App } from './app';
+
+export const isPremium = async (app: App, sql: Sql) => hasPremium(await getEntitlement(sql), app.now());
+
+export async function requirePremium(app: App, sql: Sql): Promise<void> {
+  if (!(await isPremium(app, sql))) throw new Refusal('premiumNeeded');
+}
+
+export const hasRoomForClient = async (app: App, sql: Sql) =>
+  mayAddClient(await clients.count(sql), await isPremium(app, sql));
+
+export const canAddClient = (app: App) => app.db.read((sql) => hasRoomForClient(app, sql));

@@ -1,0 +1,66 @@
+import { checkRescale, hasTakenMoney, rescaleAmounts } from '@/lib/db/queries/currency';
+import { getEntitlement, getLogo, getProfile, setLogo, updateAppState } from '@/lib/db/singletons';
+import { profiles, taxRates } from '@/lib/db/tables';
+import { decimalsOf } from '@/lib/rules/currencies';
+import { type Profile, profileSchema } from '@/lib/rules/entities';
+import { readLine } from '@/lib/rules/inputs';
+import { MAX_AMOUNT, type Tax } from '@/lib/rules/money';
+import { found, Refusal } from '@/lib/rules/refusal';
+import { TEXT_LIMITS } from '@/lib/rules/text';
+import { act } from './action';
+import type { App } from './app';
+import { checkedTaxRate } from './taxRates';
+
+export const readSession = (app: App) =>
+  app.db.read(async (sql) => ({ profile: await getProfile(sql), entitlement: await getEntitlement(sql) }));
+
+const checked = (profile: Profile) =>
+  profileSchema.parse({ ...profile, name: readLine(profile.name, TEXT_LIMITS.name) });
+
+interface Setup extends Pick<Profile, 'name' | 'language' | 'currency'> {
+  tax: Tax | null;
+}
+
+export function completeOnboarding(app: App, { tax, ...choices }: Setup): Promise<void> {
+  return act(app, async (sql, today) => {
+    if (await getProfile(sql)) return;
+    const rates = tax ? [checkedTaxRate(app.newId(), tax)] : [];
+    await taxRates.save(sql, rates);
+    await profiles.save(sql, [
+      checked({
+        ...choices,
+        id: app.newId(),
+        defaultTaxId: rates[0]?.id ?? null,
+        reminderHour: 9,
+        reminderDaysBefore: 1,
+      }),
+    ]);
+    await updateAppState(sql, { firstUsedOn: today });
+  });
+}
+
+export function updateProfile(app: App, changes: Partial<Omit<Profile, 'id' | 'currency'>>): Promise<void> {
+  return act(app, async (sql) =>
+    profiles.save(sql, [checked({ ...found(await getProfile(sql)), ...changes })]),
+  );
+}
+
+/** Relabels and never converts: 100.00 euros become 100 pesos. */
+export function changeCurrency(app: App, currency: string): Promise<void> {
+  return act(app, async (sql) => {
+    const profile = found(await getProfile(sql));
+    const shift = decimalsOf(currency) - decimalsOf(profile.currency);
+    if (shift !== 0) {
+      if (await hasTakenMoney(sql)) throw new Refusal('currencyAfterPayments', { name: currency });
+      const { losesFraction, overflows } = await checkRescale(sql, shift, MAX_AMOUNT);
+      if (losesFraction) throw new Refusal('currencyLosesFraction', { name: currency });
+      if (overflows) throw new Refusal('currencyOverflows', { name: currency });
+      await rescaleAmounts(sql, shift);
+    }
+    await profiles.save(sql, [checked({ ...profile, currency })]);
+  });
+}
+
+export const readLogo = (app: App) => app.db.read(getLogo);
+
+export const saveLogo = (app: App, dataUri: string | null) => act(app, (sql) => setLogo(sql, dataUri));

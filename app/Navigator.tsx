@@ -1,0 +1,77 @@
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useEffect, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { layout } from '@/components/ui/Layout';
+import type { Routes } from '@/hooks/navigation';
+import { useColors } from '@/hooks/useColors';
+import { dismissSheets } from '@/lib/feedback/sheets';
+import { currentApp, useSession } from '@/stores/session';
+import { ChargeListScreen } from './charges/ChargeListScreen';
+import { ChargeScreen } from './charges/ChargeScreen';
+import { ClientFormScreen } from './clients/ClientFormScreen';
+import { ClientScreen } from './clients/ClientScreen';
+import { DocumentScreen } from './documents/DocumentScreen';
+import { OnboardingScreen } from './onboarding/OnboardingScreen';
+import { PaywallScreen } from './settings/PaywallScreen';
+import { ServiceTypeScreen } from './settings/ServiceTypeScreen';
+import { ServiceTypesScreen } from './settings/ServiceTypesScreen';
+import { TaxRatesScreen } from './settings/TaxRatesScreen';
+import { YourDataScreen } from './settings/YourDataScreen';
+import { Tabs } from './tabs/Tabs';
+
+const Stack = createStackNavigator<Routes>();
+
+const byId = ({ params }: { params: { id: string } }) => params.id;
+
+export function Navigator() {
+  const colors = useColors();
+  const reducedMotion = useReducedMotion();
+  const container = useNavigationContainerRef<Routes>();
+  const [mounted, setMounted] = useState(false);
+  const setUp = useSession((session) => session.profile !== null);
+
+  useEffect(() => {
+    if (!mounted || !setUp) return;
+    return currentApp().notifier.onOpen((id) => {
+      dismissSheets();
+      container.navigate('Charge', { id });
+    });
+  }, [container, mounted, setUp]);
+
+  const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
+  return (
+    <NavigationContainer
+      ref={container}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onReady={() => setMounted(true)}
+    >
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          cardStyle: layout.fill,
+          ...(reducedMotion && { animation: 'none' }),
+        }}
+      >
+        {setUp ? (
+          <>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            <Stack.Screen name="ClientForm" component={ClientFormScreen} />
+            <Stack.Screen name="Client" component={ClientScreen} getId={byId} />
+            <Stack.Screen name="Charge" component={ChargeScreen} getId={byId} />
+            <Stack.Screen name="Charges" component={ChargeListScreen} />
+            <Stack.Screen name="Document" component={DocumentScreen} />
+            <Stack.Screen name="ServiceTypes" component={ServiceTypesScreen} />
+            <Stack.Screen name="ServiceType" component={ServiceTypeScreen} />
+            <Stack.Screen name="TaxRates" component={TaxRatesScreen} />
+            <Stack.Screen name="YourData" component={YourDataScreen} />
+            <Stack.Screen name="Paywall" component={PaywallScreen} />
+          </>
+        ) : (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

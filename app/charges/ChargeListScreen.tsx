@@ -1,0 +1,127 @@
+import { useCallback, useMemo, useState } from 'react';
+import { ChargeGroups, type ShownGroup } from '@/components/charges/ChargeGroups';
+import { ListSummary } from '@/components/charges/ListSummary';
+import { groupTitle } from '@/components/charges/rowText';
+import { SelectionBar } from '@/components/charges/SelectionBar';
+import { useSelection } from '@/components/charges/useSelection';
+import { Select } from '@/components/sheets/Picker';
+import { IconButton } from '@/components/ui/Button';
+import { Chips } from '@/components/ui/Chips';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SearchField } from '@/components/ui/Field';
+import { Columns } from '@/components/ui/Layout';
+import { SwitchRow } from '@/components/ui/Rows';
+import { Screen } from '@/components/ui/Screen';
+import type { ScreenProps } from '@/hooks/navigation';
+import { useLocale, useToday } from '@/hooks/useLocale';
+import { usePagedRead } from '@/hooks/useRead';
+import { useServiceFilter } from '@/hooks/useServiceFilter';
+import { LIST_KINDS, type ListKind } from '@/lib/rules/chargeLists';
+import type { Day } from '@/lib/rules/days';
+import { readChargeList, readGroupMembers } from '@/lib/services/reads/chargeList';
+import { attempt } from '@/stores/attempt';
+import { useSession } from '@/stores/session';
+
+export function ChargeListScreen({ route: { params }, navigation }: ScreenProps<'Charges'>) {
+  const locale = useLocale();
+  const { t } = locale;
+  const today = useToday();
+  const premium = useSession((session) => session.premium);
+  const [view, setView] = useState<{ kind: ListKind; day?: Day }>({ kind: params.kind });
+  const [search, setSearch] = useState('');
+  const [wantsByClient, setByClient] = useState(false);
+  const { serviceTypeId, choose, options } = useServiceFilter(params.serviceTypeId);
+
+  // Premium can lapse while the month is open.
+  const kind = view.kind === 'month' && !premium ? 'pending' : view.kind;
+  const day = view.day ?? today;
+  const byClient = kind === 'overdue' && wantsByClient;
+  const query = useMemo(
+    () => ({ kind, day, byClient, filter: { search, serviceTypeId } }),
+    [kind, day, byClient, search, serviceTypeId],
+  );
+  const { data, loadMore } = usePagedRead(
+    useCallback((app, limit) => readChargeList(app, query, limit), [query]),
+  );
+  const selection = useSelection(query);
+  const title = t(`cards.${kind}`);
+  if (!data) return <Screen title={title} />;
+
+  const header = (
+    <>
+      <ListSummary data={data} onStep={(stepped) => setView({ kind, day: stepped })} />
+      <Chips
+        label={t('lists.show')}
+        testIDPrefix="list"
+        options={LIST_KINDS.map((value) => ({
+          value,
+          label: t(`chips.${value}`),
+          icon: value === 'month' && !premium ? 'lock' : undefined,
+        }))}
+        value={kind}
+        onChange={(next) =>
+          next === 'month' && !premium ? navigation.navigate('Paywall') : setView({ kind: next })
+        }
+      />
+      <Columns>
+        <SearchField label={t('lists.search')} value={search} onChangeText={setSearch} />
+        {options.length > 0 && (
+          <Select
+            bare
+            testID="service-filter"
+            title={t('form.serviceType')}
+            options={options}
+            value={serviceTypeId}
+            onChange={choose}
+          />
+        )}
+      </Columns>
+      {kind === 'overdue' && (
+        <SwitchRow label={t('lists.byClient')} value={byClient} onChange={setByClient} />
+      )}
+    </>
+  );
+  const groups = data.groups.map((group): ShownGroup => ({
+    ...group,
+    title: groupTitle(group, locale, today),
+    context: group.title === 'day' ? 'byDay' : 'dated',
+    onSelectAll:
+      group.status === 'collected'
+        ? undefined
+        : () =>
+            attempt(
+              async (app) => selection.toggleAll(await readGroupMembers(app, group, data.query.filter)),
+              'read',
+            ),
+  }));
+  const narrowed = data.query.filter.search?.trim() || data.query.filter.serviceTypeId !== undefined;
+  const empty = narrowed ? (
+    <EmptyState icon="search" title={t('common.noMatch')} hint={t('lists.noMatchHint')} />
+  ) : (
+    <EmptyState icon="inbox" title={t(`empty.${data.query.kind}`)} hint={t(`empty.${data.query.kind}Hint`)} />
+  );
+  const selectable = !byClient && groups.some((group) => group.onSelectAll);
+  const action = selection.chosen ? (
+    <IconButton icon="x" label={t('lists.stopSelecting')} onPress={selection.stop} />
+  ) : (
+    selectable && <IconButton icon="check-square" label={t('lists.select')} onPress={selection.start} />
+  );
+
+  return (
+    <Screen
+      holdsList
+      title={title}
+      action={action}
+      footer={selection.chosen && <SelectionBar chosen={selection.chosen} onDone={selection.stop} />}
+    >
+      <ChargeGroups
+        header={header}
+        groups={groups}
+        clients={data.lateClients}
+        empty={empty}
+        loadMore={loadMore}
+        selection={selection}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { SheetBody } from '@/components/sheets/SheetBody';
+import { useSheetForm } from '@/components/sheets/useSheetForm';
+import { Button } from '@/components/ui/Button';
+import { DateField } from '@/components/ui/DateField';
+import { useLocale, useToday } from '@/hooks/useLocale';
+import { type Close, showSheet } from '@/lib/feedback/sheets';
+import type { Day } from '@/lib/rules/days';
+import { readDay, readPaidDay } from '@/lib/rules/inputs';
+import type { App } from '@/lib/services/app';
+
+interface DayRequest {
+  title: string;
+  label: string;
+  initial: Day;
+  /** A day paid, which cannot be in the future. */
+  paid?: boolean;
+  save: (app: App, day: Day) => Promise<void>;
+}
+
+function DaySheet({ title, label, initial, paid, save, close }: DayRequest & { close: Close<boolean> }) {
+  const { t } = useLocale();
+  const today = useToday();
+  const [day, setDay] = useState(initial);
+  const form = useSheetForm({ day: () => (paid ? readPaidDay : readDay)(day, today) });
+  const submit = form.submit((app, values) => save(app, values.day).then(() => close(true)));
+  return (
+    <SheetBody title={title} onCancel={close}>
+      <DateField
+        label={label}
+        value={day}
+        onChange={setDay}
+        max={paid ? today : undefined}
+        error={form.errors.day}
+      />
+      <Button testID="confirm" label={t('common.save')} onPress={submit} />
+    </SheetBody>
+  );
+}
+
+export const askForDay = (request: DayRequest) =>
+  showSheet<boolean>((close) => <DaySheet {...request} close={close} />);

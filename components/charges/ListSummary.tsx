@@ -1,0 +1,68 @@
+import { Amount } from '@/components/ui/Amount';
+import { IconButton } from '@/components/ui/Button';
+import { Block } from '@/components/ui/Card';
+import { layout, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { useLocale, useToday } from '@/hooks/useLocale';
+import { capitalised } from '@/lib/i18n/locale';
+import { addDays, addMonths, calendar, type Day } from '@/lib/rules/days';
+import type { ChargeListData } from '@/lib/services/reads/chargeList';
+import { joined } from './rowText';
+
+interface ListSummaryProps {
+  data: ChargeListData;
+  onStep: (day: Day) => void;
+}
+
+function Stepper({ data: { query }, onStep }: ListSummaryProps) {
+  const { t, date, nearDate } = useLocale();
+  const today = useToday();
+  const { week } = calendar(query.day);
+  const weekly = query.kind === 'week';
+  const step = (count: number) =>
+    onStep(weekly ? addDays(query.day, 7 * count) : addMonths(query.day, count));
+  return (
+    <Row>
+      <IconButton
+        icon="chevron-left"
+        label={t(weekly ? 'lists.earlierWeek' : 'lists.earlierMonth')}
+        onPress={() => step(-1)}
+      />
+      <Text style={[layout.fill, layout.centerText]}>
+        {weekly
+          ? `${nearDate(week.from, today)} – ${nearDate(week.to, today)}`
+          : capitalised(date(query.day, 'month'))}
+      </Text>
+      <IconButton
+        icon="chevron-right"
+        label={t(weekly ? 'lists.laterWeek' : 'lists.laterMonth')}
+        disabled={weekly && week.to >= today}
+        onPress={() => step(1)}
+      />
+    </Row>
+  );
+}
+
+/** Repeats the card's count and amount, and follows any further filter. */
+export function ListSummary({ data, onStep }: ListSummaryProps) {
+  const { t, money } = useLocale();
+  const { month } = calendar(useToday());
+  const { kind, day } = data.query;
+  return (
+    <Block testID="list-summary">
+      <Text variant="caption">
+        {joined(t('counts.charges', { count: data.count }), t('counts.clients', { count: data.clientCount }))}
+      </Text>
+      <Amount testID="list-total" value={data.total} size={48} />
+      {kind === 'pending' && <Text variant="small">{t('lists.looksAhead')}</Text>}
+      {data.projection > 0 && (
+        <Text variant="small">
+          {t(day > month.to ? 'lists.notYetScheduled' : 'dashboard.projection', {
+            amount: money(data.projection),
+          })}
+        </Text>
+      )}
+      {(kind === 'week' || kind === 'month') && <Stepper data={data} onStep={onStep} />}
+    </Block>
+  );
+}

@@ -1,0 +1,67 @@
+import { Button } from '@/components/ui/Button';
+import { Column, Columns } from '@/components/ui/Layout';
+import { useLocale, useToday } from '@/hooks/useLocale';
+import { moveCharges } from '@/lib/services/adjusting';
+import { collect } from '@/lib/services/collecting';
+import { offerUndo, runCollect, runSkip } from './chargeActions';
+import { askForDay } from './DaySheet';
+
+export function SelectionBar({
+  chosen,
+  onDone,
+}: {
+  chosen: ReadonlyMap<string, number>;
+  onDone: () => void;
+}) {
+  const { t, money, date } = useLocale();
+  const today = useToday();
+  const ids = [...chosen.keys()];
+  const total = [...chosen.values()].reduce((sum, amount) => sum + amount, 0);
+  const finish = (action: () => Promise<boolean | undefined>) => async () => (await action()) && onDone();
+  const disabled = ids.length === 0;
+
+  const move = () =>
+    askForDay({
+      title: t('lists.moveTitle', { count: ids.length }),
+      label: t('columns.dueDate'),
+      initial: today,
+      async save(app, day) {
+        const done = await moveCharges(app, ids, day);
+        offerUndo(done, t('charges.moved', { count: done.after.length, date: date(day) }));
+      },
+    });
+
+  return (
+    <Column gap={6}>
+      <Columns>
+        <Button
+          compact
+          kind="second"
+          icon="skip-forward"
+          label={t('lists.skip')}
+          disabled={disabled}
+          onPress={finish(() => runSkip(ids))}
+        />
+        <Button
+          compact
+          kind="second"
+          icon="calendar"
+          label={t('lists.move')}
+          disabled={disabled}
+          onPress={finish(move)}
+        />
+      </Columns>
+      <Button
+        testID="collect-selected"
+        icon="check"
+        label={
+          disabled
+            ? t('lists.chooseCharges')
+            : t('lists.collectSelected', { count: ids.length, amount: money(total) })
+        }
+        disabled={disabled}
+        onPress={finish(() => runCollect((app) => collect(app, ids)))}
+      />
+    </Column>
+  );
+}

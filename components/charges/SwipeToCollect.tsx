@@ -1,0 +1,95 @@
+import { type ReactNode, useEffect, useMemo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { Icon } from '@/components/ui/Icon';
+import { layout } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { RADIUS } from '@/constants/theme';
+import { useColors } from '@/hooks/useColors';
+import { useLocale } from '@/hooks/useLocale';
+
+export const SLIDE_MS = 180;
+const DISTANCE_TO_COLLECT = 80;
+
+interface SwipeToCollectProps {
+  chargeId: string;
+  enabled: boolean;
+  /** The charge has been collected, and its row slides out. */
+  leaving: boolean;
+  onDrag: (dragging: boolean) => void;
+  onSwipe: () => void;
+  children: ReactNode;
+}
+
+/** Leftward only: a rightward swipe is iOS's way back. */
+export function SwipeToCollect({
+  chargeId,
+  enabled,
+  leaving,
+  onDrag,
+  onSwipe,
+  children,
+}: SwipeToCollectProps) {
+  const colors = useColors();
+  const { t } = useLocale();
+  const { width } = useWindowDimensions();
+  const offset = useSharedValue(0);
+  const swipedId = useSharedValue('');
+
+  // The list recycles rows, so this one may now show another charge.
+  useEffect(
+    () => offset.set(leaving ? withTiming(-width, { duration: SLIDE_MS }) : 0),
+    [chargeId, leaving, offset, width],
+  );
+
+  const pan = useMemo(
+    () =>
+      Gesture.Pan()
+        .enabled(enabled)
+        .activeOffsetX(-14)
+        .failOffsetX(14)
+        .failOffsetY([-14, 14])
+        .onStart(() => {
+          swipedId.set(chargeId);
+          scheduleOnRN(onDrag, true);
+        })
+        .onUpdate(({ translationX }) => offset.set(Math.min(0, translationX)))
+        .onEnd(({ translationX }, completed) => {
+          offset.set(withTiming(0, { duration: 2 * SLIDE_MS }));
+          scheduleOnRN(onDrag, false);
+          if (completed && translationX < -DISTANCE_TO_COLLECT && swipedId.get() === chargeId)
+            scheduleOnRN(onSwipe);
+        }),
+    [chargeId, enabled, offset, onDrag, onSwipe, swipedId],
+  );
+  const sliding = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+
+  return (
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <View collapsable={false} style={styles.frame}>
+        <View aria-hidden style={[layout.row, styles.behind, { backgroundColor: colors.go }]}>
+          <Icon name="check" tone="onGo" />
+          <Text variant="strong" tone="onGo">
+            {t('charges.collect')}
+          </Text>
+        </View>
+        <Animated.View style={sliding}>{children}</Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { borderRadius: RADIUS.card, overflow: 'hidden' },
+  // Inset, or its edge would show around the row's corners.
+  behind: {
+    position: 'absolute',
+    inset: 1,
+    borderRadius: RADIUS.card,
+    justifyContent: 'flex-end',
+    gap: 8,
+    paddingRight: 20,
+  },
+});

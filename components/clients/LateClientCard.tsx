@@ -1,0 +1,53 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { runCollect } from '@/components/charges/chargeActions';
+import { joined, lateText } from '@/components/charges/rowText';
+import { Amount } from '@/components/ui/Amount';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { layout } from '@/components/ui/Layout';
+import { LinkRow } from '@/components/ui/Rows';
+import { useNavigator } from '@/hooks/navigation';
+import { useLocale, useToday } from '@/hooks/useLocale';
+import type { LateClient } from '@/lib/db/queries/clientRows';
+import { collectFromClient } from '@/lib/services/collecting';
+
+export const LateClientCard = memo(function LateClientCard({
+  id,
+  name,
+  count,
+  total,
+  since,
+  collectable,
+}: LateClient & { collectable?: boolean }) {
+  const locale = useLocale();
+  const { t } = locale;
+  const navigator = useNavigator();
+  const detail = joined(t('counts.charges', { count }), lateText(locale, since, useToday()));
+  return (
+    <Card testID="late-client" style={[layout.spaced, styles.card]}>
+      <LinkRow
+        title={name}
+        detail={detail}
+        badge={<Amount value={total} size={22} share={0.45} tone="overdue" />}
+        onPress={() => navigator.navigate('Client', { id })}
+      />
+      {collectable && (
+        <View style={layout.spaced}>
+          <Button
+            compact
+            kind="second"
+            icon="check"
+            label={t('clients.collectAll')}
+            spokenLabel={`${t('clients.collectAll')}: ${name}`}
+            onPress={() => runCollect((app) => collectFromClient(app, id, 'overdue'), name)}
+          />
+        </View>
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 0, gap: 0 },
+});

@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Meter } from '@/components/ui/Meter';
+import { Text } from '@/components/ui/Text';
+import { useColors } from '@/hooks/useColors';
+import { useProgress } from '@/lib/feedback/progress';
+
+/** Covers the screen, so that nobody acts on a book that is being replaced. */
+export function ProgressCard() {
+  const { work } = useProgress();
+  const colors = useColors();
+  if (!work) return null;
+  return (
+    <View
+      aria-modal
+      role="dialog"
+      aria-label={work.label}
+      style={[StyleSheet.absoluteFill, styles.cover, { backgroundColor: colors.scrim }]}
+    >
+      <Card>
+        <Text aria-live="polite">{work.label}</Text>
+        <Meter {...work} />
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { justifyContent: 'center', padding: 40 },
+});

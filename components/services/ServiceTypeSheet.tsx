@@ -1,0 +1,130 @@
+import { useState } from 'react';
+import { SheetBody } from '@/components/sheets/SheetBody';
+import { useSheetForm } from '@/components/sheets/useSheetForm';
+import { Button } from '@/components/ui/Button';
+import { Chips } from '@/components/ui/Chips';
+import { Field, Labelled } from '@/components/ui/Field';
+import { useLocale } from '@/hooks/useLocale';
+import { notices } from '@/lib/feedback/notices';
+import { ask, type Close, confirm, showSheet } from '@/lib/feedback/sheets';
+import { FREQUENCIES, type ServiceType } from '@/lib/rules/entities';
+import { readName } from '@/lib/rules/inputs';
+import { TEXT_LIMITS } from '@/lib/rules/text';
+import { readAmount } from '@/lib/rules/typedNumbers';
+import type { App } from '@/lib/services/app';
+import {
+  deleteServiceType,
+  reviewServiceType,
+  saveServiceType,
+  type ServiceTypeInput,
+} from '@/lib/services/serviceTypes';
+
+interface EditRequest {
+  saved?: ServiceType;
+  name?: string;
+  /** From a picker: a name that exists chooses that type. */
+  useExisting?: boolean;
+}
+
+function ServiceTypeSheet({
+  saved,
+  name: typedName = '',
+  useExisting,
+  close,
+}: EditRequest & { close: Close<ServiceType> }) {
+  const { t, decimals, typedAmount, money, currency } = useLocale();
+  const [name, setName] = useState(saved?.name ?? typedName);
+  const [amount, setAmount] = useState(saved?.usualAmount ? typedAmount(saved.usualAmount) : '');
+  const [frequency, setFrequency] = useState(saved?.usualFrequency ?? null);
+  const [existing, setExisting] = useState<ServiceType | null>(null);
+  const { values, errors, submit } = useSheetForm<ServiceTypeInput>({
+    name: () => readName(name, TEXT_LIMITS.label),
+    usualAmount: () => (amount.trim() === '' ? null : readAmount(amount, decimals)),
+    usualFrequency: () => frequency,
+  });
+
+  async function merge(app: App, from: ServiceType, into: ServiceType) {
+    const names = { from: from.name, into: into.name };
+    if (
+      !(await confirm({
+        title: t('services.mergeTitle', names),
+        message: t('services.mergeHint', names),
+        label: t('services.merge'),
+      }))
+    )
+      return;
+    await deleteServiceType(app, from.id, into.id);
+    notices.done(t('services.merged', names));
+    close(into);
+  }
+
+  async function save(app: App, input: ServiceTypeInput) {
+    const id = saved?.id ?? null;
+    const { namesake, onOldAmount } = await reviewServiceType(app, id, input);
+    if (namesake && saved) return merge(app, saved, namesake);
+    if (namesake) return useExisting ? close(namesake) : setExisting(namesake);
+    const answer =
+      onOldAmount.length === 0
+        ? 'keep'
+        : await ask({
+            title: t('services.applyTitle', { amount: money(input.usualAmount ?? 0) }),
+            message: t('services.applyHint', {
+              count: onOldAmount.length,
+              amount: money(saved?.usualAmount ?? 0),
+              names: onOldAmount.map((client) => client.name).join(', '),
+            }),
+            answers: [
+              { value: 'apply', label: t('services.apply', { count: onOldAmount.length }) },
+              { value: 'keep', label: t('services.onlyNewClients') },
+            ],
+          });
+    if (answer) close(await saveServiceType(app, id, input, { applyAmount: answer === 'apply' }));
+  }
+
+  return (
+    <SheetBody title={t(saved ? 'services.edit' : 'services.new')} onCancel={close}>
+      <Field
+        testID="service-name"
+        label={t('form.name')}
+        value={name}
+        onChangeText={(text) => {
+          setName(text);
+          setExisting(null);
+        }}
+        error={errors.name ?? (existing ? t('refusals.serviceExists', { name: existing.name }) : undefined)}
+      />
+      {existing && (
+        <Button
+          compact
+          kind="second"
+          label={t('services.open', { name: existing.name })}
+          onPress={() => close(existing)}
+        />
+      )}
+      <Field
+        label={t('services.usualAmount')}
+        aside={values?.usualAmount ? money(values.usualAmount) : currency}
+        inputMode="decimal"
+        value={amount}
+        onChangeText={setAmount}
+        error={errors.usualAmount}
+      />
+      <Labelled label={t('services.usualFrequency')}>
+        <Chips
+          label={t('services.usualFrequency')}
+          options={[
+            { value: null, label: t('services.noFrequency') },
+            ...FREQUENCIES.map((value) => ({ value, label: t(`frequency.${value}`) })),
+          ]}
+          value={frequency}
+          onChange={setFrequency}
+        />
+      </Labelled>
+      <Button testID="service-save" label={t('common.save')} onPress={submit(save)} />
+    </SheetBody>
+  );
+}
+
+/** Resolves with the type that now has the typed name, which may be one that already existed. */
+export const editServiceType = (request: EditRequest = {}) =>
+  showSheet<ServiceType>((close) => <ServiceTypeSheet {...request} close={close} />, { holdsTyping: true });

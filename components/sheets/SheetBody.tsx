@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/hooks/useLocale';
+
+interface SheetBodyProps {
+  title: string;
+  message?: string;
+  children: ReactNode;
+  onCancel: () => void;
+}
+
+export function SheetBody({ title, message, children, onCancel }: SheetBodyProps) {
+  const { t } = useLocale();
+  return (
+    <Column role="dialog" aria-modal aria-label={title} onAccessibilityEscape={() => onCancel()}>
+      <Text variant="heading" role="heading">
+        {title}
+      </Text>
+      {!!message && <Text tone="muted">{message}</Text>}
+      {children}
+      <Button kind="quiet" label={t('common.cancel')} onPress={() => onCancel()} />
+    </Column>
+  );
+}

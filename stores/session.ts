@@ -1,0 +1,54 @@
+import { create } from 'zustand';
+import { deviceLocale } from '@/lib/device/deviceLocale';
+import type { NotificationPermission } from '@/lib/device/ports';
+import { type Locale, localeFor } from '@/lib/i18n/locale';
+import { type Day, dayOf } from '@/lib/rules/days';
+import type { Entitlement, Profile } from '@/lib/rules/entities';
+import { hasPremium } from '@/lib/rules/plans';
+import { found } from '@/lib/rules/refusal';
+import { type App, localeOf, todayOf } from '@/lib/services/app';
+import { readSession } from '@/lib/services/profile';
+
+export type Trouble = 'otherTab' | 'damaged' | 'newer' | 'cannotOpen';
+
+interface Session {
+  app: App | null;
+  ready: boolean;
+  trouble: Trouble | null;
+  /** Null until onboarding is done. */
+  profile: Profile | null;
+  entitlement: Entitlement | null;
+  premium: boolean;
+  today: Day;
+  locale: Locale;
+  reminderPermission: NotificationPermission | null;
+}
+
+export const useSession = create<Session>(() => ({
+  app: null,
+  ready: false,
+  trouble: null,
+  profile: null,
+  entitlement: null,
+  premium: false,
+  today: dayOf(new Date()),
+  locale: localeFor(deviceLocale()),
+  reminderPermission: null,
+}));
+
+export const currentApp = (): App => found(useSession.getState().app);
+
+/** Keeps the old object when nothing changed, so that screens which use it do not redraw. */
+const reuse = <Value>(old: Value, fresh: Value) =>
+  JSON.stringify(old) === JSON.stringify(fresh) ? old : fresh;
+
+export async function followDatabase(app: App): Promise<void> {
+  const { profile, entitlement } = await readSession(app);
+  useSession.setState((session) => ({
+    profile: reuse(session.profile, profile),
+    entitlement: reuse(session.entitlement, entitlement),
+    premium: hasPremium(entitlement, app.now()),
+    today: todayOf(app),
+    locale: profile ? localeOf(app, profile) : session.locale,
+  }));
+}

@@ -66,13 +66,17 @@ export function ChargeScreen({ route, navigation }: ScreenProps<'Charge'>) {
           <Text variant="caption">{t('charges.dueOn', { date: date(charge.dueDate, 'full') })}</Text>
           <Badge
             tone={charge.status === 'cancelled' ? 'muted' : charge.status}
-            label={joined(
-              statusText(locale, charge),
-              charge.status === 'overdue' && lateText(locale, charge.dueDate, today),
-            )}
+            label={statusText(locale, charge)}
           />
         </Spread>
-        <Amount value={charge.total} size={48} />
+        <Spread>
+          <Amount value={charge.total} size={48} />
+          {charge.status === 'overdue' && (
+            <Text variant="tag" tone="overdue">
+              {lateText(locale, charge.dueDate, today)}
+            </Text>
+          )}
+        </Spread>
         <LinkRow
           title={joined(client.name, serviceType?.name)}
           detail={charge.kind === 'scheduled' ? undefined : t(`charges.${charge.kind}`)}

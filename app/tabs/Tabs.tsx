@@ -1,5 +1,5 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { Icon } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/Layout';
@@ -14,7 +14,7 @@ import { ReportsScreen } from './ReportsScreen';
 import { SettingsScreen } from './SettingsScreen';
 
 // Off by default in a browser, where the keyboard could then reach the tabs that are out of view.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const TABS = [
   { name: 'dashboard', icon: 'home', component: DashboardScreen },

@@ -37,7 +37,7 @@ function EntrySheet({
   save,
   close,
 }: EntryRequest & { close: Close<void> }) {
-  const { t, decimals, typedAmount, currency } = useLocale();
+  const { t, decimals, typedAmount, money } = useLocale();
   const today = useToday();
   const [amount, setAmount] = useState(initial ? typedAmount(initial.amount) : '');
   const [day, setDay] = useState(initial?.day ?? today);
@@ -54,7 +54,7 @@ function EntrySheet({
         <Field
           testID={`${kind}-amount`}
           label={t('money.amount')}
-          aside={currency}
+          placeholder={money(0)}
           inputMode="decimal"
           value={amount}
           onChangeText={setAmount}

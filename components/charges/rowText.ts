@@ -29,7 +29,10 @@ function standing(
     return { text: paid, tone: 'collected' };
   }
   if (row.status === 'overdue')
-    return { text: joined(due, lateText(locale, row.dueDate, today)), tone: 'overdue' };
+    return {
+      text: joined(due && locale.date(row.dueDate, 'short'), lateText(locale, row.dueDate, today)),
+      tone: 'overdue',
+    };
   if (context === 'ofClient')
     return { text: statusText(locale, row), tone: row.status === 'pending' ? 'pending' : 'muted' };
   return {

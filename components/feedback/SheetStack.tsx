@@ -8,7 +8,7 @@ import { InputContext } from '@/components/ui/Field';
 import { RADIUS, SIZE } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 import { type OpenSheet, useOpenSheets } from '@/lib/feedback/sheets';
-import { SheetInput } from './SheetInput';
+import { SHEET_FRAME, SheetInput } from './sheetPlatform';
 
 function SheetContent({ content, dismiss }: OpenSheet) {
   if ('node' in content) return content.node;
@@ -45,7 +45,7 @@ function Sheet({ sheet, covered }: { sheet: OpenSheet; covered: boolean }) {
   }, [dismiss]);
 
   return (
-    <View style={StyleSheet.absoluteFill} aria-hidden={covered}>
+    <View style={[StyleSheet.absoluteFill, SHEET_FRAME.style]} aria-hidden={covered}>
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -60,6 +60,7 @@ function Sheet({ sheet, covered }: { sheet: OpenSheet; covered: boolean }) {
         backgroundComponent={null}
         handleComponent={null}
         style={[styles.sheet, { backgroundColor: colors.card }]}
+        detached={SHEET_FRAME.detached}
         topInset={top}
         maxDynamicContentSize={height - top - 24}
         animationConfigs={OPENING}

@@ -51,7 +51,7 @@ export function TaxFields({ typed, errors, onChange }: TaxFieldsProps) {
         />
         <Field
           label={t('taxes.percent')}
-          aside="%"
+          placeholder="%"
           inputMode="decimal"
           value={typed.percent}
           onChangeText={(percent) => onChange({ ...typed, percent })}

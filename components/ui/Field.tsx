@@ -98,7 +98,7 @@ export function SearchField({ label, ...input }: { label: string } & InputProps)
         autoCorrect={false}
         returnKeyType="search"
         clearButtonMode="while-editing"
-        style={styles.searchInput}
+        style={{ paddingLeft: 38 }}
         {...input}
       />
       <View style={styles.searchIcon}>
@@ -137,7 +137,7 @@ const styles = StyleSheet.create({
   input: { paddingVertical: 12, outlineWidth: 0, outlineStyle: 'solid' },
   multiline: { minHeight: 76, textAlignVertical: 'top' },
   search: { justifyContent: 'center' },
-  searchInput: { paddingLeft: 38 },
+
   searchIcon: { position: 'absolute', left: 14, pointerEvents: 'none' },
   button: { gap: 6, paddingVertical: 6 },
 });

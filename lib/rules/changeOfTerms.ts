@@ -21,6 +21,11 @@ function changesDates(before: Terms, terms: Terms): boolean {
   );
 }
 
+/** Progress comes from the stored schedule alone, whatever else the caller's object carries. */
+function withTerms({ billFrom, anchorWeek, filledThrough }: Schedule, terms: Terms): Schedule {
+  return { ...terms, billFrom, anchorWeek, filledThrough };
+}
+
 const isFuturePending = (charge: Charge, today: Day) => charge.status === 'pending' && charge.dueDate > today;
 
 const followsTerms = (charge: Charge, today: Day): charge is Scheduled =>
@@ -86,7 +91,7 @@ function reviseDates(
   keepAtRisk: boolean,
 ): Revision {
   const billFrom = firstBillableDay(before, terms, existing, today);
-  const schedule: Schedule = { ...before, ...terms, billFrom, filledThrough: addDays(today, -1) };
+  const schedule: Schedule = { ...withTerms(before, terms), billFrom, filledThrough: addDays(today, -1) };
   const startChanged = before.startDate !== terms.startDate;
   if (startChanged) schedule.anchorWeek = firstWeekFrom(schedule, terms.startDate);
 
@@ -125,7 +130,7 @@ export function reviseCharges(
 ): Revision {
   const revision = changesDates(before, terms)
     ? reviseDates(before, terms, existing, today, keepAtRisk)
-    : { schedule: { ...before, ...terms }, charges: [...existing], atRisk: [] };
+    : { schedule: withTerms(before, terms), charges: [...existing], atRisk: [] };
   if (!changesPrice(before, terms)) return revision;
 
   const price = priceOf(terms.amount, terms.tax);

@@ -10,7 +10,7 @@ import { ScheduleFields } from './ScheduleFields';
 import type { ClientForm } from './useClientForm';
 
 export function ClientFields({ state, data }: { state: ClientForm; data: ClientFormData }) {
-  const { t, currency } = useLocale();
+  const { t, money } = useLocale();
   const { values, choose } = state;
   return (
     <>
@@ -27,7 +27,7 @@ export function ClientFields({ state, data }: { state: ClientForm; data: ClientF
           state={state}
           name="amount"
           label={t('money.amount')}
-          aside={currency}
+          placeholder={money(0)}
           inputMode="decimal"
         />
         <TaxSelect

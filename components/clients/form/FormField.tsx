@@ -7,7 +7,6 @@ interface FormFieldProps extends TextInputProps {
   state: ClientForm;
   name: 'name' | 'amount' | 'phone' | 'email' | 'address';
   label: string;
-  aside?: string;
 }
 
 /** Registered with the form, so that a failed Save moves to the first field that is wrong. */

@@ -3,3 +3,5 @@ import type { ComponentType } from 'react';
 import type { TextInputProps } from 'react-native';
 
 export const SheetInput: ComponentType<TextInputProps> = BottomSheetTextInput;
+
+export const SHEET_FRAME = { detached: false, style: {} };

@@ -1,0 +1,118 @@
+import { readFileSync } from 'node:fs';
+import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { collect } from '@/lib/services/collecting';
+import { launchApp, tap, tapText } from '@/testing/phone/app';
+import { device } from '@/testing/phone/device';
+import { makeWorld } from '@/testing/world';
+import { listTaxRates } from '@/lib/services/taxRates';
+
+async function launchWithPayment(fields) {
+  const world = await makeWorld({ name: 'Green Leaf', tax: { name: 'VAT', percent: 21, inclusive: false } });
+  await world.add({ amount: 10000, taxRateId: (await listTaxRates(world.app))[0].id, ...fields });
+  await collect(world.app, [(await world.charges())[0].id]);
+  await launchApp(world);
+  return world;
+}
+
+async function openReceipt() {
+  await tap('tab-dashboard');
+  await tap('card-week');
+  await tapText('Ana Ruiz');
+  await tap('charge-receipt');
+}
+
+test.each([
+  [{ width: 3000, height: 1500 }, 'png 512x256'],
+  [{ width: 100, height: 300 }, 'png 100x300'],
+])(
+  'check 7: a receipt carries the logo, its number and the amounts, and is shared by name (%j)',
+  async (picture, logo) => {
+    await launchWithPayment();
+    device.picture = picture;
+    await tap('tab-settings');
+    await tapText('Add a logo');
+    await openReceipt();
+    const [{ html }] = device.printed;
+    for (const text of [
+      `src="data:image/png;base64,${btoa(logo)}"`,
+      'Receipt no. 1',
+      '$100.00',
+      '$21.00',
+      '$121.00',
+    ])
+      expect(html).toContain(text);
+    expect(Buffer.from(screen.UNSAFE_getByType('PdfPages').props.pdf, 'base64').toString()).toBe(
+      `%PDF ${html}`,
+    );
+    await tap('document-share');
+    expect(device.shared).toEqual([{ name: 'Receipt-1-Ana-Ruiz.pdf', text: `%PDF ${html}` }]);
+  },
+);
+
+test('check 9: after switching to Spanish the PDF is in Spanish, and a failed print uses up no number', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+  await launchWithPayment();
+  await tap('tab-settings');
+  await tapText('Language');
+  await tap('option-es');
+  device.printFails = true;
+  await openReceipt();
+  expect(screen.getByTestId('toast')).toHaveTextContent(/No se pudo crear el PDF/);
+  device.printFails = false;
+  await tapText('Reintentar');
+  expect(device.printed[0].html).toContain('Recibo n.º 1');
+  warn.mockRestore();
+});
+
+test('export opens the share sheet with the backup, and both files stay listed', async () => {
+  await launchWithPayment();
+  await tap('tab-settings');
+  await tap('settings-data');
+  await tap('data-export');
+  await tap('data-export');
+  await tap('data-share-csv');
+  expect(device.shared.map((file) => file.name)).toEqual([
+    'payments-2027-01-06.json',
+    'payments-2027-01-06.json',
+    'charges-2027-01-06.csv',
+  ]);
+  expect(JSON.parse(device.shared[0].text).charges).toHaveLength(8);
+  expect(screen.queryByTestId('toast')).toBeNull();
+});
+
+test('call, email and the reminder hand safe links to the phone', async () => {
+  await launchWithPayment({
+    name: 'Ana & Co?',
+    phone: '+44 (0)20 7946-0000 ext. 3',
+    email: 'a&b?c@example.com',
+    startDate: '2026-12-28',
+  });
+  await tap('tab-clients');
+  await tap('client-row');
+  for (const text of ['Call', 'Email', 'Send a reminder', 'Open in messages']) await tapText(text);
+  const [call, email, sms] = device.opened;
+  expect([call, email]).toEqual(['tel:+442079460000', 'mailto:a%26b%3Fc@example.com']);
+  const [start, body, ...more] = sms.split(Platform.OS === 'ios' ? '&body=' : '?body=');
+  expect([start, more]).toEqual(['sms:+442079460000', []]);
+  expect(body).toMatch(/^Hello%20Ana%20%26%20Co%3F.*%24121\.00/);
+});
+
+test('a damaged database is shared as it is, and kept when a backup is restored beside it', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+  const damaged = 'This is not a database. '.repeat(400);
+  device.files.set('file:///documents/SQLite/payments.db', Buffer.from(damaged));
+  await launchApp();
+  await tapText('Share the file');
+  expect(device.shared).toEqual([{ name: 'payments.db', text: damaged }]);
+
+  device.pickedFile = readFileSync('testing/fixtures/backup-v1.json');
+  await tap('data-restore');
+  await tap('confirm');
+  screen.unmount();
+  await launchApp();
+  expect(screen.getByText('Green Leaf Gardens')).toBeTruthy();
+  expect([...device.databases.keys()]).toEqual(['payments.db', 'payments-2.db']);
+  expect(device.files.get('file:///documents/SQLite/payments.db').toString()).toBe(damaged);
+  warn.mockRestore();
+});

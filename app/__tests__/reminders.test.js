@@ -1,0 +1,73 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState, Platform } from 'react-native';
+import { grantNotifications, launchApp, settle, tap, tapText, type } from '@/testing/phone/app';
+import { device } from '@/testing/phone/device';
+import { makeWorld } from '@/testing/world';
+
+const scheduledFor = ({ id }) =>
+  [...device.notifications.values()].filter(({ content }) => content.data.chargeId === id);
+const tapOn = (chargeId) => ({ notification: { request: { content: { data: { chargeId } } } } });
+
+async function dueYesterday() {
+  const world = await makeWorld({ today: '2027-01-05' });
+  await world.add({ collectionDay: 2 });
+  return { world, charge: await world.on('2027-01-05') };
+}
+
+test('check 5: collecting an overdue charge cancels its notifications', async () => {
+  const { world, charge } = await dueYesterday();
+  grantNotifications();
+  await launchApp(world);
+  expect(scheduledFor(charge)).toMatchObject([
+    { trigger: { channelId: 'overdue', date: new Date(2027, 0, 6, 9) } },
+  ]);
+  const scheduled = device.notifications.size;
+
+  await tap('card-overdue');
+  fireEvent(screen.getByRole('button', { name: /^Ana Ruiz/ }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'collect' },
+  });
+  await settle(12);
+  expect((await world.on('2027-01-05')).status).toBe('collected');
+  expect([scheduledFor(charge), device.notifications.size]).toEqual([[], scheduled - 1]);
+});
+
+test('check 11: with permission denied, Settings shows a banner that opens the system settings', async () => {
+  device.permission = { status: 'denied', granted: false, canAskAgain: false };
+  await launchApp((await dueYesterday()).world);
+  await tap('tab-settings');
+  await tapText(/Notifications are off/);
+  expect([device.opened, device.notifications.size, device.prompts]).toEqual([['settings'], 0, 0]);
+
+  grantNotifications();
+  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+  await settle();
+  expect(screen.queryByTestId('permission-banner')).toBeNull();
+  expect(device.notifications.size).toBeGreaterThan(0);
+});
+
+test('permission is asked once the first client is saved, and not before', async () => {
+  await launchApp();
+  await tap('onboarding-finish');
+  await tap('client-add');
+  await type('client-name', 'Ana Ruiz');
+  await type('client-amount', '40');
+  expect(device.prompts).toBe(0);
+  await tap('client-save');
+  expect([device.prompts, device.notifications.size]).toEqual([1, 17]);
+  expect([...device.channels.values()]).toEqual(
+    Platform.OS === 'android' ? ['Payment reminders', 'Overdue alerts'] : [],
+  );
+});
+
+test('a tap opens its charge, from a cold start too, and says when it is gone', async () => {
+  const { world, charge } = await dueYesterday();
+  device.lastTap = tapOn(charge.id);
+  await launchApp(world);
+  expect(screen.getByTestId('charge-summary')).toHaveTextContent(/Jan 5, 2027/);
+  expect(device.lastTap).toBeNull();
+
+  act(() => device.tapListeners.forEach((listener) => listener(tapOn('deleted'))));
+  await settle();
+  expect(screen.getByText('This no longer exists.')).toBeTruthy();
+});

@@ -1,0 +1,131 @@
+import { expect, test } from './fixtures';
+
+test('errors show at their fields, and nothing typed is lost', async ({ phone }) => {
+  await phone.onboard();
+  await phone.tap('client-add');
+  await phone.fillClient({ amount: '12.3456', start: '2040-01-01' });
+  await phone.id('client-email').fill('ana@');
+  await phone.tap('client-save');
+  await expect(phone.page.getByRole('alert')).toHaveText([
+    /Enter a name/,
+    /Too many decimals/,
+    /within 10 years/,
+    /name@example\.com/,
+  ]);
+  await expect(phone.id('client-name')).toBeFocused();
+  await expect(phone.id('client-email')).toHaveValue('ana@');
+  await phone.fillClient({ name: 'Ana', amount: '1.234,5', start: '2027-01-06' });
+  await phone.id('client-email').fill(' ana@example.com ');
+  await expect(phone.id('client-preview')).toContainText('$1,234.50');
+  await phone.id('client-save').dblclick();
+  await expect(phone.id('toast')).toContainText('Ana saved');
+  expect((await phone.exported()).clients).toMatchObject([
+    { name: 'Ana', amount: 123450, email: 'ana@example.com' },
+  ]);
+});
+
+test('a past start date names the overdue charges and offers "Paid up to"', async ({ phone }) => {
+  await phone.onboard();
+  await phone.tap('client-add');
+  await phone.fillClient({ name: 'Ana', amount: '40', frequency: 'monthly', start: '2026-11-01' });
+  await expect(phone.id('past-charges')).toContainText('3 past charges, $120.00');
+  await phone.field('Paid up to').fill('2026-12-14');
+  await expect(phone.id('past-charges')).toContainText('1 past charge, $40.00');
+  await phone.tap('client-save');
+  await expect(phone.id('card-overdue')).toContainText('$40.00');
+});
+
+test('"Save and add another" keeps frequency and day, until the free limit', async ({ phone }) => {
+  await phone.onboard();
+  await phone.tap('client-add');
+  await phone.fillClient({ name: 'Ana', amount: '40', frequency: 'biweekly', day: 5 });
+  await phone.press('Save and add another');
+  await expect(phone.id('client-name')).toHaveValue('');
+  await expect(phone.id('client-preview')).toContainText('Jan 8 · Jan 22');
+  await phone.fillClient({ name: 'Luis', amount: '30' });
+  await phone.press('Save and add another');
+  await expect(phone.id('paywall-buy')).toBeVisible();
+  await phone.back();
+  await expect(phone.id('charge-row')).toHaveCount(2);
+  await expect(phone.text('Finish the client')).toBeHidden();
+});
+
+test('a half-filled form survives a restart and is offered again', async ({ phone }) => {
+  await phone.onboard();
+  await phone.tap('client-add');
+  await phone.fillClient({ name: 'Ana Ru', amount: '4', frequency: 'monthly', day: 12 });
+  await expect(phone.id('client-preview')).toContainText('Jan 12');
+  await phone.open();
+  await phone.press('Finish the client');
+  await expect(phone.id('client-name')).toHaveValue('Ana Ru');
+  await expect(phone.id('client-preview')).toContainText(/\$4\.00.*Jan 12/);
+  await phone.press('Start over');
+  await expect(phone.id('client-name')).toHaveValue('');
+  await phone.open();
+  await expect(phone.text('Finish the client')).toBeHidden();
+});
+
+test('an edit says what keeps the old amount, and leaving it asks first', async ({ garden: phone }) => {
+  await phone.openClient('Luis Ortega');
+  await phone.tap('client-edit');
+  await phone.fillClient({ amount: '70' });
+  await expect(phone.id('client-preview')).toContainText('2 charges already due keep the old amount');
+  await phone.back();
+  await phone.press('Cancel');
+  await expect(phone.id('client-amount')).toHaveValue('70');
+  await phone.back();
+  await phone.tap('confirm');
+  await phone.tap('client-edit');
+  await expect(phone.id('client-amount')).toHaveValue('60.00');
+});
+
+test('deactivating names this period’s charge and can make it due today', async ({ garden: phone }) => {
+  await phone.openClient('Café Aurora');
+  await phone.tap('client-edit');
+  await phone.tap('client-active');
+  await expect(phone.id('at-risk')).toContainText('Jan 7, 2027 ($30.00)');
+  await phone.id('at-risk').getByRole('switch').click();
+  await phone.tap('client-save');
+  await expect(phone.id('client-owed')).toHaveText('$30.00');
+  await phone.back();
+  await expect(phone.id('client-row').first()).toContainText('Inactive');
+});
+
+test('deleting offers to export first, or to deactivate instead', async ({ garden: phone }) => {
+  await phone.openClient('Priya Shah');
+  await phone.tap('client-edit');
+  await phone.press('Delete client');
+  const download = phone.page.waitForEvent('download');
+  await phone.press('Export first');
+  expect((await download).suggestedFilename()).toBe('payments-2027-01-06.json');
+  await phone.press('Deactivate instead');
+  await expect(phone.id('client-summary')).toContainText('Inactive');
+});
+
+test('search ignores accents, and "Collect all" takes what is overdue and due today', async ({
+  garden: phone,
+}) => {
+  await phone.tap('tab-clients');
+  await phone.id('search').pressSequentially('NUNEZ');
+  await expect(phone.id('client-row')).toHaveText([/Marta Núñez.*Lawn care · Weekly.*Overdue/]);
+  await phone.tap('client-row');
+  await phone.press('Collect all');
+  await expect(phone.id('toast')).toContainText('$90.00 from Marta Núñez');
+  await expect(phone.id('client-summary')).toContainText(/Up to date.*\$0\.00/);
+  await phone.press('Undo');
+  await expect(phone.id('client-owed')).toHaveText('$90.00');
+});
+
+test('a client’s history leaves as CSV or as a document', async ({ garden: phone }) => {
+  await phone.buyPremium();
+  await phone.openClient('Tom Becker');
+  await phone.press('Export history');
+  const download = phone.page.waitForEvent('download');
+  await phone.press('CSV');
+  expect((await download).suggestedFilename()).toBe('History-Tom-Becker-2027-01-06.csv');
+  await phone.press('Export history');
+  await phone.press('PDF');
+  await expect(phone.page.frameLocator('iframe').locator('body')).toContainText(
+    /Total collected\$360\.00.*Total owed\$120\.00/,
+  );
+});

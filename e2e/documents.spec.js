@@ -1,0 +1,87 @@
+import { readFileSync } from 'node:fs';
+import { collect, saveNote } from '@/lib/services/collecting';
+import { makeHistoryPdf, makeReceipt } from '@/lib/services/documents';
+import { saveLogo } from '@/lib/services/profile';
+import { listTaxRates } from '@/lib/services/taxRates';
+import { makeWorld } from '@/testing/world';
+import { expect, test } from './fixtures';
+
+const NAME = `Muñoz <b>& ${'Wolfeschlegelstein'.repeat(4)}`;
+const NOTE = `<script>alert(1)</script> <img src=x> &amp; "quoted"\n</td></table><h1>Second line</h1>\n${'abcdefghij'.repeat(41)}`;
+const squeezed = (text) => text.replace(/\s/g, '');
+
+async function printToPages(page, html, path) {
+  await page.setContent(html);
+  const { getDocument } = await import('pdfjs-dist/legacy/build/pdf.mjs');
+  const file = await getDocument({ data: new Uint8Array(await page.pdf({ format: 'A4', path })) }).promise;
+  const pages = [];
+  for (let number = 1; number <= file.numPages; number += 1) {
+    const { items } = await (await file.getPage(number)).getTextContent();
+    // Text that ran past the margin would be cut off on paper.
+    expect(Math.max(...items.map((item) => item.transform[4] + item.width))).toBeLessThan(556);
+    pages.push(squeezed(items.map((item) => item.str).join('')));
+  }
+  return pages;
+}
+
+for (const [language, region, receiptTitle, amounts, header, owed] of [
+  [
+    'en',
+    'US',
+    'Receipt no. 1',
+    'Subtotal €100.00 IVA 21% €21.00 Total €121.00',
+    'Due date Status',
+    'Total owed €726.00',
+  ],
+  [
+    'es',
+    'ES',
+    'Recibo n.º 1',
+    'Subtotal 100,00 € IVA 21% 21,00 € Total 121,00 €',
+    'Vencimiento Estado',
+    'Total adeudado 726,00 €',
+  ],
+]) {
+  test(`a receipt and three years of history print whole in ${language}`, async ({ page }, testInfo) => {
+    const world = await makeWorld({
+      language,
+      region,
+      currency: 'EUR',
+      name: 'Hoja <Verde>',
+      tax: { name: 'IVA', percent: 21, inclusive: false },
+    });
+    const { app } = world;
+    const [{ id: taxRateId }] = await listTaxRates(app);
+    await saveLogo(app, `data:image/png;base64,${readFileSync('assets/icon.png', 'base64')}`);
+    const client = await world.add(
+      { name: NAME, amount: 10000, taxRateId, frequency: 'daily', startDate: '2024-01-06' },
+      { paidUpTo: '2026-12-30' },
+    );
+    const { id } = await world.on('2026-12-31');
+    await collect(app, [id]);
+    await saveNote(app, id, NOTE);
+
+    const receipt = await printToPages(
+      page,
+      (await makeReceipt(app, id)).html,
+      testInfo.outputPath('receipt.pdf'),
+    );
+    expect(receipt).toHaveLength(1);
+    for (const text of [receiptTitle, 'Hoja <Verde>', NAME, NOTE, amounts])
+      expect(receipt[0]).toContain(squeezed(text));
+
+    const history = await printToPages(
+      page,
+      (await makeHistoryPdf(app, client.id)).html,
+      testInfo.outputPath('history.pdf'),
+    );
+    expect(history.length).toBeGreaterThan(20);
+    for (const text of history) {
+      expect(text).toContain(squeezed(header));
+      expect(text.match(/100[.,]00/g).length).toBe(text.match(/121[.,]00/g).length);
+    }
+    expect(history.join('').match(/100[.,]00/g)).toHaveLength((await world.charges()).length);
+    for (const text of [NOTE, owed])
+      expect(history.some((pageText) => pageText.includes(squeezed(text)))).toBe(true);
+  });
+}

@@ -1,0 +1,112 @@
+import { expect } from '@playwright/test';
+import { translatorFor } from '@/lib/i18n/translator';
+
+/** Visits every screen and sheet with the garden round, calling `look` with a name at each. */
+export async function tour(phone, backup, language, look) {
+  const t = translatorFor(language);
+  async function see(name, shown) {
+    await expect(shown.first()).toBeVisible();
+    // A sheet is still sliding up when it first shows.
+    await phone.page.waitForTimeout(450);
+    await look(name);
+  }
+  async function seeSheet(name) {
+    await see(name, phone.page.getByRole('dialog'));
+    await phone.press(t('common.cancel'));
+  }
+  const openRow = async (text) =>
+    (await phone.scrollTo(phone.rows(text))).getByRole('button').first().click();
+
+  await phone.open();
+  await see('onboarding', phone.id('onboarding-finish'));
+  await phone.tap('onboarding-finish');
+  await see('dashboard-empty', phone.id('card-overdue'));
+  await phone.tap('tab-reports');
+  await see('reports-free', phone.text(t('paywall.unlock')));
+  await phone.openSetting('settings-data');
+  await phone.pickFile('data-restore', backup);
+  await see('restore', phone.id('confirm'));
+  await phone.tap('confirm');
+  await expect(phone.id('toast')).toBeVisible();
+  await phone.download('data-export');
+  await see('your-data', phone.id('data-share-csv'));
+  await phone.open();
+  await phone.tap('card-month');
+  await see('paywall', phone.id('paywall-buy'));
+  await phone.back();
+  await phone.buyPremium();
+  await phone.open();
+  await see('dashboard', phone.id('card-month'));
+
+  await phone.tap('card-overdue');
+  await see('overdue', phone.id('list-total'));
+  await phone.page.getByRole('switch').click();
+  await phone.scrollTo(phone.id('late-client'));
+  await see('overdue-by-client', phone.id('late-client'));
+  await phone.page.getByRole('switch').click();
+  await phone.press(t('lists.select'));
+  await (await phone.scrollTo(phone.button(t('lists.selectGroup')))).click();
+  await see('selecting', phone.id('collect-selected'));
+  await phone.press(t('lists.stopSelecting'));
+  for (const kind of ['pending', 'week', 'month', 'overdue']) {
+    await phone.tap(`list-${kind}`);
+    if (kind !== 'overdue') await see(kind, phone.id('list-total'));
+  }
+  await openRow('Luis Ortega');
+  await see('charge', phone.id('charge-summary'));
+  await phone.press(t('charges.partPayment'));
+  await phone.id('payment-amount').fill('25');
+  await seeSheet('part-payment');
+  await phone.press(t('remind.title'));
+  await seeSheet('reminder');
+  await phone.press(t('charges.adjust'));
+  await seeSheet('adjust');
+  await phone.tap('charge-collect');
+  await see('charge-collected', phone.id('toast'));
+  await phone.tap('charge-receipt');
+  await see('receipt', phone.id('document-share'));
+
+  await phone.open();
+  await phone.tap('tab-clients');
+  await see('clients', phone.id('client-row'));
+  await (await phone.scrollTo(phone.id('client-row').filter({ hasText: 'Luis Ortega' }))).click();
+  await see('client', phone.id('client-summary'));
+  await phone.tap('payment-record');
+  await phone.id('payment-amount').fill('150');
+  await seeSheet('record-payment');
+  await phone.tap('client-edit');
+  await phone.press(t('clients.delete'));
+  await seeSheet('delete-client');
+  await phone.back();
+  await phone.back();
+  await phone.tap('client-add');
+  await phone.tap('client-service');
+  await seeSheet('service-picker');
+  await phone.fillClient({
+    name: 'Ana Ruiz',
+    amount: '100',
+    frequency: 'monthly',
+    day: 31,
+    start: '2026-11-01',
+  });
+  await see('client-form', phone.id('past-charges'));
+  await phone.back();
+
+  await phone.tap('tab-reports');
+  await see('reports', phone.id('income-chart'));
+  await phone.tap('tab-settings');
+  await see('settings', phone.id('settings-service-types'));
+  await phone.button(t('taxes.title')).click();
+  await phone.press('8%');
+  await seeSheet('tax-rate');
+  await see('tax-rates', phone.button('8%'));
+  await phone.back();
+  await phone.tap('settings-service-types');
+  await see('service-types', phone.id('service-row'));
+  await phone.tap('service-add');
+  await seeSheet('new-service-type');
+  await phone.tap('service-row');
+  await see('service-type', phone.id('service-delete'));
+  await phone.tap('service-delete');
+  await seeSheet('delete-service-type');
+}

@@ -1,0 +1,105 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { gardenRound } from '@/testing/books';
+import { connect } from '@/testing/sqlite';
+import { makeWorld } from '@/testing/world';
+import { MIGRATIONS } from '../migrations';
+import { isDamaged, openDatabase } from '../open';
+import { charges, taxRates } from '../tables';
+
+const fixture = (name) => readFileSync(`testing/fixtures/${name}`);
+const makeSafetyCopy = async () => undefined;
+
+test('there is a fixture for every database version', () => {
+  expect(readdirSync('testing/fixtures').filter((name) => name.endsWith('.db'))).toEqual(
+    MIGRATIONS.map((_, index) => `database-v${index + 1}.db`),
+  );
+});
+
+test.each([
+  ['database-v1.db', () => makeWorld({ bytes: fixture('database-v1.db'), setUp: false })],
+  [
+    'backup-v1.json',
+    async () => {
+      const world = await makeWorld({ setUp: false });
+      await world.restoreText(fixture('backup-v1.json'));
+      return world;
+    },
+  ],
+])('%s opens whole', async (_, open) => {
+  const {
+    exportedAt: _at,
+    entitlement: _plan,
+    version: _version,
+    ...stored
+  } = JSON.parse(fixture('backup-v1.json'));
+  expect(JSON.parse(await (await open()).exportText())).toMatchObject(stored);
+});
+
+test('a migration runs after a safety copy, and a failed one changes nothing', async () => {
+  const connection = await connect(fixture('database-v1.db'));
+  const before = connection.dump();
+  const copies = [];
+  const migrate = (last) =>
+    openDatabase(connection, {
+      makeSafetyCopy: async () => void copies.push(connection.dump()),
+      migrations: [...MIGRATIONS, 'ALTER TABLE clients ADD COLUMN extra TEXT', last],
+    });
+
+  await expect(migrate('SELECT * FROM nowhere')).rejects.toThrow('nowhere');
+  expect(connection.dump()).toEqual(before);
+  await migrate('SELECT 1');
+  expect(connection.dump().clients[0]).toHaveProperty('extra');
+  expect(copies).toEqual([before, before]);
+});
+
+test.each([
+  ['newer', (bytes) => bytes.writeUInt32BE(99, 60)],
+  ['damaged', (bytes) => bytes.fill(7, 0, 100)],
+  ['damaged', (bytes) => bytes.writeUInt32BE(0, 60)],
+])('a %s file is refused and left as it is', async (reason, spoil) => {
+  const bytes = fixture('database-v1.db');
+  spoil(bytes);
+  const connection = await connect(new Uint8Array(bytes));
+  const statements = [];
+  connection.onStatement = (source) => statements.push(source.trim().split(' ')[0]);
+  await expect(openDatabase(connection, { makeSafetyCopy })).rejects.toMatchObject({ reason });
+  expect(statements).toEqual(['SELECT']);
+});
+
+test('damage deep in the file is told apart from a sound one', async () => {
+  const bytes = fixture('database-v1.db');
+  const check = async () =>
+    isDamaged(await openDatabase(await connect(new Uint8Array(bytes)), { makeSafetyCopy }));
+  expect(await check()).toBe(false);
+  bytes.fill(7, bytes.length - 4096);
+  expect(await check()).toBe(true);
+});
+
+test.each([
+  [
+    'a second charge in one week',
+    { id: 'twin', scheduledFor: '2027-01-10', scheduledFrequency: 'biweekly' },
+    'UNIQUE',
+  ],
+  ['a total that does not add up', { total: 1 }, 'CHECK'],
+  ['a collected charge with no date', { status: 'collected' }, 'CHECK'],
+  ['a charge without its client', { clientId: 'nobody' }, 'FOREIGN KEY'],
+])('the schema refuses %s', async (_, fields, message) => {
+  const world = await gardenRound();
+  const charge = await world.on('2027-01-07');
+  await expect(world.app.db.write((sql) => charges.save(sql, [{ ...charge, ...fields }]))).rejects.toThrow(
+    message,
+  );
+});
+
+test('every percent comes back exactly as it was stored', async () => {
+  const { db } = (await makeWorld()).app;
+  const rates = Array.from({ length: 100_001 }, (_, index) => ({
+    id: String(index),
+    name: 'Tax',
+    percent: index / 1000,
+    inclusive: false,
+  }));
+  await db.write((sql) => taxRates.save(sql, rates));
+  expect((await db.read(taxRates.list)).filter(({ id, percent }) => percent !== id / 1000)).toEqual([]);
+});

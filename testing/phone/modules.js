@@ -1,0 +1,76 @@
+import { connect } from '../sqlite';
+import { device } from './device';
+import { File } from './fileSystem';
+
+// The smaller Expo modules. Each throws wherever a phone would misbehave.
+
+export const sqlite = {
+  defaultDatabaseDirectory: '/documents/SQLite',
+  async openDatabaseAsync(name) {
+    if (!device.databases.has(name))
+      device.databases.set(name, await connect(device.files.get(`file:///documents/SQLite/${name}`)));
+    return device.databases.get(name);
+  },
+};
+
+export const print = {
+  async printToFileAsync(options) {
+    if (device.printFails) throw new Error('Printing failed');
+    if (/src="(?!data:)/.test(options.html)) throw new Error('iOS loads only inlined images');
+    if (!options.margins || !options.html.includes('@page'))
+      throw new Error('Each system needs its own margins');
+    device.printed.push(options);
+    const file = new File(`file:///cache/Print/${device.printed.length}-random.pdf`);
+    file.write(`%PDF ${options.html}`);
+    return { uri: file.uri };
+  },
+};
+
+const TYPES = {
+  pdf: 'application/pdf com.adobe.pdf',
+  json: 'application/json public.json',
+  csv: 'text/csv public.comma-separated-values-text',
+  db: 'application/octet-stream public.data',
+};
+
+export const sharing = {
+  async shareAsync(uri, { mimeType, UTI }) {
+    const file = new File(uri);
+    if (TYPES[uri.split('.').at(-1)] !== `${mimeType} ${UTI}`)
+      throw new Error('The types must match the extension');
+    device.shared.push({ name: file.name, text: Buffer.from(await file.bytes()).toString() });
+  },
+};
+
+export const imagePicker = {
+  launchImageLibraryAsync: async () =>
+    device.picture
+      ? { canceled: false, assets: [{ uri: 'file:///picked.heic' }] }
+      : { canceled: true, assets: null },
+};
+
+function imageOf({ width, height }) {
+  return {
+    // Like the real one, it enlarges, and stretches when given both sides.
+    resize: (to) =>
+      imageOf({
+        width: to.width ?? (width * to.height) / height,
+        height: to.height ?? (height * to.width) / width,
+      }),
+    renderAsync: async () => ({
+      width,
+      height,
+      saveAsync: async ({ format }) => ({ base64: btoa(`${format} ${width}x${height}`) }),
+    }),
+  };
+}
+
+export const imageManipulator = {
+  SaveFormat: { PNG: 'png' },
+  ImageManipulator: { manipulate: () => imageOf(device.picture) },
+};
+
+export const linking = {
+  openURL: async (url) => void device.opened.push(url),
+  openSettings: async () => void device.opened.push('settings'),
+};

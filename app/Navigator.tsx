@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { layout } from '@/components/ui/Layout';
 import type { Routes } from '@/hooks/navigation';
@@ -13,6 +14,7 @@ import { ClientFormScreen } from './clients/ClientFormScreen';
 import { ClientScreen } from './clients/ClientScreen';
 import { DocumentScreen } from './documents/DocumentScreen';
 import { OnboardingScreen } from './onboarding/OnboardingScreen';
+import { inScene } from './Scene';
 import { PaywallScreen } from './settings/PaywallScreen';
 import { ServiceTypeScreen } from './settings/ServiceTypeScreen';
 import { ServiceTypesScreen } from './settings/ServiceTypesScreen';
@@ -48,9 +50,12 @@ export function Navigator() {
       onReady={() => setMounted(true)}
     >
       <Stack.Navigator
+        screenLayout={inScene}
         screenOptions={{
           headerShown: false,
           cardStyle: layout.fill,
+          // In a browser, Scene hides what is covered.
+          ...(Platform.OS === 'web' && { detachPreviousScreen: false }),
           ...(reducedMotion && { animation: 'none' }),
         }}
       >

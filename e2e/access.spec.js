@@ -5,7 +5,8 @@ import { tour } from './tour';
 
 /** Runs in the page. Names each control that is too small, and each text that is cut off. */
 function layoutFaults() {
-  const shown = (element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]');
+  const shown = (element) =>
+    element.checkVisibility({ visibilityProperty: true }) && !element.closest('[aria-hidden="true"]');
   const name = (element) => (element.getAttribute('aria-label') ?? element.textContent).slice(0, 40);
   const controls = [
     ...document.querySelectorAll(

@@ -18,7 +18,9 @@ async function printToPages(page, html, path) {
   for (let number = 1; number <= file.numPages; number += 1) {
     const { items } = await (await file.getPage(number)).getTextContent();
     // Text that ran past the margin would be cut off on paper.
-    expect(Math.max(...items.map((item) => item.transform[4] + item.width))).toBeLessThan(556);
+    expect(
+      Math.max(...items.filter((item) => item.str.trim()).map((item) => item.transform[4] + item.width)),
+    ).toBeLessThan(556);
     pages.push(squeezed(items.map((item) => item.str).join('')));
   }
   return pages;

@@ -85,7 +85,7 @@ test(`killed ${KILLS} times during writes, every confirmed payment is there and 
     await readyToPay();
     const kill = await killer();
     // Kills are spread from the start of the transaction to just after its commit.
-    await phone.page.exposeFunction('onWrite', () => setTimeout(kill, (round * 150) / KILLS));
+    await phone.page.exposeFunction('onWrite', () => setTimeout(kill, (round * 300) / KILLS));
     await phone.page.evaluate(() => {
       const post = Worker.prototype.postMessage;
       Worker.prototype.postMessage = function (message) {
@@ -95,5 +95,5 @@ test(`killed ${KILLS} times during writes, every confirmed payment is there and 
     });
     await Promise.all([context.waitForEvent('close'), phone.tap('payment-save').catch(() => undefined)]);
   }
-  console.log(`${cutShort} of ${KILLS} kills came before the commit.`);
+  console.log(`${cutShort} of ${KILLS} kills came before the commit, the rest after it.`);
 });

@@ -17,10 +17,7 @@ export function ServiceTypesScreen({ navigation }: ScreenProps<'ServiceTypes'>) 
   const types = useRead(readServiceTypeRows);
   const open = (id: string) => navigation.navigate('ServiceType', { id });
 
-  async function add() {
-    const type = await editServiceType();
-    if (type && types?.some(({ id }) => id === type.id)) open(type.id);
-  }
+  const add = () => editServiceType({ onOpenExisting: (type) => open(type.id) });
 
   return (
     <Screen

@@ -1,6 +1,6 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { Platform, StyleSheet, View } from 'react-native';
-import { enableScreens } from 'react-native-screens';
+import { StyleSheet, View } from 'react-native';
+
 import { Icon } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -8,13 +8,11 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SIZE } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 import { useLocale } from '@/hooks/useLocale';
+import { inScene } from '../Scene';
 import { ClientsScreen } from './ClientsScreen';
 import { DashboardScreen } from './DashboardScreen';
 import { ReportsScreen } from './ReportsScreen';
 import { SettingsScreen } from './SettingsScreen';
-
-// Off by default in a browser, where the keyboard could then reach the tabs that are out of view.
-if (Platform.OS === 'web') enableScreens();
 
 const TABS = [
   { name: 'dashboard', icon: 'home', component: DashboardScreen },
@@ -61,7 +59,11 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
 export function Tabs() {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={inScene}
+    >
       {TABS.map(({ name, component }) => (
         <Tab.Screen key={name} name={name} component={component} />
       ))}

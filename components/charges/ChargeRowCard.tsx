@@ -67,9 +67,9 @@ function Card({ row, context, selected, leaving, onPress, onCollect }: ChargeRow
             style={[layout.fill, layout.row, styles.main, collectable && styles.beforeButton]}
           >
             <View style={layout.fill}>
-              <Text numberOfLines={cramped ? undefined : 2}>{title}</Text>
+              <Text>{title}</Text>
               {detail !== '' && (
-                <Text variant="small" numberOfLines={cramped ? 3 : 2}>
+                <Text variant="small" numberOfLines={context === 'ofClient' ? 3 : undefined}>
                   {detail}
                 </Text>
               )}

@@ -17,7 +17,7 @@ export function ServiceSelect({ types, value, onChange }: ServiceSelectProps) {
   const created = useRef<ServiceType>(null);
 
   async function create(name: string, choose: (id: string) => void) {
-    const type = await editServiceType({ name, useExisting: true });
+    const type = await editServiceType({ name });
     if (!type) return;
     created.current = type;
     choose(type.id);

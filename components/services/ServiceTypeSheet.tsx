@@ -22,14 +22,14 @@ import {
 interface EditRequest {
   saved?: ServiceType;
   name?: string;
-  /** From a picker: a name that exists chooses that type. */
-  useExisting?: boolean;
+  /** Offered when the name exists. Without it, as in a picker, that type is simply the result. */
+  onOpenExisting?: (type: ServiceType) => void;
 }
 
 function ServiceTypeSheet({
   saved,
   name: typedName = '',
-  useExisting,
+  onOpenExisting,
   close,
 }: EditRequest & { close: Close<ServiceType> }) {
   const { t, decimals, typedAmount, money, currency } = useLocale();
@@ -62,7 +62,7 @@ function ServiceTypeSheet({
     const id = saved?.id ?? null;
     const { namesake, onOldAmount } = await reviewServiceType(app, id, input);
     if (namesake && saved) return merge(app, saved, namesake);
-    if (namesake) return useExisting ? close(namesake) : setExisting(namesake);
+    if (namesake) return onOpenExisting ? setExisting(namesake) : close(namesake);
     const answer =
       onOldAmount.length === 0
         ? 'keep'
@@ -98,7 +98,10 @@ function ServiceTypeSheet({
           compact
           kind="second"
           label={t('services.open', { name: existing.name })}
-          onPress={() => close(existing)}
+          onPress={() => {
+            close();
+            onOpenExisting?.(existing);
+          }}
         />
       )}
       <Field

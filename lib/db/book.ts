@@ -17,15 +17,27 @@ export async function readBook(sql: Sql, source: 'current' | 'kept', onCharges?:
   };
 }
 
+/** Building each index once at the end is several times faster than keeping it up to date row by row. */
+async function withoutChargeIndexes(sql: Sql, work: () => Promise<void>): Promise<void> {
+  const indexes = await sql.all<{ name: string; sql: string }>(
+    `SELECT name, sql FROM sqlite_schema WHERE type = 'index' AND tbl_name = 'charges' AND sql IS NOT NULL`,
+  );
+  await sql.script(indexes.map(({ name }) => `DROP INDEX ${name};`).join(''));
+  await work();
+  await sql.script(indexes.map((index) => `${index.sql};`).join(''));
+}
+
 /** Swaps in another book. The old one becomes the kept copy in the same transaction, so neither can be lost. */
 export async function replaceBook(sql: Sql, book: Book, onCharges?: OnRows): Promise<void> {
-  for (const table of [charges, clients, profiles, serviceTypes, taxRates, logos])
-    await table.moveToKeptCopy(sql);
-  await taxRates.save(sql, book.taxRates);
-  await serviceTypes.save(sql, book.serviceTypes);
-  await profiles.save(sql, [book.profile]);
-  await clients.save(sql, book.clients);
-  await charges.save(sql, book.charges, onCharges);
+  await withoutChargeIndexes(sql, async () => {
+    for (const table of [charges, clients, profiles, serviceTypes, taxRates, logos])
+      await table.moveToKeptCopy(sql);
+    await taxRates.save(sql, book.taxRates);
+    await serviceTypes.save(sql, book.serviceTypes);
+    await profiles.save(sql, [book.profile]);
+    await clients.save(sql, book.clients);
+    await charges.save(sql, book.charges, onCharges);
+  });
   await setLogo(sql, book.logo);
   const { nextReceiptNumber } = await getAppState(sql);
   await updateAppState(sql, { nextReceiptNumber: Math.max(nextReceiptNumber, book.nextReceiptNumber) });

@@ -33,9 +33,11 @@ export function repository<Entity extends object>({
   const columnList = fields.map((field) => `t.${field}`).join(', ');
   const changeable = stored.filter((field) => field !== keyColumn);
   // Not INSERT OR REPLACE, which deletes the old row and cascades to a client's charges.
+  // Rows become JSONB first, or `->>` would parse each one again for every column.
   const upsert = `
+    WITH batch AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
     INSERT INTO ${name} (${stored.join(', ')})
-    SELECT ${stored.map((_, index) => `value ->> ${index}`).join(', ')} FROM json_each(?) WHERE true
+    SELECT ${stored.map((_, index) => `value ->> ${index}`).join(', ')} FROM batch WHERE true
     ON CONFLICT (${keyColumn}) DO UPDATE SET ${changeable.map((field) => `${field} = excluded.${field}`).join(', ')}`;
 
   function encode(entity: Entity): unknown[] {

@@ -55,7 +55,7 @@ function withNote(charge: Charge, note: string): Charge {
 interface PaymentRequest {
   clientId: string;
   schedule: Schedule;
-  /** Every open charge of the client, and any other that holds a period from today on. */
+  /** Every open charge of the client, and any other that holds a period still to be filled. */
   charges: readonly Charge[];
   amount: number;
   at: Date;

@@ -55,8 +55,14 @@ export function billingDays(schedule: Schedule, range: DayRange, isFree: IsFree 
   return days;
 }
 
-export function firstUnfilledDay(schedule: Schedule): Day {
+function firstUnfilledDay(schedule: Schedule): Day {
   return later(calendar(schedule.filledThrough).next, later(schedule.billFrom, schedule.startDate));
+}
+
+/** The first day whose charges can stand in the way of those still to come. */
+export function fillWindow(schedule: Schedule): Day {
+  const first = firstUnfilledDay(schedule);
+  return schedule.frequency === 'biweekly' ? lookBackFrom(first) : first;
 }
 
 /** The days, up to `to`, that will get a charge and have none yet. */

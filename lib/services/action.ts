@@ -4,7 +4,7 @@ import { getAppState, updateAppState } from '@/lib/db/singletons';
 import { planCharges } from '@/lib/rules/chargePlan';
 import { mergeChanges } from '@/lib/rules/charges';
 import type { Day } from '@/lib/rules/days';
-import { firstUnfilledDay, horizonOf } from '@/lib/rules/schedule';
+import { fillWindow, horizonOf } from '@/lib/rules/schedule';
 import { type App, todayOf } from './app';
 import { loadSchedules } from './schedules';
 
@@ -12,7 +12,7 @@ import { loadSchedules } from './schedules';
 export async function catchUp(app: App, sql: Sql, today: Day): Promise<void> {
   await alignStatuses(sql, today);
   const horizons = [horizonOf('monthly', today), horizonOf('daily', today)] as const;
-  const behind = await loadSchedules(sql, await clientsNotFilledThrough(sql, ...horizons), firstUnfilledDay);
+  const behind = await loadSchedules(sql, await clientsNotFilledThrough(sql, ...horizons), fillWindow);
   const plans = behind.map(({ client, schedule, charges }) =>
     planCharges({ clientId: client.id, before: schedule, terms: schedule, charges, today, newId: app.newId }),
   );

@@ -10,7 +10,7 @@ import { readPaidDay } from '@/lib/rules/inputs';
 import { type Tally, tallyOf } from '@/lib/rules/money';
 import { FREE_CLIENT_LIMIT } from '@/lib/rules/plans';
 import { found, Refusal } from '@/lib/rules/refusal';
-import { nextDueDates } from '@/lib/rules/schedule';
+import { lookBackFrom, nextDueDates } from '@/lib/rules/schedule';
 import { act } from './action';
 import { type App, todayOf } from './app';
 import { draftKey } from './drafts';
@@ -36,7 +36,7 @@ async function plannerFor(
     tax: input.taxRateId === null ? null : found(await taxRates.get(sql, input.taxRateId)),
   };
   const from = saved && input.startDate < saved.startDate ? earlier(input.startDate, today) : today;
-  const [current] = await loadSchedules(sql, saved ? [saved] : [], () => from);
+  const [current] = await loadSchedules(sql, saved ? [saved] : [], () => lookBackFrom(from));
   const before = current?.schedule ?? null;
   return {
     repricing: before !== null && changesPrice(before, terms),

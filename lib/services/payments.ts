@@ -7,6 +7,7 @@ import { readNote, readPaidDay } from '@/lib/rules/inputs';
 import { MAX_PAYMENT, MAX_TOTAL } from '@/lib/rules/money';
 import { payPartOf, planPayment } from '@/lib/rules/payments';
 import { found, Refusal } from '@/lib/rules/refusal';
+import { fillWindow } from '@/lib/rules/schedule';
 import { checkAmount } from '@/lib/rules/typedNumbers';
 import { act } from './action';
 import type { Entry } from './adjusting';
@@ -32,7 +33,7 @@ export async function correctDatePaid(app: App, id: string, day: Day): Promise<v
 }
 
 async function planFor(app: App, sql: Sql, today: Day, clientId: string, entry: Entry) {
-  const [scheduled] = await loadSchedules(sql, [found(await clients.get(sql, clientId))], () => today);
+  const [scheduled] = await loadSchedules(sql, [found(await clients.get(sql, clientId))], fillWindow);
   const { schedule, charges: nearby } = found(scheduled);
   const open = await openChargesOf(sql, clientId, today, LAST_DAY);
   const plan = planPayment({

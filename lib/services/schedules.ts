@@ -15,7 +15,7 @@ export interface ScheduledClient {
   charges: Charge[];
 }
 
-/** Each client's schedule, with the charges that matter when planning from the day that `from` gives. */
+/** Each client's schedule, with the charges that are due, or hold a period, from the day that `from` gives. */
 export async function loadSchedules(
   sql: Sql,
   list: readonly Client[],
@@ -29,7 +29,7 @@ export async function loadSchedules(
   }));
   const charges = await chargesInWindows(
     sql,
-    scheduled.map(({ client, schedule }) => [client.id, lookBackFrom(from(schedule))]),
+    scheduled.map(({ client, schedule }) => [client.id, from(schedule)]),
   );
   return scheduled.map((entry) => ({ ...entry, charges: charges.get(entry.client.id) ?? [] }));
 }
@@ -42,15 +42,16 @@ export async function repriceClients(
   list: readonly Client[],
   change: { amount: number } | { taxRateId: string | null; tax: Tax | null },
 ): Promise<void> {
-  const plans = (await loadSchedules(sql, list, () => today)).map(({ client, schedule, charges }) =>
-    planCharges({
-      clientId: client.id,
-      before: schedule,
-      terms: { ...schedule, ...change },
-      charges,
-      today,
-      newId: app.newId,
-    }),
+  const plans = (await loadSchedules(sql, list, () => lookBackFrom(today))).map(
+    ({ client, schedule, charges }) =>
+      planCharges({
+        clientId: client.id,
+        before: schedule,
+        terms: { ...schedule, ...change },
+        charges,
+        today,
+        newId: app.newId,
+      }),
   );
   const updatedAt = app.now().toISOString();
   await clients.save(

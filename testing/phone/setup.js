@@ -25,6 +25,8 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 jest.mock('@/components/documents/PdfPages', () => ({ __esModule: true, default: 'PdfPages' }));
 
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+
 // Jest has no layout, so lists are told that the screen is tall enough for every row.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const size = (height) => () => ({ x: 0, y: 0, width: 400, height });
@@ -39,6 +41,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 beforeEach(() => {
   resetDevice();
+  jest.clearAllMocks();
   // Only the date is set. Timers stay real.
   const real = [
     'setTimeout',

@@ -4,7 +4,7 @@ import { tallySlices } from '@/lib/db/queries/slices';
 import { type ClientFilter, LIST_KINDS, type ListKind, type Slice, slicesOf } from '@/lib/rules/chargeLists';
 import { calendar, type Day } from '@/lib/rules/days';
 import { sumTallies, type Tally, totalOf } from '@/lib/rules/money';
-import { firstUnfilledDay, projectedTotal } from '@/lib/rules/schedule';
+import { fillWindow, projectedTotal } from '@/lib/rules/schedule';
 import type { App } from '../app';
 import { isPremium } from '../premium';
 import { loadSchedules } from '../schedules';
@@ -39,11 +39,7 @@ export async function readFigures(app: App, sql: Sql, today: Day): Promise<Figur
 /** What clients will add to the month of `day` beyond the charges made so far. In this month, only daily ones can. */
 export async function readProjection(sql: Sql, day: Day, filter: ClientFilter = {}): Promise<number> {
   const { month } = calendar(day);
-  const unfilled = await loadSchedules(
-    sql,
-    await clientsForProjection(sql, month.to, filter),
-    firstUnfilledDay,
-  );
+  const unfilled = await loadSchedules(sql, await clientsForProjection(sql, month.to, filter), fillWindow);
   return totalOf(
     unfilled.map(({ schedule, charges }) => ({ total: projectedTotal(schedule, charges, month) })),
   );

@@ -84,16 +84,19 @@ test(`killed ${KILLS} times during writes, every confirmed payment is there and 
 
     await readyToPay();
     const kill = await killer();
-    // Kills are spread from the start of the transaction to just after its commit.
-    await phone.page.exposeFunction('onWrite', () => setTimeout(kill, (round * 300) / KILLS));
-    await phone.page.evaluate(() => {
-      const post = Worker.prototype.postMessage;
-      Worker.prototype.postMessage = function (message) {
-        if (message.data?.source === 'BEGIN IMMEDIATE') window.onWrite();
-        post.call(this, message);
-      };
-    });
+    // Half of the kills come as the transaction starts, and half around its commit.
+    await phone.page.exposeFunction('onWrite', () => setTimeout(kill, (round * 7) % 40));
+    await phone.page.evaluate(
+      (statement) => {
+        const post = Worker.prototype.postMessage;
+        Worker.prototype.postMessage = function (message) {
+          if (message.data?.source === statement) window.onWrite();
+          post.call(this, message);
+        };
+      },
+      round % 2 ? 'COMMIT' : 'BEGIN IMMEDIATE',
+    );
     await Promise.all([context.waitForEvent('close'), phone.tap('payment-save').catch(() => undefined)]);
   }
-  console.log(`${cutShort} of ${KILLS} kills came before the commit, the rest after it.`);
+  console.log(`${cutShort} of ${KILLS} kills came before the payment was committed.`);
 });

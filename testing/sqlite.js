@@ -34,8 +34,7 @@ export async function connect(bytes) {
       connection.onStatement?.(source, params);
       return connection.all(source, params);
     },
-    runAsync: (source, params) => connection.getAllAsync(source, params),
-    closeAsync: async () => undefined,
+
     /** The database file. sql.js reopens the connection to give it, which resets its settings. */
     bytes() {
       const file = raw.export();

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { restoreFromFile } from '@/components/data/restoreFromFile';
 import { currencyChoice, LANGUAGE_OPTIONS } from '@/components/settings/choices';
 import { pick } from '@/components/sheets/Picker';
-import { useSheetForm } from '@/components/sheets/useSheetForm';
+import { useShortForm } from '@/hooks/useShortForm';
 import { TaxFields, taxRules, typedTax } from '@/components/taxes/TaxFields';
 import { Button } from '@/components/ui/Button';
 import { Block } from '@/components/ui/Card';
@@ -30,7 +30,7 @@ export function OnboardingScreen() {
   const adopt = (choice: Partial<LocaleChoice>) =>
     useSession.setState({ locale: localeFor({ ...locale, ...choice }) });
 
-  const { errors, submit } = useSheetForm<Partial<Tax> & { business: string }>({
+  const { errors, submit } = useShortForm<Partial<Tax> & { business: string }>({
     business: () => readLine(name, TEXT_LIMITS.name),
     ...(taxed && taxRules(typed)),
   });

@@ -1,6 +1,5 @@
 import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { joined } from '@/components/charges/rowText';
 import { renderClient } from '@/components/clients/ClientCard';
 import { FirstClientPrompt } from '@/components/clients/FirstClientPrompt';
 import { Select } from '@/components/sheets/Picker';
@@ -18,6 +17,7 @@ import { useColors } from '@/hooks/useColors';
 import { useLocale } from '@/hooks/useLocale';
 import { usePagedRead } from '@/hooks/useRead';
 import { useServiceFilter } from '@/hooks/useServiceFilter';
+import { joined } from '@/lib/i18n/phrases';
 import { readClients } from '@/lib/services/reads/clients';
 
 const MOST_CHIPS = 8;

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useCallback } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 import { LateClientCard } from '@/components/clients/LateClientCard';
 import { Button } from '@/components/ui/Button';
@@ -37,57 +37,55 @@ type Item = { id: string; group: ShownGroup; row?: ChargeRow } | LateClient;
 
 const typeOf = (item: Item) => ('group' in item ? (item.row ? 'row' : 'caption') : 'client');
 
-export function ChargeGroups({
-  groups,
-  clients = [],
-  header,
-  empty,
-  loadMore,
-  selection,
-}: ChargeGroupsProps) {
+function itemsOf(group: ShownGroup): Item[] {
+  const rows = group.rows.map((row) => ({ id: row.id, group, row }));
+  return rows.length === 0 ? [] : [{ id: `group:${group.title}`, group }, ...rows];
+}
+
+export function ChargeGroups({ groups, clients, header, empty, loadMore, selection }: ChargeGroupsProps) {
   const { t, money } = useLocale();
   const navigator = useNavigator();
-  const grouped = groups.flatMap((group): Item[] =>
-    group.rows.length === 0
-      ? []
-      : [{ id: `group:${group.title}`, group }, ...group.rows.map((row) => ({ id: row.id, group, row }))],
-  );
-  const items = [...grouped, ...clients];
+  const items = useMemo(() => [...groups.flatMap(itemsOf), ...(clients ?? [])], [groups, clients]);
   const { shown, leavingIds, onCollect } = useCollectRow(items);
   const open = useCallback(({ id }: ChargeRow) => navigator.navigate('Charge', { id }), [navigator]);
 
-  function renderItem({ item }: { item: Item }) {
-    if (!('group' in item)) return <LateClientCard collectable {...item} />;
-    const { group, row } = item;
-    if (row) {
-      const selected = selection?.chosen && isOpen(row) ? selection.chosen.has(row.id) : undefined;
-      const onPress = selection && selected !== undefined ? selection.toggle : open;
+  const { chosen, toggle } = selection ?? {};
+  // Stable, so that new figures in the header redraw no cell.
+  const renderItem = useCallback(
+    ({ item }: { item: Item }) => {
+      if (!('group' in item)) return <LateClientCard collectable {...item} />;
+      const { group, row } = item;
+      if (row) {
+        const selected = chosen && isOpen(row) ? chosen.has(row.id) : undefined;
+        const onPress = toggle && selected !== undefined ? toggle : open;
+        return (
+          <ChargeRowCard
+            row={row}
+            context={group.context}
+            selected={selected}
+            leaving={leavingIds.includes(row.id)}
+            onPress={onPress}
+            onCollect={onCollect}
+          />
+        );
+      }
+      const caption = <Caption text={group.title} aside={money(group.total)} />;
+      if (!chosen || !group.onSelectAll) return <View style={layout.spaced}>{caption}</View>;
       return (
-        <ChargeRowCard
-          row={row}
-          context={group.context}
-          selected={selected}
-          leaving={leavingIds[row.id] === 'sliding'}
-          onPress={onPress}
-          onCollect={onCollect}
-        />
+        <Spread style={layout.spaced}>
+          <View style={layout.fill}>{caption}</View>
+          <Button
+            compact
+            kind="second"
+            label={t('lists.selectGroup')}
+            spokenLabel={`${t('lists.selectGroup')}: ${group.title}`}
+            onPress={group.onSelectAll}
+          />
+        </Spread>
       );
-    }
-    const caption = <Caption text={group.title} aside={money(group.total)} />;
-    if (!selection?.chosen || !group.onSelectAll) return <View style={layout.spaced}>{caption}</View>;
-    return (
-      <Spread style={layout.spaced}>
-        <View style={layout.fill}>{caption}</View>
-        <Button
-          compact
-          kind="second"
-          label={t('lists.selectGroup')}
-          spokenLabel={`${t('lists.selectGroup')}: ${group.title}`}
-          onPress={group.onSelectAll}
-        />
-      </Spread>
-    );
-  }
+    },
+    [chosen, toggle, leavingIds, open, onCollect, t, money],
+  );
 
   return (
     <List

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { SheetBody } from '@/components/sheets/SheetBody';
-import { useSheetForm } from '@/components/sheets/useSheetForm';
+import { useShortForm } from '@/hooks/useShortForm';
 import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
 import { useLocale, useToday } from '@/hooks/useLocale';
@@ -22,7 +22,7 @@ function DaySheet({ title, label, initial, paid, save, close }: DayRequest & { c
   const { t } = useLocale();
   const today = useToday();
   const [day, setDay] = useState(initial);
-  const form = useSheetForm({ day: () => (paid ? readPaidDay : readDay)(day, today) });
+  const form = useShortForm({ day: () => (paid ? readPaidDay : readDay)(day, today) });
   const submit = form.submit((app, values) => save(app, values.day).then(() => close(true)));
   return (
     <SheetBody title={title} onCancel={close}>

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { SheetBody } from '@/components/sheets/SheetBody';
-import { useSheetForm } from '@/components/sheets/useSheetForm';
+import { useShortForm } from '@/hooks/useShortForm';
 import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
 import { Field } from '@/components/ui/Field';
@@ -43,7 +43,7 @@ function EntrySheet({
   const [day, setDay] = useState(initial?.day ?? today);
   const [note, setNote] = useState('');
   const paying = kind === 'payment';
-  const { values, errors, submit } = useSheetForm<Entry>({
+  const { values, errors, submit } = useShortForm<Entry>({
     amount: () => readAmount(amount, decimals, maxAmount),
     day: () => (day === initial?.day ? day : (paying ? readPaidDay : readDay)(day, today)),
     note: () => readNote(note),

@@ -4,10 +4,9 @@ import { Block } from '@/components/ui/Card';
 import { layout, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useLocale, useToday } from '@/hooks/useLocale';
-import { capitalised } from '@/lib/i18n/locale';
+import { capitalised, joined } from '@/lib/i18n/phrases';
 import { addDays, addMonths, calendar, type Day } from '@/lib/rules/days';
 import type { ChargeListData } from '@/lib/services/reads/chargeList';
-import { joined } from './rowText';
 
 interface ListSummaryProps {
   data: ChargeListData;

@@ -20,7 +20,13 @@ export function announceCollected(done: Undoable, clientName?: string): void {
 }
 
 export function runCollect(action: (app: App) => Promise<Undoable>, clientName?: string): Promise<boolean> {
-  return attempt(async (app) => announceCollected(await action(app), clientName));
+  return attempt(async (app) => {
+    const done = await action(app);
+    // The screen's own read is next in the queue. Drawing the toast first would hold the new figures back.
+    await app.db.read(async () => undefined);
+    await new Promise((drawn) => setTimeout(drawn, 0));
+    announceCollected(done, clientName);
+  });
 }
 
 export function runSkip(ids: readonly string[]): Promise<boolean> {

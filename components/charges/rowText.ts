@@ -1,14 +1,13 @@
 import type { Tone } from '@/constants/theme';
 import type { ChargeRow } from '@/lib/db/queries/chargeRows';
 import { statusText } from '@/lib/i18n/chargeText';
-import { capitalised, type Locale } from '@/lib/i18n/locale';
+import { type Locale } from '@/lib/i18n/locale';
+import { capitalised, joined } from '@/lib/i18n/phrases';
 import type { Group } from '@/lib/rules/chargeLists';
 import { calendar, type Day, dayOf, daysBetween } from '@/lib/rules/days';
 
 /** `byDay`: the group's caption gives the date. `ofClient`: the screen gives the client. */
 export type RowContext = 'byDay' | 'dated' | 'ofClient';
-
-export const joined = (...parts: (string | null | undefined | false)[]) => parts.filter(Boolean).join(' · ');
 
 export const lateText = ({ t }: Locale, dueDate: Day, today: Day) =>
   t('charges.daysLate', { count: daysBetween(dueDate, today) });

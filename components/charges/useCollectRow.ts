@@ -10,23 +10,26 @@ import { SLIDE_MS } from './SwipeToCollect';
 /** While a collected row slides out, the list keeps the rows that it had. The figures above move at once. */
 export function useCollectRow<Item>(items: Item[]) {
   const reducedMotion = useReducedMotion();
-  const [leavingIds, setLeavingIds] = useState<Record<string, 'saving' | 'sliding'>>({});
-  const [held, setHeld] = useState<Item[] | null>(null);
-  const busy = Object.keys(leavingIds).length > 0;
-  if (busy !== (held !== null)) setHeld(busy ? items : null);
+  // Not state: a redraw at the tap would make the write wait for it.
+  const [underWay] = useState(() => new Set<string>());
+  const [leavingIds, setLeavingIds] = useState<string[]>([]);
+  const [shown, setShown] = useState(items);
+  if (underWay.size === 0 && shown !== items) setShown(items);
 
   const onCollect = useCallback(
     async ({ id, clientName }: ChargeRow, tap?: GestureResponderEvent) => {
+      if (underWay.has(id)) return;
+      underWay.add(id);
       const renewShield = shieldTap(tap);
-      setLeavingIds((ids) => ({ [id]: 'saving', ...ids }));
       if (await runCollect((app) => collect(app, [id]), clientName)) {
-        renewShield();
-        setLeavingIds((ids) => ({ ...ids, [id]: 'sliding' }));
+        setLeavingIds((ids) => [...ids, id]);
         if (!reducedMotion) await new Promise((slid) => setTimeout(slid, SLIDE_MS));
+        renewShield();
       }
-      setLeavingIds(({ [id]: _gone, ...ids }) => ids);
+      underWay.delete(id);
+      setLeavingIds((ids) => ids.filter((other) => other !== id));
     },
-    [reducedMotion],
+    [reducedMotion, underWay],
   );
-  return { shown: held ?? items, leavingIds, onCollect };
+  return { shown, leavingIds, onCollect };
 }

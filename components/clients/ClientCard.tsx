@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { joined } from '@/components/charges/rowText';
 import { Badge } from '@/components/ui/Badge';
 import { useCardStyle } from '@/components/ui/Card';
 import { layout } from '@/components/ui/Layout';
@@ -10,6 +9,7 @@ import { useNavigator } from '@/hooks/navigation';
 import { useColors } from '@/hooks/useColors';
 import { useLocale } from '@/hooks/useLocale';
 import type { ClientRow } from '@/lib/db/queries/clientRows';
+import { joined } from '@/lib/i18n/phrases';
 import { initialsOf } from '@/lib/rules/text';
 
 const TONES = { overdue: 'overdue', upToDate: 'collected', inactive: 'muted' } as const;

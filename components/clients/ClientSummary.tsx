@@ -1,5 +1,4 @@
 import { runCollect } from '@/components/charges/chargeActions';
-import { joined } from '@/components/charges/rowText';
 import { Amount } from '@/components/ui/Amount';
 import { Button } from '@/components/ui/Button';
 import { Block } from '@/components/ui/Card';
@@ -7,6 +6,7 @@ import { Spread } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useLocale, useToday } from '@/hooks/useLocale';
 import type { Locale } from '@/lib/i18n/locale';
+import { joined } from '@/lib/i18n/phrases';
 import { type Client, EVERY_WEEKDAY } from '@/lib/rules/entities';
 import { priceOf } from '@/lib/rules/money';
 import { collectFromClient } from '@/lib/services/collecting';

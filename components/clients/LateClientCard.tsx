@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { runCollect } from '@/components/charges/chargeActions';
-import { joined, lateText } from '@/components/charges/rowText';
+import { lateText } from '@/components/charges/rowText';
 import { Amount } from '@/components/ui/Amount';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -10,6 +10,7 @@ import { LinkRow } from '@/components/ui/Rows';
 import { useNavigator } from '@/hooks/navigation';
 import { useLocale, useToday } from '@/hooks/useLocale';
 import type { LateClient } from '@/lib/db/queries/clientRows';
+import { joined } from '@/lib/i18n/phrases';
 import { collectFromClient } from '@/lib/services/collecting';
 
 export const LateClientCard = memo(function LateClientCard({

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { joined } from '@/components/charges/rowText';
 import { Amount } from '@/components/ui/Amount';
 import { Badge } from '@/components/ui/Badge';
 import { Block, Card } from '@/components/ui/Card';
@@ -10,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useNavigator } from '@/hooks/navigation';
 import { useLocale } from '@/hooks/useLocale';
 import { useRoom } from '@/hooks/useRoom';
+import { joined } from '@/lib/i18n/phrases';
 import type { ListKind } from '@/lib/rules/chargeLists';
 import type { Dashboard } from '@/lib/services/reads/dashboard';
 import type { MonthFigures } from '@/lib/services/reads/figures';

@@ -4,7 +4,7 @@ import { Line } from '@/components/charges/PriceLines';
 import { Card } from '@/components/ui/Card';
 import { useColors } from '@/hooks/useColors';
 import { useLocale } from '@/hooks/useLocale';
-import { capitalised } from '@/lib/i18n/locale';
+import { capitalised } from '@/lib/i18n/phrases';
 import type { Day } from '@/lib/rules/days';
 
 const BAR_HEIGHT = 12;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { SheetBody } from '@/components/sheets/SheetBody';
-import { useSheetForm } from '@/components/sheets/useSheetForm';
+import { useShortForm } from '@/hooks/useShortForm';
 import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
 import { Field, Labelled } from '@/components/ui/Field';
@@ -37,7 +37,7 @@ function ServiceTypeSheet({
   const [amount, setAmount] = useState(saved?.usualAmount ? typedAmount(saved.usualAmount) : '');
   const [frequency, setFrequency] = useState(saved?.usualFrequency ?? null);
   const [existing, setExisting] = useState<ServiceType | null>(null);
-  const { values, errors, submit } = useSheetForm<ServiceTypeInput>({
+  const { values, errors, submit } = useShortForm<ServiceTypeInput>({
     name: () => readName(name, TEXT_LIMITS.label),
     usualAmount: () => (amount.trim() === '' ? null : readAmount(amount, decimals)),
     usualFrequency: () => frequency,

@@ -1,6 +1,6 @@
-import { joined } from '@/components/charges/rowText';
 import type { ServiceTypeRow } from '@/lib/db/queries/clientRows';
 import type { Locale } from '@/lib/i18n/locale';
+import { joined } from '@/lib/i18n/phrases';
 
 export function serviceDetail(
   { t, money }: Locale,

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ReplaceSheet } from '@/components/sheets/ReplaceSheet';
 import { SheetBody } from '@/components/sheets/SheetBody';
-import { useSheetForm } from '@/components/sheets/useSheetForm';
+import { useShortForm } from '@/hooks/useShortForm';
 import { Button } from '@/components/ui/Button';
 import { useLocale } from '@/hooks/useLocale';
 import { ask, type Close, confirm, showSheet } from '@/lib/feedback/sheets';
@@ -45,7 +45,7 @@ function TaxRateSheet({ saved, close }: { saved?: TaxRate; close: Close<TaxRate>
   const locale = useLocale();
   const { t } = locale;
   const [typed, setTyped] = useState(() => typedTax(locale, saved));
-  const { errors, submit } = useSheetForm<Tax>(taxRules(typed));
+  const { errors, submit } = useShortForm<Tax>(taxRules(typed));
 
   async function save(app: App, tax: Tax) {
     const count = saved && !sameTax(saved, tax) ? await countTaxRateUsers(app, saved.id) : 0;

@@ -1,9 +1,9 @@
 export type SqlValue = string | number | null;
 
-/** The part of expo-sqlite's connection that the app uses. */
+/** What the app needs from SQLite. */
 export interface Connection {
   execAsync(source: string): Promise<void>;
-  runAsync(source: string, params: SqlValue[]): Promise<unknown>;
+
   getAllAsync<Row>(source: string, params: SqlValue[]): Promise<Row[]>;
 }
 
@@ -38,7 +38,7 @@ function sqlOver(connection: Connection): Sql {
       return row;
     },
     async run(source, params = []) {
-      await connection.runAsync(source, params);
+      await all(source, params);
     },
     script: (source) => connection.execAsync(source),
   };

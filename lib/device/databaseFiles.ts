@@ -4,7 +4,7 @@ import { databaseName } from './databaseNames';
 
 // expo-sqlite gives a plain path, and File wants a URI.
 const fileOf = (generation: number) =>
-  new File(`file://${defaultDatabaseDirectory}`, databaseName(generation));
+  new File(`file://${encodeURI(defaultDatabaseDirectory)}`, databaseName(generation));
 
 export function currentGeneration(): number {
   let generation = 1;

@@ -17,7 +17,7 @@ let sheetIsOpen = false;
 export const files: Files = {
   async write(file, content) {
     // Writing is not atomic, so the file gets its name only once it is whole.
-    const draft = new File(Paths.cache, `unfinished-${file.folder}`);
+    const draft = new File(Paths.cache, `unfinished-${file.name}`);
     draft.create({ overwrite: true });
     draft.write(content);
     await draft.move(fileAt(file), { overwrite: true });

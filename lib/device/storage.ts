@@ -4,10 +4,11 @@ import { openDatabase } from '@/lib/db/open';
 import { currentGeneration, readDatabaseFile, startGeneration } from './databaseFiles';
 import { databaseName, SAFETY_COPY } from './databaseNames';
 import { files } from './files';
+import { preparedConnection } from './preparedConnection';
 
 export async function openStorage(): Promise<Database> {
   const connection = await openDatabaseAsync(databaseName(currentGeneration()));
-  return openDatabase(connection, {
+  return openDatabase(preparedConnection(connection), {
     async makeSafetyCopy() {
       const copy = await openDatabaseAsync(SAFETY_COPY);
       try {

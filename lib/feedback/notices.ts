@@ -1,4 +1,5 @@
 import * as Haptics from 'expo-haptics';
+import { Keyboard } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { create } from 'zustand';
 
@@ -22,6 +23,8 @@ export const notices = {
     });
   },
   problem(text: string) {
+    // On Android the keyboard would cover the toast.
+    Keyboard.dismiss();
     buzz(Haptics.NotificationFeedbackType.Error);
     Toast.show({ type: 'error', text1: text, props: {}, visibilityTime: 8000 });
   },

@@ -3,6 +3,7 @@ import { addDays, type Day, timeOn } from '@/lib/rules/days';
 import type { Language } from '@/lib/rules/entities';
 import { plainAmount, type Tax } from '@/lib/rules/money';
 import type { Refusal } from '@/lib/rules/refusal';
+import { capitalised } from './phrases';
 import { translatorFor } from './translator';
 
 const DATE_STYLES = {
@@ -27,8 +28,6 @@ export interface LocaleChoice {
   region: string | null;
   currency: string;
 }
-
-export const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
 function build({ language, region, currency }: LocaleChoice) {
   const tag = region ? `${language}-${region}` : language;

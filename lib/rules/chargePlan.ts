@@ -69,8 +69,8 @@ export function planCharges({
       { id: revived?.id ?? newId(), clientId, dueDate, price, frequency: terms.frequency },
       today,
     );
-    const charge =
-      choices.paidUpTo && dueDate <= choices.paidUpTo ? collected(fresh, timeOn(dueDate)) : fresh;
+    const alreadyPaid = dueDate < today && dueDate <= (choices.paidUpTo ?? '');
+    const charge = alreadyPaid ? collected(fresh, timeOn(dueDate)) : fresh;
     if (revived) byId.set(revived.id, { ...charge, note: revived.note });
     else added.push(charge);
   }

@@ -29,7 +29,8 @@ export async function exportAll(app: App, onProgress?: OnProgress): Promise<Stor
 
   // Only now, so that a failed export leaves the last good one in place.
   for (const file of [...(await app.files.list('exports')), ...(await app.files.list('documents'))]) {
-    if (file.name !== backup.name && file.name !== spreadsheet.name) await app.files.remove(file);
+    const isOld = file.name !== backup.name && file.name !== spreadsheet.name;
+    if (isOld) await app.files.remove(file).catch(() => undefined);
   }
   // A database that cannot be written to is the very moment when the files must still get out.
   await app.db
@@ -43,7 +44,8 @@ export async function readDataSummary(app: App) {
     counts: await countBook(sql),
     state: await getAppState(sql),
   }));
-  const files = await app.files.list('exports');
+  // Names carry the date, so the newest sorts first.
+  const files = (await app.files.list('exports')).sort((a, b) => (a.name < b.name ? 1 : -1));
   const ending = (extension: string) => files.find((file) => file.name.endsWith(extension));
   return { ...stored, backup: ending('.json'), spreadsheet: ending('.csv') };
 }

@@ -9,7 +9,17 @@ export const sqlite = {
   async openDatabaseAsync(name) {
     if (!device.databases.has(name))
       device.databases.set(name, await connect(device.files.get(`file:///documents/SQLite/${name}`)));
-    return device.databases.get(name);
+    const connection = device.databases.get(name);
+    return {
+      execAsync: connection.execAsync,
+      prepareAsync: async (source) => ({
+        finalizeAsync: async () => undefined,
+        async executeAsync(params) {
+          const rows = await connection.getAllAsync(source, params);
+          return { getAllAsync: async () => rows };
+        },
+      }),
+    };
   },
 };
 

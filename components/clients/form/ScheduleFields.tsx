@@ -5,7 +5,7 @@ import { DateField } from '@/components/ui/DateField';
 import { Labelled } from '@/components/ui/Field';
 import { Columns, layout } from '@/components/ui/Layout';
 import { useLocale } from '@/hooks/useLocale';
-import { capitalised } from '@/lib/i18n/locale';
+import { capitalised } from '@/lib/i18n/phrases';
 import { EVERY_WEEKDAY, FREQUENCIES } from '@/lib/rules/entities';
 import { lastCollectionDay } from '@/lib/rules/inputs';
 import type { ClientForm } from './useClientForm';

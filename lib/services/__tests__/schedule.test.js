@@ -96,6 +96,12 @@ test('S6: a past start gives overdue charges, except those paid up to a date', a
   expect((await world.on('2026-12-01')).collectedAt).toBe(new Date(2026, 11, 1, 12).toISOString());
 });
 
+test('S6: "Paid up to" never collects today’s charge, which the form did not count as past', async () => {
+  const world = await makeWorld();
+  await world.add({ collectionDay: 3, startDate: '2026-12-30' }, { paidUpTo: '2027-01-06' });
+  expect(await world.dates('collected')).toEqual(['2026-12-30']);
+});
+
 test('S7: a new amount reaches future pending charges only', async () => {
   const { world, pay, edit, preview } = await clientOn('2027-01-06', {
     collectionDay: 3,

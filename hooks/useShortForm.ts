@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { useLocale } from '@/hooks/useLocale';
+import { useLocale } from './useLocale';
 import { orRefusal, Refusal } from '@/lib/rules/refusal';
 import type { App } from '@/lib/services/app';
 import { attempt } from '@/stores/attempt';
 
 type Rules<Values> = { [Field in keyof Values]: () => Values[Field] };
 
-/** Reads a sheet's few fields by their rules. Errors show at their fields once Save has been tried. */
-export function useSheetForm<Values extends object>(rules: Rules<Values>) {
+/** Reads a few fields by their rules. Errors show at their fields once Save has been tried. */
+export function useShortForm<Values extends object>(rules: Rules<Values>) {
   const locale = useLocale();
   const [tried, setTried] = useState(false);
   const results = Object.entries<() => unknown>(rules).map(

@@ -1,0 +1,4 @@
+export const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** "Lawn care · Weekly". Empty parts are left out. */
+export const joined = (...parts: (string | null | undefined | false)[]) => parts.filter(Boolean).join(' · ');

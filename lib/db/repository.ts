@@ -16,7 +16,7 @@ export type OnRows = (done: number) => void;
 // Each call crosses a bridge, so rows travel in batches, small enough for the screen to draw in between.
 const BATCH_SIZE = 2500;
 
-export const IN_JSON_LIST = 'IN (SELECT value FROM json_each(?))';
+const IN_JSON_LIST = 'IN (SELECT value FROM json_each(?))';
 
 export function repository<Entity extends object>({
   name,

@@ -10,9 +10,9 @@ import {
 
 // What a backup may leave out: everything that the app stores beyond the basic fields of each entity.
 
-export const fileServiceType = z.partial(serviceTypeSchema, { usualAmount: true, usualFrequency: true });
+const fileServiceType = z.partial(serviceTypeSchema, { usualAmount: true, usualFrequency: true });
 
-export const fileClient = z.partial(clientSchema, {
+const fileClient = z.partial(clientSchema, {
   workDays: true,
   billFrom: true,
   anchorWeek: true,

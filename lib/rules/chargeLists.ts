@@ -23,7 +23,7 @@ export interface ClientFilter {
 }
 
 const ALWAYS = { from: FIRST_DAY, to: LAST_DAY };
-export const DAYS_ON_DASHBOARD = 7;
+const DAYS_ON_DASHBOARD = 7;
 
 /** The one definition behind a card, its list and the reports. `day` picks the week or month. */
 export function slicesOf(kind: ListKind, day: Day): Slice[] {

@@ -5,7 +5,7 @@ import { found, Refusal } from './refusal';
 
 export const isOpen = ({ status }: Pick<Charge, 'status'>) => status === 'pending' || status === 'overdue';
 
-export const openStatus = (dueDate: Day, today: Day) => (dueDate < today ? 'overdue' : 'pending');
+const openStatus = (dueDate: Day, today: Day) => (dueDate < today ? 'overdue' : 'pending');
 
 export const isOwed = (charge: Pick<Charge, 'status' | 'dueDate'>, today: Day) =>
   isOpen(charge) && charge.dueDate <= today;

@@ -40,36 +40,11 @@ export function blankForm(today: Day, taxRateId: string | null): ClientFormValue
   };
 }
 
-export function formOf(client: Client, amount: string): ClientFormValues {
-  const {
-    name,
-    address,
-    phone,
-    email,
-    serviceTypeId,
-    taxRateId,
-    frequency,
-    collectionDay,
-    workDays,
-    startDate,
-    active,
-  } = client;
-  return {
-    ...NO_CHOICES,
-    name,
-    address,
-    phone,
-    email,
-    serviceTypeId,
-    taxRateId,
-    frequency,
-    collectionDay,
-    workDays,
-    startDate,
-    active,
-    amount,
-  };
-}
+export const formOf = (client: Client, amount: string): ClientFormValues => ({
+  ...client,
+  ...NO_CHOICES,
+  amount,
+});
 
 export function changedFields(
   values: ClientFormValues,

@@ -114,7 +114,7 @@ export type ServiceType = z.infer<typeof serviceTypeSchema>;
 export type TaxRate = z.infer<typeof taxRateSchema>;
 export type Client = z.infer<typeof clientSchema>;
 export type Charge = z.infer<typeof chargeSchema>;
-export type ChargeStatus = Charge['status'];
+
 export type ReceiptFacts = z.infer<typeof receiptSchema>;
 
 export interface Entitlement {

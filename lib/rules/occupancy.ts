@@ -1,7 +1,7 @@
 import { calendar, type CalendarDay, type Day, type DayRange } from './days';
 import type { Charge, Frequency } from './entities';
 
-export function periodOf(day: Day, frequency: Frequency): DayRange {
+function periodOf(day: Day, frequency: Frequency): DayRange {
   if (frequency === 'daily') return { from: day, to: day };
   return frequency === 'monthly' ? calendar(day).month : calendar(day).week;
 }

@@ -21,24 +21,13 @@ type Field = keyof ClientFormValues;
 
 const usesWeekdays = (frequency: Frequency) => frequency !== 'monthly';
 
+const NO_CONTACT = { name: '', phone: '', email: '', address: '' };
+
 function usePreview(saved: Client | null, { client, problems, choices }: ReturnType<typeof readForm>) {
-  const { amount, taxRateId, frequency, collectionDay, workDays, startDate, active } = client;
   const plannable = !problems.startDate && !problems.workDays && !problems.collectionDay;
-  // As text, so that typing a name plans nothing again.
-  const request =
-    plannable &&
-    JSON.stringify([
-      {
-        amount: problems.amount ? (saved?.amount ?? 0) : amount,
-        taxRateId,
-        frequency,
-        collectionDay,
-        workDays,
-        startDate,
-        active,
-      },
-      choices,
-    ]);
+  const amount = problems.amount ? (saved?.amount ?? 0) : client.amount;
+  // As text, and without the contact fields, so that typing those plans nothing again.
+  const request = plannable && JSON.stringify([{ ...client, amount, ...NO_CONTACT }, choices]);
   const id = saved?.id ?? null;
   return useRead(
     useCallback(

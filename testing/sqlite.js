@@ -6,16 +6,21 @@ let engine;
 export async function connect(bytes) {
   engine ??= initSqlJs();
   const raw = new (await engine).Database(bytes);
+  // Kept prepared, as the app keeps them.
+  const prepared = new Map();
   const connection = {
     raw,
     /** Called with each statement before it runs. Throwing fails the statement. */
     onStatement: null,
     all(source, params = []) {
-      const statement = raw.prepare(source, params);
+      const statement = prepared.get(source) ?? raw.prepare(source);
+      prepared.set(source, statement);
       try {
-        const columns = statement.getColumnNames();
+        statement.bind(params);
         const rows = [];
+        let columns;
         while (statement.step()) {
+          columns ??= statement.getColumnNames();
           const values = statement.get();
           const row = {};
           columns.forEach((column, index) => (row[column] = values[index]));
@@ -23,7 +28,7 @@ export async function connect(bytes) {
         }
         return rows;
       } finally {
-        statement.free();
+        statement.reset();
       }
     },
     async execAsync(source) {
@@ -38,6 +43,7 @@ export async function connect(bytes) {
     /** The database file. sql.js reopens the connection to give it, which resets its settings. */
     bytes() {
       const file = raw.export();
+      prepared.clear();
       raw.exec('PRAGMA foreign_keys = ON');
       return file;
     },

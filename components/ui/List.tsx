@@ -21,6 +21,8 @@ export function List<Item extends { id: string }>({ header, ...props }: ListProp
       maintainVisibleContentPosition={FOLLOW_NO_ROW}
       keyboardShouldPersistTaps="handled"
       onEndReachedThreshold={1}
+      // The phone's default. A browser's is twice that, which makes every list slower to open.
+      drawDistance={250}
       {...props}
     />
   );

@@ -31,13 +31,13 @@ async function plannerFor(
   input: TermsInput,
   newId: () => string,
 ) {
-  const terms = {
-    ...input,
-    tax: input.taxRateId === null ? null : found(await taxRates.get(sql, input.taxRateId)),
-  };
   const from = saved && input.startDate < saved.startDate ? earlier(input.startDate, today) : today;
   const [current] = await loadSchedules(sql, saved ? [saved] : [], () => lookBackFrom(from));
   const before = current?.schedule ?? null;
+  const { taxRateId } = input;
+  const keepsRate = before && taxRateId === saved?.taxRateId;
+  const tax = keepsRate ? before.tax : taxRateId === null ? null : found(await taxRates.get(sql, taxRateId));
+  const terms = { ...input, tax };
   return {
     repricing: before !== null && changesPrice(before, terms),
     plan: (choices: PlanChoices) =>
@@ -60,7 +60,9 @@ export function saveClient(
     const [problem] = Object.values(problems);
     if (problem) throw problem;
     if (choices.paidUpTo) readPaidDay(choices.paidUpTo, today);
-    if (input.serviceTypeId !== null) found(await serviceTypes.get(sql, input.serviceTypeId));
+    if (input.serviceTypeId !== (saved?.serviceTypeId ?? null) && input.serviceTypeId !== null) {
+      found(await serviceTypes.get(sql, input.serviceTypeId));
+    }
 
     const clientId = id ?? app.newId();
     const { schedule, change } = (await plannerFor(sql, today, clientId, saved, input, app.newId)).plan(

@@ -101,5 +101,8 @@ test('every percent comes back exactly as it was stored', async () => {
     inclusive: false,
   }));
   await db.write((sql) => taxRates.save(sql, rates));
-  expect((await db.read(taxRates.list)).filter(({ id, percent }) => percent !== id / 1000)).toEqual([]);
+  for (const read of [taxRates.list, (sql) => taxRates.readAll(sql, 'current')]) {
+    const stored = await db.read(read);
+    expect(stored.filter(({ id, percent }) => percent === id / 1000)).toHaveLength(rates.length);
+  }
 });

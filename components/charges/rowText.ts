@@ -23,7 +23,7 @@ function standing(
   if (row.collectedAt) {
     const paid =
       context === 'byDay'
-        ? t('charges.dueOn', { date: due || '' })
+        ? joined(t('status.collected'), t('charges.wasDue', { date: due || '' }))
         : t('charges.paidOn', { date: nearDate(dayOf(new Date(row.collectedAt)), today) });
     return { text: paid, tone: 'collected' };
   }

@@ -1,5 +1,6 @@
 import { type Connection, type Database, queued } from './database';
 import { MIGRATIONS } from './migrations';
+import { migrate, type Migration } from './migrations/runner';
 
 /** The file holds something that this app must not write to. */
 export class UnreadableDatabase extends Error {
@@ -11,7 +12,7 @@ export class UnreadableDatabase extends Error {
 interface OpenOptions {
   /** Called before the first migration of a database that already holds data. */
   makeSafetyCopy: () => Promise<void>;
-  migrations?: readonly string[];
+  migrations?: readonly Migration[];
 }
 
 // A rollback journal keeps every commit in the one file, so sharing that file shares all of it.
@@ -44,10 +45,7 @@ export async function openDatabase(
     if (await isDamaged(db)) throw new UnreadableDatabase('damaged');
     await makeSafetyCopy();
   }
-  await db.write(async (sql) => {
-    for (const migration of migrations.slice(file.version)) await sql.script(migration);
-    await sql.script(`PRAGMA user_version = ${migrations.length}`);
-  });
+  await migrate(db, file.version, migrations);
   return db;
 }
 

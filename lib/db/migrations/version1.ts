@@ -1,9 +1,5 @@
-/**
- * Entry N takes a database from version N to N + 1. A released entry is never edited.
- * A change to a book table must also reach its `kept_` twin, the copy that "Undo restore" reads.
- */
-export const MIGRATIONS: readonly string[] = [
-  `
+/** Released, and so never edited. */
+export const VERSION_1 = `
 CREATE TABLE tax_rates (
   id TEXT PRIMARY KEY NOT NULL,
   name TEXT NOT NULL CHECK (name <> ''),
@@ -136,5 +132,4 @@ CREATE TABLE app_state (
   keptAt TEXT
 ) STRICT;
 INSERT INTO app_state (id) VALUES (1);
-`,
-];
+`;

@@ -1,0 +1,5 @@
+import type { Migration } from './runner';
+import { VERSION_1 } from './version1';
+
+/** Entry N takes a database from version N to N + 1. */
+export const MIGRATIONS: readonly Migration[] = [VERSION_1];

@@ -3,6 +3,8 @@ import type { Locale } from '@/lib/i18n/locale';
 import { byDueDate } from '@/lib/rules/charges';
 import { dayOf } from '@/lib/rules/days';
 import type { Book, Charge } from '@/lib/rules/entities';
+import { plainAmount } from '@/lib/rules/money';
+import { regionalDecimalMark } from '@/lib/rules/regions';
 import { mapBatches } from './batches';
 
 const COLUMNS = [
@@ -26,9 +28,11 @@ const BYTE_ORDER_MARK = '\ufeff';
 
 export async function writeChargesCsv(
   { clients, serviceTypes, charges }: Pick<Book, 'clients' | 'serviceTypes' | 'charges'>,
-  { t, typedAmount, decimalMark, currency }: Locale,
+  { t, region, decimals, currency, ...locale }: Locale,
   onCharges?: (done: number) => void,
 ): Promise<string> {
+  const decimalMark = region ? regionalDecimalMark(region) : locale.decimalMark;
+  const amount = (minor: number) => plainAmount(minor, decimals, decimalMark);
   const serviceNames = new Map<string | null, string>(serviceTypes.map((type) => [type.id, type.name]));
   const owners = new Map(
     clients.map((client) => [
@@ -51,10 +55,10 @@ export async function writeChargesCsv(
       charge.dueDate,
       statuses[charge.status],
       charge.collectedAt && dayOf(new Date(charge.collectedAt)),
-      typedAmount(charge.subtotal),
+      amount(charge.subtotal),
       charge.taxName,
-      typedAmount(charge.taxAmount),
-      typedAmount(charge.total),
+      amount(charge.taxAmount),
+      amount(charge.total),
       currency,
       charge.receiptNumber,
       charge.note,

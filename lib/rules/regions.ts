@@ -55,3 +55,13 @@ export function standardTax(region: string | null): { name: string; percent: num
   const tax = STANDARD_TAXES[region ?? ''];
   return tax ? { name: tax[0], percent: tax[1] } : null;
 }
+
+// From CLDR, for each region's main language. Intl would answer for the app's language instead.
+const DECIMAL_COMMA = `
+  AD AL AM AO AR AT AW AX AZ BA BE BF BG BI BJ BL BN BO BR BY CD CF CG CI CL CM CO CR CV CY CZ DE DJ DK
+  DZ EA EC EE ES FI FO FR GA GE GF GL GN GP GQ GR GW HR HU IC ID IS IT KG KZ LA LB LT LU LV LY MA MC MD
+  ME MF MK MQ MR MU MZ NA NC NL NO PF PL PM PT RE RO RS RU RW SC SE SI SJ SK SM SN SR ST TF TG TJ TL TM
+  TN TR UA UY UZ VA VE VN WF XK YT ZA`;
+
+/** What a spreadsheet in this region reads as a decimal mark. */
+export const regionalDecimalMark = (region: string) => (DECIMAL_COMMA.includes(` ${region}`) ? ',' : '.');

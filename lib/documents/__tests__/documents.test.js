@@ -41,6 +41,16 @@ test.each([
 });
 
 test.each([
+  ['es', 'GB', ',Cobrado,2027-01-06,1234.50,IVA,259.25,1493.75,'],
+  ['es', 'MX', ',Cobrado,2027-01-06,1234.50,IVA,259.25,1493.75,'],
+  ['en', 'AR', ';Collected;2027-01-06;1234,50;IVA;259,25;1493,75;'],
+  ['en', 'DE', ';Collected;2027-01-06;1234,50;IVA;259,25;1493,75;'],
+  ['es', null, ';Cobrado;2027-01-06;1234,50;IVA;259,25;1493,75;'],
+])('in %s on a phone set to %s, numbers in the CSV follow the phone', async (language, region, cells) => {
+  expect((await paidCharge({ language, region }, '')).csv).toContain(cells);
+});
+
+test.each([
   ['=1+1\nsecond line', true],
   [' @SUM(A1)', true],
   ['-5 for rain', true],

@@ -12,6 +12,7 @@ const LAYERS = [
   'lib/services',
   'lib/device',
   'lib/db',
+  'lib/backup',
   'lib/documents',
   'lib/i18n',
   'lib/rules',
@@ -53,7 +54,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['lib/{rules,i18n,documents,db,services}/**/*.ts'],
+    files: ['lib/{rules,i18n,documents,backup,db,services}/**/*.ts'],
     rules: {
       'no-restricted-imports': ['error', { patterns: ['react', 'react-*', 'expo', 'expo-*', 'zustand'] }],
       'no-restricted-syntax': [

@@ -1,4 +1,4 @@
-import { isDamaged } from '@/lib/db/open';
+import { isDamaged } from '@/lib/db/damage';
 import { notices } from '@/lib/feedback/notices';
 import { Refusal } from '@/lib/rules/refusal';
 import type { App } from '@/lib/services/app';

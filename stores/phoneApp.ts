@@ -6,6 +6,7 @@ import { files } from '@/lib/device/files';
 import { localBilling } from '@/lib/device/localBilling';
 import { notifier } from '@/lib/device/notifier';
 import { printer } from '@/lib/device/printer';
+import { showProgress } from '@/lib/feedback/progress';
 import { localeFor } from '@/lib/i18n/locale';
 import type { App } from '@/lib/services/app';
 import { useSession } from './session';
@@ -22,5 +23,15 @@ export function phoneApp(db: Database): App {
       return { title: t(`paywall.${id}`), price: money(cents) };
     },
   });
-  return { db, now, newId: randomUUID, region: deviceRegion(), billing, notifier, files, printer };
+  return {
+    db,
+    now,
+    newId: randomUUID,
+    region: deviceRegion(),
+    billing,
+    notifier,
+    files,
+    printer,
+    showProgress,
+  };
 }

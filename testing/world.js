@@ -2,31 +2,21 @@ import { openDatabase } from '@/lib/db/open';
 import { setEntitlement } from '@/lib/db/singletons';
 import { charges, clients } from '@/lib/db/tables';
 import { localBilling } from '@/lib/device/localBilling';
-import { readBackup } from '@/lib/documents/backupReader';
+import { readBackup, textOf } from '@/lib/backup/reader';
 import { dayOf } from '@/lib/rules/days';
 import { refresh } from '@/lib/services/action';
 import { saveClient } from '@/lib/services/clients';
 import { exportAll } from '@/lib/services/exporting';
 import { completeOnboarding } from '@/lib/services/profile';
 import { restore } from '@/lib/services/restoring';
+import { fileOf, memoryFiles } from './files';
 import { connect } from './sqlite';
-
-export function fileOf(content) {
-  const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
-  return { size: bytes.length, bytes: async () => bytes };
-}
 
 function memoryDevices(world) {
   let scheduledCount = 0;
   return {
-    files: {
-      write: async ({ folder, name }, content) => void world.files.set(`${folder}/${name}`, content),
-      list: async (folder) =>
-        [...world.files.keys()]
-          .filter((path) => path.startsWith(folder))
-          .map((path) => ({ folder, name: path.split('/')[1] })),
-      remove: async ({ folder, name }) => void world.files.delete(`${folder}/${name}`),
-    },
+    files: memoryFiles(world.files),
+    showProgress: (_, run) => run(() => undefined),
     printer: { print: async (name, html) => ({ name, html, pdf: null }) },
     notifier: {
       permission: async () => world.permission,
@@ -54,6 +44,7 @@ export async function makeWorld({
   bytes,
   region = 'US',
   newId,
+  files = new Map(),
   ...profile
 } = {}) {
   const connection = await connect(bytes);
@@ -63,7 +54,7 @@ export async function makeWorld({
   const world = {
     connection,
     now: localTime(today),
-    files: new Map(),
+    files,
     scheduled: new Map(),
     permission: 'granted',
     storeFailure: null,
@@ -105,8 +96,9 @@ export async function makeWorld({
       (await world.charges())
         .filter((charge) => !status || charge.status === status)
         .map((charge) => charge.dueDate),
-    exportText: async () => world.files.get(`exports/${(await exportAll(world.app)).name}`),
-    restoreText: async (text) => restore(world.app, (await readBackup(fileOf(text))).book),
+    exportText: async () => world.textOf(await exportAll(world.app)),
+    textOf: ({ folder, name }) => world.files.get(`${folder}/${name}`).toString(),
+    restoreText: async (text) => restore(world.app, (await readBackup(textOf(fileOf(text)))).book),
   };
   const now = () => world.now;
   const billing = localBilling({

@@ -12,7 +12,7 @@ import { useLocale, useToday } from '@/hooks/useLocale';
 import { useRead } from '@/hooks/useRead';
 import type { StoredFile } from '@/lib/device/ports';
 import { notices } from '@/lib/feedback/notices';
-import { withProgress } from '@/lib/feedback/progress';
+import { showProgress } from '@/lib/feedback/progress';
 import { confirm } from '@/lib/feedback/sheets';
 import { dayOf } from '@/lib/rules/days';
 import { readDataSummary } from '@/lib/services/exporting';
@@ -44,9 +44,7 @@ export function YourDataScreen() {
   });
   async function swapBack(label: string, since: string) {
     if (!(await confirm({ title: label, message: t('data.swapHint', { date: when(since) }), label }))) return;
-    if (
-      await attempt((app) => withProgress(t('data.restoring'), (onProgress) => undoRestore(app, onProgress)))
-    )
+    if (await attempt((app) => showProgress('restoring', (onProgress) => undoRestore(app, onProgress))))
       notices.done(t('data.restored'));
   }
   const swapLabel = t(keptBefore === 'undo' ? 'data.redoRestore' : 'data.undoRestore');

@@ -1,8 +1,8 @@
 import type { BookCounts } from '@/lib/db/book';
 import { pickFile } from '@/lib/device/files';
-import { readBackup } from '@/lib/documents/backupReader';
+import { readBackup, textOf } from '@/lib/backup/reader';
 import { notices } from '@/lib/feedback/notices';
-import { withProgress } from '@/lib/feedback/progress';
+import { showProgress } from '@/lib/feedback/progress';
 import { confirm } from '@/lib/feedback/sheets';
 import { dayOf } from '@/lib/rules/days';
 import type { Book } from '@/lib/rules/entities';
@@ -17,7 +17,9 @@ export async function chooseBackup(here: BookCounts | null): Promise<Book | null
   const { t, date, time } = useSession.getState().locale;
   const picked = await pickFile();
   if (!picked) return null;
-  const { book, exportedAt } = await withProgress(t('data.checking'), () => readBackup(picked));
+  const { book, exportedAt } = await showProgress('checking', (onProgress) =>
+    readBackup(textOf(picked, onProgress)),
+  );
 
   const describe = ({ clients, charges, serviceTypes }: BookCounts) =>
     [
@@ -45,9 +47,7 @@ export async function chooseBackup(here: BookCounts | null): Promise<Book | null
 }
 
 export async function restoreInto(app: App, book: Book): Promise<void> {
-  await withProgress(useSession.getState().locale.t('data.restoring'), (onProgress) =>
-    restore(app, book, onProgress),
-  );
+  await restore(app, book);
   // The backup may be in the other language.
   await followDatabase(app);
   notices.done(useSession.getState().locale.t('data.restored'));

@@ -1,3 +1,4 @@
+import { isDamaged, saysDamaged } from './damage';
 import { type Connection, type Database, queued } from './database';
 import { MIGRATIONS } from './migrations';
 import { migrate, type Migration } from './migrations/runner';
@@ -33,7 +34,9 @@ export async function openDatabase(
   const db = queued(connection);
   const file = await db
     .read((sql) => sql.one<{ version: number; objects: number }>(DESCRIBE_FILE))
-    .catch(() => null);
+    .catch((error) => {
+      if (!saysDamaged(error)) throw error;
+    });
   if (!file || file.version < 0 || (file.version === 0 && file.objects > 0))
     throw new UnreadableDatabase('damaged');
   if (file.version > migrations.length) throw new UnreadableDatabase('newer');
@@ -47,12 +50,4 @@ export async function openDatabase(
   }
   await migrate(db, file.version, migrations);
   return db;
-}
-
-/** Reads every page, so it runs only after something has failed, or before a migration. */
-export async function isDamaged(db: Database): Promise<boolean> {
-  const result = await db
-    .read((sql) => sql.one<{ quick_check: string }>('PRAGMA quick_check(1)'))
-    .catch(() => null);
-  return result?.quick_check !== 'ok';
 }

@@ -1,32 +1,50 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import type { PickedFile } from '@/lib/documents/backupReader';
+import type { Source } from '@/lib/backup/format';
+import { checkSize } from '@/lib/backup/reader';
 import { typeOf } from './fileTypes';
 import type { Files, Folder, StoredFile } from './ports';
 
+// Small, because a piece is decoded and parsed without a break.
+const CHUNK_BYTES = 32 * 1024;
+
 function directoryOf(folder: Folder): Directory {
   const directory = new Directory(folder === 'exports' ? Paths.document : Paths.cache, folder);
-  directory.create({ idempotent: true });
+  directory.create({ idempotent: true, intermediates: true });
   return directory;
 }
 
-const fileAt = ({ folder, name }: StoredFile) => new File(directoryOf(folder), name);
+export const fileAt = ({ folder, name }: StoredFile) => new File(directoryOf(folder), name);
+
+export function sourceOf(file: File): Source {
+  async function* chunks() {
+    const handle = file.open(FileMode.ReadOnly);
+    try {
+      for (let chunk; (chunk = handle.readBytes(CHUNK_BYTES)).length > 0;) yield chunk;
+    } finally {
+      handle.close();
+    }
+  }
+  return { size: file.size, chunks };
+}
 
 let sheetIsOpen = false;
 
 export const files: Files = {
-  async write(file, content) {
-    // Writing is not atomic, so the file gets its name only once it is whole.
-    const draft = new File(Paths.cache, `unfinished-${file.name}`);
-    draft.create({ overwrite: true });
-    draft.write(content);
-    await draft.move(fileAt(file), { overwrite: true });
+  async write(stored, content) {
+    const file = fileAt(stored);
+    file.create({ overwrite: true });
+    for await (const piece of content) file.write(piece, { append: true });
   },
+
+  open: async (file) => sourceOf(fileAt(file)),
+
+  move: (from, to) => fileAt(from).move(fileAt(to), { overwrite: true }),
 
   list: async (folder) =>
     directoryOf(folder)
       .list()
-      .map(({ name }) => ({ folder, name })),
+      .map(({ name, size }) => ({ folder, name, size: size ?? 0 })),
 
   remove: async (file) => fileAt(file).delete(),
 
@@ -43,6 +61,12 @@ export const files: Files = {
 };
 
 /** Any type: chat apps and cloud drives often hand over JSON labelled as something else. */
-export async function pickFile(): Promise<PickedFile | null> {
-  return (await File.pickFileAsync({ mimeTypes: '*/*' })).result;
+export async function pickFile(): Promise<Source | null> {
+  const picked = (await File.pickFileAsync({ mimeTypes: '*/*' })).result;
+  if (!picked) return null;
+  checkSize(picked);
+  // A cloud drive may hand over a stream, which cannot be read in pieces.
+  const local = fileAt({ folder: 'drafts', name: 'picked' });
+  await picked.copy(local, { overwrite: true });
+  return sourceOf(local);
 }

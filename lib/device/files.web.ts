@@ -1,41 +1,71 @@
-import type { PickedFile } from '@/lib/documents/backupReader';
+import type { Source } from '@/lib/backup/format';
 import { typeOf } from './fileTypes';
-import type { Files, Folder } from './ports';
+import type { Files, Folder, StoredFile } from './ports';
+
+const CHUNK_BYTES = 256 * 1024;
+
+// Every browser that can run SQLite from these files has `move`, but TypeScript's library does not list it.
+type Movable = FileSystemFileHandle & { move(to: FileSystemDirectoryHandle, name: string): Promise<void> };
 
 const directoryOf = async (folder: Folder) =>
   (await navigator.storage.getDirectory()).getDirectoryHandle(folder, { create: true });
 
+const handleOf = async ({ folder, name }: StoredFile, options?: { create: boolean }) =>
+  (await directoryOf(folder)).getFileHandle(name, options);
+
+export function sourceOf(blob: Blob): Source {
+  async function* chunks() {
+    for (let start = 0; start < blob.size; start += CHUNK_BYTES)
+      yield new Uint8Array(await blob.slice(start, start + CHUNK_BYTES).arrayBuffer());
+  }
+  return { size: blob.size, chunks };
+}
+
 export const files: Files = {
-  async write({ folder, name }, content) {
-    const handle = await (await directoryOf(folder)).getFileHandle(name, { create: true });
-    const stream = await handle.createWritable();
-    await stream.write(typeof content === 'string' ? content : content.slice());
+  async write(file, content) {
+    const stream = await (await handleOf(file, { create: true })).createWritable();
+    try {
+      for await (const piece of content)
+        await stream.write(typeof piece === 'string' ? piece : piece.slice());
+    } catch (error) {
+      await stream.abort();
+      throw error;
+    }
     await stream.close();
   },
 
+  open: async (file) => sourceOf(await (await handleOf(file)).getFile()),
+
+  move: async (from, to) => ((await handleOf(from)) as Movable).move(await directoryOf(to.folder), to.name),
+
   async list(folder) {
-    const names: string[] = [];
-    for await (const name of (await directoryOf(folder)).keys()) names.push(name);
-    return names.map((name) => ({ folder, name }));
+    const listed = [];
+    for await (const handle of (await directoryOf(folder)).values()) {
+      // A file can be moved away while the folder is being listed.
+      const file = handle instanceof FileSystemFileHandle && (await handle.getFile().catch(() => null));
+      if (file) listed.push({ folder, name: handle.name, size: file.size });
+    }
+    return listed;
   },
 
   remove: async ({ folder, name }) => (await directoryOf(folder)).removeEntry(name),
 
-  async share({ folder, name }) {
-    const stored = await (await (await directoryOf(folder)).getFileHandle(name)).getFile();
-    const href = URL.createObjectURL(new Blob([await stored.arrayBuffer()], { type: typeOf(name).mimeType }));
-    Object.assign(document.createElement('a'), { href, download: name }).click();
+  async share(file) {
+    const stored = await (await handleOf(file)).getFile();
+    const type = typeOf(file.name).mimeType;
+    const href = URL.createObjectURL(new Blob([await stored.arrayBuffer()], { type }));
+    Object.assign(document.createElement('a'), { href, download: file.name }).click();
     setTimeout(() => URL.revokeObjectURL(href), 60_000);
   },
 };
 
-export function pickFile(): Promise<PickedFile | null> {
+export function pickFile(): Promise<Source | null> {
   return new Promise((resolve) => {
     const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true });
     function settle() {
       const file = input.files?.[0];
       input.remove();
-      resolve(file ? { size: file.size, bytes: async () => new Uint8Array(await file.arrayBuffer()) } : null);
+      resolve(file ? sourceOf(file) : null);
     }
     input.addEventListener('change', settle);
     input.addEventListener('cancel', settle);

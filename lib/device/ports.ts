@@ -1,3 +1,5 @@
+import type { Source } from '@/lib/backup/format';
+import type { OnProgress } from '@/lib/pace';
 import type { Entitlement, NotificationKind } from '@/lib/rules/entities';
 
 // What services need from the phone. They are handed these, so they run unchanged in tests and benchmarks.
@@ -41,18 +43,26 @@ export interface Notifier {
   onOpen(listener: (chargeId: string) => void): () => void;
 }
 
-/** `exports` lasts until the next export; `documents` is scratch space for what is being shared. */
-export type Folder = 'exports' | 'documents';
+/**
+ * `exports` lasts until the next export. `documents` is scratch space for what is being shared, and `drafts`
+ * for what is being written.
+ */
+export type Folder = 'exports' | 'documents' | 'drafts';
 
 export interface StoredFile {
   folder: Folder;
   name: string;
 }
 
+export type Content = readonly (string | Uint8Array)[] | AsyncIterable<string | Uint8Array>;
+
 export interface Files {
-  /** The file appears whole or not at all. */
-  write(file: StoredFile, content: string | Uint8Array): Promise<void>;
-  list(folder: Folder): Promise<StoredFile[]>;
+  /** Not atomic: what must appear whole is written as a draft and then moved. */
+  write(file: StoredFile, content: Content): Promise<void>;
+  open(file: StoredFile): Promise<Source>;
+  /** Replaces any file of that name. */
+  move(from: StoredFile, to: StoredFile): Promise<void>;
+  list(folder: Folder): Promise<(StoredFile & { size: number })[]>;
   remove(file: StoredFile): Promise<void>;
   share(file: StoredFile): Promise<void>;
 }
@@ -68,3 +78,11 @@ export interface Printer {
   print(name: string, html: string): Promise<PrintedDocument>;
   share(document: PrintedDocument): Promise<void>;
 }
+
+export type LongTask = 'checking' | 'exporting' | 'restoring';
+
+/** Tells the user that long work is under way, and keeps them from acting on the book meanwhile. */
+export type ShowProgress = <Result>(
+  task: LongTask,
+  run: (onProgress: OnProgress) => Promise<Result>,
+) => Promise<Result>;

@@ -17,7 +17,7 @@ export const printer: Printer = {
     const printed = new File((await printToFileAsync({ html, ...paper, margins })).uri);
     const pdf = await printed.base64();
     // expo-print picks a random name, and the share sheet shows it.
-    await files.write({ folder: 'documents', name }, await printed.bytes());
+    await files.write({ folder: 'documents', name }, [await printed.bytes()]);
     printed.delete();
     return { name, html, pdf };
   },

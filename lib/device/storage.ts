@@ -29,6 +29,6 @@ export function openFreshStorage(): Promise<Database> {
 export async function shareDatabaseFile(): Promise<void> {
   const generation = currentGeneration();
   const copy = { folder: 'documents', name: databaseName(generation) } as const;
-  await files.write(copy, await readDatabaseFile(generation));
+  await files.write(copy, [await readDatabaseFile(generation)]);
   await files.share(copy);
 }

@@ -1,11 +1,11 @@
 import { unparse } from 'papaparse';
 import type { Locale } from '@/lib/i18n/locale';
+import { batchesOf, type OnProgress, pacer } from '@/lib/pace';
 import { byDueDate } from '@/lib/rules/charges';
 import { dayOf } from '@/lib/rules/days';
 import type { Book, Charge } from '@/lib/rules/entities';
 import { plainAmount } from '@/lib/rules/money';
 import { regionalDecimalMark } from '@/lib/rules/regions';
-import { mapBatches } from './batches';
 
 const COLUMNS = [
   'client',
@@ -24,13 +24,14 @@ const COLUMNS = [
 const USER_TEXT = COLUMNS.map((column) => ['client', 'service', 'taxName', 'note'].includes(column));
 // Papa's own pattern lets through a formula that has a line break in it.
 const FORMULA = /^(?:\s*[=+\-@]|[\t\r])/;
+const ROWS_PER_PIECE = 2000;
 const BYTE_ORDER_MARK = '\ufeff';
 
-export async function writeChargesCsv(
+export async function* chargesCsv(
   { clients, serviceTypes, charges }: Pick<Book, 'clients' | 'serviceTypes' | 'charges'>,
   { t, region, decimals, currency, ...locale }: Locale,
-  onCharges?: (done: number) => void,
-): Promise<string> {
+  onProgress?: OnProgress,
+): AsyncGenerator<string> {
   const decimalMark = region ? regionalDecimalMark(region) : locale.decimalMark;
   const amount = (minor: number) => plainAmount(minor, decimals, decimalMark);
   const serviceNames = new Map<string | null, string>(serviceTypes.map((type) => [type.id, type.name]));
@@ -73,11 +74,12 @@ export async function writeChargesCsv(
       quotes: (value: string, column: number) => USER_TEXT[column] === true && /[,;\t]/.test(value),
     });
 
-  const header = linesOf([COLUMNS.map((column) => t(`columns.${column}`))]);
-  const body = await mapBatches(
-    [...charges].sort(byDueDate),
-    (batch) => linesOf(batch.map(rowOf)),
-    onCharges,
-  );
-  return `${BYTE_ORDER_MARK}${[header, ...body].join('\r\n')}\r\n`;
+  yield `${BYTE_ORDER_MARK}${linesOf([COLUMNS.map((column) => t(`columns.${column}`))])}\r\n`;
+  const pause = pacer();
+  let done = 0;
+  for (const batch of batchesOf([...charges].sort(byDueDate), ROWS_PER_PIECE)) {
+    yield `${linesOf(batch.map(rowOf))}\r\n`;
+    onProgress?.((done += batch.length) / charges.length);
+    await pause();
+  }
 }

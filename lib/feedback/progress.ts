@@ -1,19 +1,27 @@
 import { create } from 'zustand';
+import type { LongTask, ShowProgress } from '@/lib/device/ports';
 
-export const useProgress = create<{ work: { label: string; fraction: number } | null }>(() => ({
-  work: null,
+/** Innermost last: a restore takes a copy and catches up on its way. */
+export const useProgress = create<{ tasks: { id: symbol; task: LongTask; fraction: number }[] }>(() => ({
+  tasks: [],
 }));
 
-/** Shows long work above every screen until it ends. */
-export async function withProgress<Result>(
-  label: string,
-  run: (onProgress: (fraction: number) => void) => Promise<Result>,
-): Promise<Result> {
-  const show = (fraction: number) => useProgress.setState({ work: { label, fraction } });
-  show(0);
-  try {
-    return await run(show);
-  } finally {
-    useProgress.setState({ work: null });
+export const showProgress: ShowProgress = async (task, run) => {
+  const id = Symbol(task);
+  let shown = 0;
+  function onProgress(exact: number) {
+    // Whole percents, because the work reports far more often than is worth a redraw.
+    const fraction = Math.floor(100 * exact) / 100;
+    if (fraction === shown) return;
+    shown = fraction;
+    useProgress.setState(({ tasks }) => ({
+      tasks: tasks.map((other) => (other.id === id ? { id, task, fraction } : other)),
+    }));
   }
-}
+  useProgress.setState(({ tasks }) => ({ tasks: [...tasks, { id, task, fraction: 0 }] }));
+  try {
+    return await run(onProgress);
+  } finally {
+    useProgress.setState(({ tasks }) => ({ tasks: tasks.filter((other) => other.id !== id) }));
+  }
+};

@@ -3,6 +3,7 @@ import { addDays, type Day, timeOn } from '@/lib/rules/days';
 import type { Language } from '@/lib/rules/entities';
 import { plainAmount, type Tax } from '@/lib/rules/money';
 import type { Refusal } from '@/lib/rules/refusal';
+import { flawText } from './flawText';
 import { capitalised } from './phrases';
 import { translatorFor } from './translator';
 
@@ -75,8 +76,13 @@ function build({ language, region, currency }: LocaleChoice) {
     typedAmount: (minor: number) => plainAmount(minor, decimals, decimalMark),
     taxLabel: ({ name, percent }: Pick<Tax, 'name' | 'percent'>) => `${name} ${number(percent)}%`.trim(),
     refusal({ code, details }: Refusal): string {
-      const { amount, ...rest } = details;
-      return t(`refusals.${code}`, { ...rest, amount: amount === undefined ? undefined : money(amount) });
+      const { amount, max, flaw, name } = details;
+      return t(`refusals.${code}`, {
+        name,
+        amount: amount === undefined ? undefined : money(amount),
+        max: max === undefined ? undefined : number(max),
+        flaw: flaw && flawText(t, date, flaw),
+      });
     },
   };
 }

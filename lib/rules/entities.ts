@@ -6,17 +6,24 @@ export const FREQUENCIES = ['daily', 'weekly', 'biweekly', 'monthly'] as const;
 export const LANGUAGES = ['en', 'es'] as const;
 export const EVERY_WEEKDAY = [1, 2, 3, 4, 5, 6, 7];
 
-const id = z.string().check(z.minLength(1));
-const day = z.iso.date().check(z.refine((value) => value >= '1900' && value < '3000'));
+export const MAX_RECEIPT_NUMBER = 99_999_999;
+
+// SQLite ends text at a NUL, and turns half of a surrogate pair into three other characters.
+const storable = z.string().check(z.refine((value) => !/[\0\ud800-\udfff]/u.test(value)));
+const inKnownYears = z.refine<string>((value) => value >= '1900' && value < '3000');
+const id = storable.check(z.minLength(1));
+const day = z.iso.date().check(inKnownYears);
 // Instants are stored in one form, UTC with milliseconds, so that they compare as text.
-const instant = z.pipe(
-  z.iso.datetime({ offset: true, local: true }),
-  z.transform((value) =>
-    value.length === 24 && value.endsWith('Z') ? value : new Date(value).toISOString(),
-  ),
-);
+const instant = z
+  .pipe(
+    z.iso.datetime({ offset: true, local: true }),
+    z.transform((value) =>
+      value.length === 24 && value.endsWith('Z') ? value : new Date(value).toISOString(),
+    ),
+  )
+  .check(inKnownYears);
 const whole = (min: number, max: number) => z.int().check(z.gte(min), z.lte(max));
-const text = (max: number) => z.string().check(z.refine((value) => fitsIn(value, max)));
+const text = (max: number) => storable.check(z.refine((value) => fitsIn(value, max)));
 const name = (max: number) => text(max).check(z.refine((value) => value.trim() !== ''));
 const percent = z.number().check(
   z.gte(0),
@@ -26,7 +33,7 @@ const percent = z.number().check(
 const currency = z.string().check(z.regex(/^[A-Z]{3}$/));
 const frequency = z.enum(FREQUENCIES);
 
-export const fields = { instant, receiptNumber: whole(1, 999_999_999) };
+export const fields = { instant, whole };
 
 export const profileSchema = z.object({
   id,
@@ -75,10 +82,10 @@ export const clientSchema = z.object({
 
 const receiptSchema = z.object({
   issuedAt: instant,
-  businessName: z.string(),
-  clientName: z.string(),
-  clientAddress: z.string(),
-  serviceName: z.string(),
+  businessName: storable,
+  clientName: storable,
+  clientAddress: storable,
+  serviceName: storable,
   currency,
 });
 
@@ -93,7 +100,7 @@ export const chargeSchema = z.object({
   status: z.enum(['pending', 'overdue', 'collected', 'cancelled']),
   collectedAt: z.nullable(instant),
   note: text(TEXT_LIMITS.note),
-  receiptNumber: z.nullable(fields.receiptNumber),
+  receiptNumber: z.nullable(whole(1, MAX_RECEIPT_NUMBER)),
   kind: z.enum(['scheduled', 'oneOff', 'part']),
   /** The date and frequency that a scheduled charge was made for. Moving it changes neither. */
   scheduledFor: z.nullable(day),
@@ -145,3 +152,15 @@ export interface Book {
   logo: string | null;
   nextReceiptNumber: number;
 }
+
+export interface BookCounts {
+  clients: number;
+  charges: number;
+  payments: number;
+}
+
+export const countsOf = ({ clients, charges }: Book): BookCounts => ({
+  clients: clients.length,
+  charges: charges.length,
+  payments: charges.reduce((count, charge) => count + Number(charge.status === 'collected'), 0),
+});

@@ -1,4 +1,5 @@
 import type en from '@/locales/en.json';
+import type { Flaw } from './flaws';
 
 export type RefusalCode = keyof (typeof en)['refusals'];
 
@@ -7,8 +8,7 @@ export interface RefusalDetails {
   amount?: number;
   max?: number;
   name?: string;
-  record?: string;
-  field?: string;
+  flaw?: Flaw;
 }
 
 /** An action that the rules do not allow. Its code names the sentence that tells the user why. */

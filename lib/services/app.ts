@@ -1,5 +1,5 @@
 import type { Database } from '@/lib/db/database';
-import type { Billing, Files, Notifier, Printer } from '@/lib/device/ports';
+import type { Billing, Files, Notifier, Printer, ShowProgress } from '@/lib/device/ports';
 import { type Locale, localeFor } from '@/lib/i18n/locale';
 import { dayOf } from '@/lib/rules/days';
 import type { Profile } from '@/lib/rules/entities';
@@ -14,9 +14,8 @@ export interface App {
   notifier: Notifier;
   files: Files;
   printer: Printer;
+  showProgress: ShowProgress;
 }
-
-export type OnProgress = (fraction: number) => void;
 
 export const todayOf = (app: App) => dayOf(app.now());
 

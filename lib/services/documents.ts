@@ -3,10 +3,11 @@ import { allChargesOf } from '@/lib/db/queries/clientRows';
 import { getAppState, getLogo, getProfile, updateAppState } from '@/lib/db/singletons';
 import { charges, clients, serviceTypes } from '@/lib/db/tables';
 import type { PrintedDocument, StoredFile } from '@/lib/device/ports';
-import { writeChargesCsv } from '@/lib/documents/chargesCsv';
+import { chargesCsv } from '@/lib/documents/chargesCsv';
 import { fileName } from '@/lib/documents/fileNames';
 import { historyHtml } from '@/lib/documents/historyHtml';
 import { type ReceiptedCharge, receiptHtml } from '@/lib/documents/receiptHtml';
+import { MAX_RECEIPT_NUMBER } from '@/lib/rules/entities';
 import { found, Refusal } from '@/lib/rules/refusal';
 import { act } from './action';
 import { type App, localeOf, todayOf } from './app';
@@ -45,6 +46,8 @@ async function draftReceipt(app: App, sql: Sql, chargeId: string) {
       currency: locale.currency,
     },
   };
+  if (stored.receiptNumber === null && charge.receiptNumber > MAX_RECEIPT_NUMBER)
+    throw new Refusal('receiptsUsedUp', { max: MAX_RECEIPT_NUMBER });
   return {
     charge,
     isIssued: stored.receipt !== null && stored.receiptNumber !== null,
@@ -97,6 +100,6 @@ export async function makeHistoryCsv(app: App, clientId: string): Promise<Stored
     charges: history.charges,
   };
   const file = { folder: 'documents', name: historyName(history, 'csv') } as const;
-  await app.files.write(file, await writeChargesCsv(book, history.locale));
+  await app.files.write(file, chargesCsv(book, history.locale));
   return file;
 }

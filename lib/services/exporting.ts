@@ -1,37 +1,41 @@
-import { countBook, readBook } from '@/lib/db/book';
-import { getAppState, getEntitlement, updateAppState } from '@/lib/db/singletons';
-import { charges, notificationRecords } from '@/lib/db/tables';
+import { storedBookText } from '@/lib/db/asBackup';
+import { countBook } from '@/lib/db/book';
+import { getAppState, updateAppState } from '@/lib/db/singletons';
+import { charges } from '@/lib/db/tables';
 import type { StoredFile } from '@/lib/device/ports';
-import { writeBackup } from '@/lib/documents/backupWriter';
-import { writeChargesCsv } from '@/lib/documents/chargesCsv';
+import { chargesCsv } from '@/lib/documents/chargesCsv';
+import { Refusal } from '@/lib/rules/refusal';
 import { act } from './action';
-import { type App, localeOf, type OnProgress, todayOf } from './app';
+import { type App, localeOf, todayOf } from './app';
+import { readBack, withDraft, writeWhole } from './storedFiles';
 
-/** Writes the backup and the spreadsheet from one read, and gives the backup. */
-export async function exportAll(app: App, onProgress?: OnProgress): Promise<StoredFile> {
-  let chargeCount = 0;
-  const progressOf = (stage: 0 | 1 | 2) => (done: number) =>
-    onProgress?.((stage + done / Math.max(1, chargeCount)) / 3);
+const EXPORTED = /^(?:payments|charges)-[\d-]+\.(?:json|csv)$/;
+
+/** Writes the backup, reads it back as Restore would, makes the spreadsheet from that, and gives the backup. */
+export async function exportAll(app: App): Promise<StoredFile> {
+  const { db, files } = app;
   const exportedAt = app.now().toISOString();
-  const { book, ...extras } = await app.db.read(async (sql) => {
-    chargeCount = await charges.count(sql);
-    return {
-      book: await readBook(sql, 'current', progressOf(0)),
-      entitlement: await getEntitlement(sql),
-      notificationRecords: await notificationRecords.list(sql),
-    };
-  });
-
   const backup: StoredFile = { folder: 'exports', name: `payments-${todayOf(app)}.json` };
   const spreadsheet: StoredFile = { folder: 'exports', name: `charges-${todayOf(app)}.csv` };
-  await app.files.write(backup, await writeBackup(book, { exportedAt, ...extras }, progressOf(1)));
-  await app.files.write(spreadsheet, await writeChargesCsv(book, localeOf(app, book.profile), progressOf(2)));
+
+  await app.showProgress('exporting', async (onProgress) => {
+    const stage = (index: 0 | 1 | 2) => (fraction: number) => onProgress((index + fraction) / 3);
+    const chargeCount = await db.read(charges.count);
+    const text = storedBookText(db.read, { exportedAt, chargeCount, onProgress: stage(0) });
+    await withDraft(app, text, async (draft) => {
+      const { book, flaws } = await readBack(app, draft, { onProgress: stage(1) });
+      if (flaws[0]) throw new Refusal('bookFlawed', { flaw: flaws[0] });
+      await writeWhole(app, spreadsheet, chargesCsv(book, localeOf(app, book.profile), stage(2)));
+      await files.move(draft, backup);
+    });
+  });
 
   // Only now, so that a failed export leaves the last good one in place.
-  for (const file of [...(await app.files.list('exports')), ...(await app.files.list('documents'))]) {
-    const isOld = file.name !== backup.name && file.name !== spreadsheet.name;
-    if (isOld) await app.files.remove(file).catch(() => undefined);
-  }
+  const older = (await files.list('exports')).filter(
+    ({ name }) => EXPORTED.test(name) && name !== backup.name && name !== spreadsheet.name,
+  );
+  for (const file of [...older, ...(await files.list('documents'))])
+    await files.remove(file).catch(() => undefined);
   // A database that cannot be written to is the very moment when the files must still get out.
   await app.db
     .write((sql) => updateAppState(sql, { exportedAt, nudgeDismissedOn: null }))

@@ -2,10 +2,11 @@ import { countBook, readBook, replaceBook } from '@/lib/db/book';
 import type { Sql } from '@/lib/db/database';
 import { type AppState, getAppState, getProfile, updateAppState } from '@/lib/db/singletons';
 import { clientDrafts } from '@/lib/db/tables';
+import type { OnProgress } from '@/lib/pace';
 import type { Book } from '@/lib/rules/entities';
 import { found } from '@/lib/rules/refusal';
 import { catchUp } from './action';
-import { type App, type OnProgress, todayOf } from './app';
+import { type App, todayOf } from './app';
 
 export const countStored = (app: App) => app.db.read(countBook);
 
@@ -29,8 +30,10 @@ async function swapIn(app: App, sql: Sql, book: Book, step: AppState['keptBefore
 }
 
 /** Replaces everything but the entitlement, in one transaction, and keeps a copy of what was there. */
-export function restore(app: App, book: Book, onProgress?: OnProgress): Promise<void> {
-  return app.db.write((sql) => swapIn(app, sql, book, 'restore', onProgress));
+export function restore(app: App, book: Book): Promise<void> {
+  return app.showProgress('restoring', (onProgress) =>
+    app.db.write((sql) => swapIn(app, sql, book, 'restore', onProgress)),
+  );
 }
 
 /** Swaps the book with the kept copy, so that undoing loses nothing either: doing it again swaps back. */

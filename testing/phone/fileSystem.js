@@ -2,10 +2,12 @@ import { device } from './device';
 
 // Stands in for expo-file-system: `write` is synchronous, `move` is not, and neither overwrites unasked.
 
+export const FileMode = { ReadOnly: 'r' };
+
 class Entry {
   constructor(...parts) {
     this.uri = parts.map((part) => part.uri ?? part).join('/');
-    if (!this.uri.startsWith('file:///')) throw new Error(`Not a file URI: ${this.uri}`);
+    if (!/^(file:\/|content:)\/\//.test(this.uri)) throw new Error(`Not a file URI: ${this.uri}`);
   }
   get name() {
     return this.uri.split('/').at(-1);
@@ -15,7 +17,7 @@ class Entry {
 export class File extends Entry {
   static async pickFileAsync() {
     if (device.pickedFile === null) return { canceled: true, result: null };
-    const result = new File('file:///picked');
+    const result = new File('content://drive/picked');
     result.write(device.pickedFile);
     return { canceled: false, result };
   }
@@ -29,14 +31,27 @@ export class File extends Entry {
     if (this.exists && !overwrite) throw new Error('The file exists');
     this.write('');
   }
-  write(content) {
-    device.files.set(this.uri, Buffer.from(content));
+  write(content, { append } = {}) {
+    const start = append && this.exists ? [device.files.get(this.uri)] : [];
+    device.files.set(this.uri, Buffer.concat([...start, Buffer.from(content)]));
   }
-  async move(destination, { overwrite } = {}) {
+  open(mode) {
+    if (mode !== FileMode.ReadOnly) throw new Error('Only reading is faked');
+    if (!this.uri.startsWith('file:'))
+      throw new Error('A provider may hand over a stream, which has no position');
+    const bytes = device.files.get(this.uri);
+    let offset = 0;
+    return { readBytes: (length) => bytes.subarray(offset, (offset += length)), close() {} };
+  }
+  async copy(destination, { overwrite } = {}) {
     await new Promise((later) => setTimeout(later, 0));
     if (destination.exists && !overwrite) throw new Error('The destination exists');
     destination.write(device.files.get(this.uri));
+  }
+  async move(destination, options) {
+    await this.copy(destination, options);
     this.delete();
+    this.uri = destination.uri;
   }
   delete() {
     if (!device.files.delete(this.uri)) throw new Error('No such file');

@@ -2,7 +2,8 @@ import { readFileSync } from 'node:fs';
 import { gardenRound } from '@/testing/books';
 import { connect } from '@/testing/sqlite';
 import { makeWorld } from '@/testing/world';
-import { isDamaged, openDatabase } from '../open';
+import { isDamaged } from '../damage';
+import { openDatabase } from '../open';
 import { charges, taxRates } from '../tables';
 
 const fixture = (name) => readFileSync(`testing/fixtures/${name}`);

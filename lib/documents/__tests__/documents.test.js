@@ -19,7 +19,7 @@ async function paidCharge(options, note) {
   await collect(world.app, [id]);
   await saveNote(world.app, id, note);
   await world.exportText();
-  return { world, client, id, csv: world.files.get('exports/charges-2027-01-06.csv') };
+  return { world, client, id, csv: world.files.get('exports/charges-2027-01-06.csv').toString() };
 }
 
 test.each([

@@ -1,9 +1,12 @@
+import { eachPaced } from '@/lib/pace';
 import { calendar, type Day, dayOf, later } from '@/lib/rules/days';
 import { type Book, type Charge, type Client, EVERY_WEEKDAY, type TaxRate } from '@/lib/rules/entities';
 import { priceOf } from '@/lib/rules/money';
 import { occupies, periodKey } from '@/lib/rules/occupancy';
+import { found } from '@/lib/rules/refusal';
 import { openingSchedule } from '@/lib/rules/schedule';
-import type { BackupFile, FileCharge, FileClient } from './backupFile';
+import type { BackupFile, FileCharge, FileClient } from './format';
+import { type Checking, isRepeat } from './records';
 
 // A file may hold only the basic fields. These rules work out the rest from them.
 
@@ -19,6 +22,7 @@ function rateOf(
   return rates.find(explains) ?? { percent: Math.min(100, implied), inclusive: false };
 }
 
+/** In place, so that a large book is not in memory twice. */
 function completeCharge(
   charge: FileCharge,
   client: FileClient,
@@ -30,8 +34,7 @@ function completeCharge(
   const rate = known ? { percent: taxPercent, inclusive: taxInclusive } : rateOf(charge, [tax, ...rates]);
   const scheduled = kind === 'scheduled';
   const ownAmount = (rate.inclusive ? charge.total : charge.subtotal) !== client.amount;
-  return {
-    ...charge,
+  return Object.assign(charge, {
     kind,
     scheduledFor: scheduled ? (charge.scheduledFor ?? charge.dueDate) : null,
     scheduledFrequency: scheduled ? (charge.scheduledFrequency ?? client.frequency) : null,
@@ -41,8 +44,10 @@ function completeCharge(
     taxPercent: rate.percent,
     taxInclusive: rate.inclusive,
     receipt: charge.receipt ?? null,
-  };
+  });
 }
+
+const AS_ONE_OFF = { kind: 'oneOff', scheduledFor: null, scheduledFrequency: null, fixed: true } as const;
 
 /** Charges made under earlier terms can share a period of today's. One holds it; the others become one-offs. */
 function releaseSharedPeriods(charges: readonly Charge[], guessed: ReadonlySet<Charge>): void {
@@ -50,11 +55,7 @@ function releaseSharedPeriods(charges: readonly Charge[], guessed: ReadonlySet<C
   const rank = (charge: Charge) => Number(guessed.has(charge)) + Number(charge.status === 'cancelled') / 2;
   const periods = new Set<string>();
   for (const charge of charges.filter(occupies).sort((a, b) => rank(a) - rank(b))) {
-    const key = periodKey(charge);
-    if (periods.has(key) && guessed.has(charge)) {
-      Object.assign(charge, { kind: 'oneOff', scheduledFor: null, scheduledFrequency: null, fixed: true });
-    }
-    periods.add(key);
+    if (isRepeat(periods, periodKey(charge)) && guessed.has(charge)) Object.assign(charge, AS_ONE_OFF);
   }
 }
 
@@ -73,7 +74,7 @@ function completeClient(client: FileClient, dueDates: readonly Day[], exportedOn
   };
 }
 
-export function completeBook(file: BackupFile): Book {
+export async function completeBook(file: BackupFile, { onFlaw, pause }: Checking): Promise<Book> {
   const owners = new Map(
     file.clients.map((client) => {
       const tax = file.taxRates.find((rate) => rate.id === client.taxRateId) ?? null;
@@ -81,27 +82,42 @@ export function completeBook(file: BackupFile): Book {
     }),
   );
   const guessed = new Set<Charge>();
-  const charges = file.charges.flatMap((fromFile) => {
-    const owner = owners.get(fromFile.clientId);
-    if (!owner) return [];
+  const charges: Charge[] = [];
+  let nextReceiptNumber = file.nextReceiptNumber ?? 1;
+  await eachPaced(file.charges, pause, (fromFile) => {
+    const owner = found(owners.get(fromFile.clientId));
+    const isGuess = fromFile.kind === undefined;
     const charge = completeCharge(fromFile, owner.client, owner.tax, file.taxRates);
     if (charge.scheduledFor) owner.dueDates.push(charge.scheduledFor);
-    if (fromFile.kind === undefined) guessed.add(charge);
-    return charge;
+    if (isGuess) guessed.add(charge);
+    nextReceiptNumber = Math.max(nextReceiptNumber, (charge.receiptNumber ?? 0) + 1);
+    charges.push(charge);
   });
   releaseSharedPeriods(charges, guessed);
 
+  const periods = new Set<string>();
+  await eachPaced(charges, pause, (charge, index) => {
+    if (!occupies(charge) || !isRepeat(periods, periodKey(charge))) return;
+    const { name } = found(owners.get(charge.clientId)).client;
+    onFlaw({
+      problem: 'billedTwice',
+      record: { kind: 'charge', number: index + 1, name, day: charge.dueDate },
+    });
+    Object.assign(charge, AS_ONE_OFF);
+  });
+
   const exportedOn = dayOf(new Date(file.exportedAt));
+  const clients: Client[] = [];
+  await eachPaced([...owners.values()], pause, ({ client, dueDates }) =>
+    clients.push(completeClient(client, dueDates, exportedOn)),
+  );
   return {
     profile: file.businessProfile,
     serviceTypes: file.serviceTypes.map((type) => ({ usualAmount: null, usualFrequency: null, ...type })),
     taxRates: file.taxRates,
-    clients: [...owners.values()].map(({ client, dueDates }) => completeClient(client, dueDates, exportedOn)),
+    clients,
     charges,
     logo: file.logo ?? null,
-    nextReceiptNumber: charges.reduce(
-      (next, charge) => Math.max(next, (charge.receiptNumber ?? 0) + 1),
-      file.nextReceiptNumber ?? 1,
-    ),
+    nextReceiptNumber,
   };
 }

@@ -1,0 +1,85 @@
+import { parseChunked } from '@discoveryjs/json-ext';
+import * as z from 'zod/mini';
+import { type OnProgress, pacer, type Pause } from '@/lib/pace';
+import type { Flaw } from '@/lib/rules/flaws';
+import { Refusal } from '@/lib/rules/refusal';
+import { completeBook } from './defaults';
+import { type Backup, BACKUP_FORMAT, BACKUP_VERSION, type Source } from './format';
+import { type Checking, checkRecords } from './records';
+
+const MAX_MEGABYTES = 500;
+
+export function checkSize({ size }: Pick<Source, 'size'>): void {
+  if (size > MAX_MEGABYTES * 2 ** 20) throw new Refusal('backupTooLarge', { max: MAX_MEGABYTES });
+}
+
+/** A file's text, a piece at a time. One that cannot be a backup is refused at its first piece. */
+export async function* textOf(source: Source, onProgress?: OnProgress): AsyncGenerator<string> {
+  checkSize(source);
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  let start = '';
+  let done = 0;
+  for await (const chunk of source.chunks()) {
+    let text: string;
+    try {
+      text = decoder.decode(chunk, { stream: true });
+    } catch {
+      throw new Refusal('backupNotText');
+    }
+    start ||= text.trimStart().slice(0, 1000);
+    if (start !== '' && !start.startsWith('{'))
+      throw new Refusal(/^(?:[^,;\n]*[,;]){5}/.test(start) ? 'backupIsCsv' : 'backupForeign');
+    onProgress?.((done += chunk.length) / source.size);
+    yield text;
+  }
+  if (start === '') throw new Refusal('backupEmpty');
+}
+
+const label = z.looseObject({ format: z.literal(BACKUP_FORMAT) });
+
+async function parse(text: AsyncIterable<string>, pause: Pause) {
+  async function* paced() {
+    for await (const piece of text) {
+      yield piece;
+      await pause();
+    }
+  }
+  let json: unknown;
+  // Not the library's result, which holds the records so far when a file is cut off between two of them.
+  await parseChunked(paced(), { onRootValue: (value) => void (json = value) }).catch((error) => {
+    if (!(error instanceof SyntaxError)) throw error;
+    json = undefined;
+  });
+  if (json === undefined) throw new Refusal('backupCutOff');
+  const { data } = label.safeParse(json);
+  if (!data) throw new Refusal('backupForeign');
+  if (typeof data.version === 'number' && data.version > BACKUP_VERSION) throw new Refusal('backupNewer');
+  if (data.version !== BACKUP_VERSION) throw new Refusal('backupIncomplete');
+  return data;
+}
+
+async function read(text: AsyncIterable<string>, checking: Checking): Promise<Backup> {
+  const file = await checkRecords(await parse(text, checking.pause), checking);
+  return { exportedAt: file.exportedAt, book: await completeBook(file, checking) };
+}
+
+/** Checks all of a backup and turns it into a book, or refuses it with the cause and the record. */
+export function readBackup(text: AsyncIterable<string>, pause = pacer()): Promise<Backup> {
+  return read(text, {
+    pause,
+    onFlaw(flaw) {
+      throw new Refusal('backupFlawed', { flaw });
+    },
+  });
+}
+
+export interface Salvage extends Backup {
+  /** Empty when nothing had to be mended or left out. */
+  flaws: Flaw[];
+}
+
+/** Like `readBackup`, but saves what it can. It is for the app's own records, which have no better original. */
+export async function salvageBackup(text: AsyncIterable<string>, pause = pacer()): Promise<Salvage> {
+  const flaws: Flaw[] = [];
+  return { ...(await read(text, { pause, onFlaw: (flaw) => flaws.push(flaw) })), flaws };
+}

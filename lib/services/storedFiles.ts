@@ -1,0 +1,46 @@
+import { salvageBackup, textOf } from '@/lib/backup/reader';
+import type { Content, StoredFile } from '@/lib/device/ports';
+import type { OnProgress, Pause } from '@/lib/pace';
+import { keepRefusal } from '@/lib/rules/refusal';
+import type { App } from './app';
+
+type Drafting = Pick<App, 'files' | 'newId'>;
+
+/** Writes a draft for `finish` to check and move. One that is not moved is removed, so no half file stays. */
+export async function withDraft<Result>(
+  { files, newId }: Drafting,
+  content: Content,
+  finish: (draft: StoredFile) => Promise<Result>,
+): Promise<Result> {
+  const draft: StoredFile = { folder: 'drafts', name: newId() };
+  try {
+    await files.write(draft, content);
+    return await finish(draft);
+  } finally {
+    await files.remove(draft).catch(() => undefined);
+  }
+}
+
+export const writeWhole = (app: Drafting, file: StoredFile, content: Content) =>
+  withDraft(app, content, (draft) => app.files.move(draft, file));
+
+export class UnreadableFile extends Error {}
+
+/** Reads a backup that the app wrote, by the same steps as Restore. */
+export async function readBack(
+  { files }: Drafting,
+  file: StoredFile,
+  { pause, onProgress }: { pause?: Pause; onProgress?: OnProgress } = {},
+) {
+  return salvageBackup(textOf(await files.open(file), onProgress), pause).catch((error) => {
+    const refusal = keepRefusal(error);
+    const isSound = refusal.code === 'backupTooLarge' || refusal.code === 'backupNewer';
+    // The other refusals tell the user to pick another file, and this one was not picked.
+    throw isSound ? refusal : new UnreadableFile(`The file did not read back: ${refusal.code}`);
+  });
+}
+
+/** What a killed app was writing. */
+export async function clearDrafts({ files }: Drafting): Promise<void> {
+  for (const draft of await files.list('drafts')) await files.remove(draft);
+}

@@ -7,6 +7,7 @@ const LAYERS = [
   'app',
   'components',
   'hooks',
+  'flows',
   'stores',
   'lib/feedback',
   'lib/services',

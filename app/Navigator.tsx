@@ -12,6 +12,9 @@ import { ChargeListScreen } from './charges/ChargeListScreen';
 import { ChargeScreen } from './charges/ChargeScreen';
 import { ClientFormScreen } from './clients/ClientFormScreen';
 import { ClientScreen } from './clients/ClientScreen';
+import { CopiesScreen } from './data/CopiesScreen';
+import { FellDueScreen } from './data/FellDueScreen';
+import { YourDataScreen } from './data/YourDataScreen';
 import { DocumentScreen } from './documents/DocumentScreen';
 import { OnboardingScreen } from './onboarding/OnboardingScreen';
 import { inScene } from './Scene';
@@ -19,7 +22,6 @@ import { PaywallScreen } from './settings/PaywallScreen';
 import { ServiceTypeScreen } from './settings/ServiceTypeScreen';
 import { ServiceTypesScreen } from './settings/ServiceTypesScreen';
 import { TaxRatesScreen } from './settings/TaxRatesScreen';
-import { YourDataScreen } from './settings/YourDataScreen';
 import { Tabs } from './tabs/Tabs';
 
 const Stack = createStackNavigator<Routes>();
@@ -71,6 +73,8 @@ export function Navigator() {
             <Stack.Screen name="ServiceType" component={ServiceTypeScreen} />
             <Stack.Screen name="TaxRates" component={TaxRatesScreen} />
             <Stack.Screen name="YourData" component={YourDataScreen} />
+            <Stack.Screen name="Copies" component={CopiesScreen} />
+            <Stack.Screen name="FellDue" component={FellDueScreen} />
             <Stack.Screen name="Paywall" component={PaywallScreen} />
           </>
         ) : (

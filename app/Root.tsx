@@ -16,6 +16,7 @@ import { Overlays } from '@/components/feedback/Overlays';
 import { layout } from '@/components/ui/Layout';
 import { PALETTES } from '@/constants/theme';
 import { ColorsContext } from '@/hooks/useColors';
+import { useProgress } from '@/lib/feedback/progress';
 import { launch, shutDown } from '@/stores/lifecycle';
 import { useSession } from '@/stores/session';
 import { Navigator } from './Navigator';
@@ -37,7 +38,9 @@ export function Root() {
   const ready = useSession((session) => session.ready);
   const trouble = useSession((session) => session.trouble);
   const language = useSession((session) => session.locale.language);
-  const canShow = (fontsLoaded || fontError !== null) && (ready || trouble !== null);
+  // Updating or catching up a large book shows its progress before there is a screen.
+  const working = useProgress(({ tasks }) => tasks.length > 0);
+  const canShow = (fontsLoaded || fontError !== null) && (ready || working || trouble !== null);
 
   useEffect(() => {
     void launch();
@@ -61,7 +64,7 @@ export function Root() {
           {canShow && (
             // A new boundary for each state, so that a crash caused by a damaged file gives way to the screen that explains it.
             <ErrorBoundary key={trouble}>
-              <Overlays>{trouble ? <TroubleScreen trouble={trouble} /> : <Navigator />}</Overlays>
+              <Overlays>{trouble ? <TroubleScreen trouble={trouble} /> : ready && <Navigator />}</Overlays>
             </ErrorBoundary>
           )}
         </ColorsContext>

@@ -17,6 +17,8 @@ export type Routes = {
   ServiceType: { id: string };
   TaxRates: undefined;
   YourData: undefined;
+  Copies: undefined;
+  FellDue: undefined;
   Paywall: undefined;
 };
 

@@ -1,4 +1,4 @@
-import { isDamaged } from '@/lib/db/damage';
+import { isDamaged, saysDamaged, saysFull } from '@/lib/db/damage';
 import { notices } from '@/lib/feedback/notices';
 import { Refusal } from '@/lib/rules/refusal';
 import type { App } from '@/lib/services/app';
@@ -6,12 +6,19 @@ import { currentApp, useSession } from './session';
 
 export type Failure = 'save' | 'read' | 'file' | 'document' | 'logo' | 'link';
 
+export function failureText(error: unknown, failure: Failure): string {
+  const { locale } = useSession.getState();
+  if (error instanceof Refusal) return locale.refusal(error);
+  return locale.t(`failures.${saysFull(error) ? 'full' : failure}`);
+}
+
 export async function reportFailure(error: unknown, failure: Failure): Promise<void> {
-  const { app, locale } = useSession.getState();
-  if (error instanceof Refusal) return notices.problem(locale.refusal(error));
+  notices.problem(failureText(error, failure));
+  if (error instanceof Refusal) return;
   console.warn(error);
-  notices.problem(locale.t(`failures.${failure}`));
-  if (app && (await isDamaged(app.db))) useSession.setState({ trouble: 'damaged' });
+  const { app, trouble } = useSession.getState();
+  if (app && !trouble && (saysDamaged(error) || (await isDamaged(app.db))))
+    useSession.setState({ trouble: 'damaged' });
 }
 
 /** Runs something that the user asked for. If it fails, a toast says why, and the screen stays as it was. */

@@ -1,16 +1,23 @@
 import { AppState } from 'react-native';
-import type { Database } from '@/lib/db/database';
+import { saysBusy, saysDamaged } from '@/lib/db/damage';
 import { UnreadableDatabase } from '@/lib/db/open';
 import { claimDatabase } from '@/lib/device/databaseFiles';
-import { readLanguageFlag, saveFlags } from '@/lib/device/flags';
+import { readLanguageFlag, readOnboardingFlag, saveFlags } from '@/lib/device/flags';
 import { openStorage } from '@/lib/device/storage';
+import { askToKeepRecords } from '@/lib/device/whereabouts';
 import { localeFor } from '@/lib/i18n/locale';
+import { oneAtATime } from '@/lib/pace';
 import { refresh } from '@/lib/services/action';
 import type { App } from '@/lib/services/app';
+import { rememberBelongings } from '@/lib/services/belongings';
+import { copyDatabaseFile, listCopies } from '@/lib/services/copies';
+import { clearDrafts } from '@/lib/services/storedFiles';
+import { copyBeforeUpdate } from '@/lib/services/updating';
 import { reportFailure } from './attempt';
-import { phoneApp } from './phoneApp';
+import { keepCopiesSoon, startKeepingCopies } from './copyKeeper';
+import { phoneApp, thisPhone } from './phoneApp';
 import { syncReminders } from './reminderSync';
-import { followDatabase, useSession } from './session';
+import { followDatabase, type Trouble, useSession } from './session';
 
 const MINUTE_MS = 60_000;
 
@@ -18,6 +25,7 @@ async function checkClock(app: App): Promise<void> {
   // A full disk must not keep anyone from reading or exporting their records.
   await refresh(app).catch((error) => reportFailure(error, 'save'));
   await followDatabase(app);
+  keepCopiesSoon();
 }
 
 function watch(app: App): () => void {
@@ -40,16 +48,23 @@ function watch(app: App): () => void {
   });
   const stopFollowing = app.db.onCommit(() => {
     followDatabase(app).then(() => syncReminders(app), onReadError);
+    keepCopiesSoon();
   });
-  const stopFlags = useSession.subscribe(({ profile }, before) => {
+  const stopKeeping = startKeepingCopies(app);
+  const stopSession = useSession.subscribe(({ profile, entitlement, trouble }, before) => {
+    // Nothing may write to a file that turned out to be damaged.
+    if (trouble) return shutDown();
     if (profile && profile.language !== before.profile?.language)
       saveFlags(profile.language).catch(console.warn);
+    if (profile && !before.profile) askToKeepRecords().catch(console.warn);
+    if (before.ready && entitlement !== before.entitlement) rememberBelongings(app).catch(console.warn);
   });
   return () => {
     clearTimeout(timer);
     foreground.remove();
     stopFollowing();
-    stopFlags();
+    stopKeeping();
+    stopSession();
   };
 }
 
@@ -60,27 +75,40 @@ export function shutDown(): void {
   stopWatching = undefined;
 }
 
+function troubleOf(error: unknown): Trouble {
+  if (error instanceof UnreadableDatabase) return error.reason;
+  if (saysDamaged(error)) return 'damaged';
+  return saysBusy(error) ? 'busy' : 'cannotOpen';
+}
+
 async function showTrouble(error: unknown) {
   console.warn(error);
   const language = await readLanguageFlag().catch(() => undefined);
-  useSession.setState(({ locale, trouble }) => ({
-    trouble:
-      error instanceof UnreadableDatabase ? error.reason : trouble === 'damaged' ? trouble : 'cannotOpen',
+  useSession.setState(({ locale }) => ({
+    trouble: troubleOf(error),
     locale: language ? localeFor({ ...locale, language }) : locale,
   }));
 }
 
-export async function launch(open: () => Promise<Database> = openStorage): Promise<void> {
+async function start(): Promise<void> {
   shutDown();
-  try {
-    await claimDatabase(() => useSession.setState({ trouble: 'otherTab' }));
-    const app = phoneApp(await open());
-    useSession.setState({ app, ready: false, trouble: null });
-    stopWatching = watch(app);
-    await checkClock(app);
-    useSession.setState({ ready: true });
-    syncReminders(app, { rebuild: true });
-  } catch (error) {
-    await showTrouble(error);
-  }
+  await claimDatabase(() => useSession.setState({ trouble: 'otherTab' }));
+  const phone = thisPhone();
+  await clearDrafts(phone).catch(console.warn);
+  const db = await openStorage({
+    setAside: (file) => copyDatabaseFile(phone, file),
+    beforeMigrating: (sql, version) => copyBeforeUpdate(phone, sql, version),
+    hadBook: async () => (await listCopies(phone)).length > 0 || readOnboardingFlag(),
+  });
+  const app = phoneApp(db);
+  useSession.setState({ app, ready: false, trouble: null, profile: null });
+  stopWatching = watch(app);
+  await checkClock(app);
+  useSession.setState({ ready: true });
+  syncReminders(app, { rebuild: true });
 }
+
+// Android mounts the root again when the font size changes, which can be in the middle of a launch.
+const inTurn = oneAtATime();
+
+export const launch = () => inTurn(() => start().catch(showTrouble));

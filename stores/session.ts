@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import type { UnreadableDatabase } from '@/lib/db/open';
 import { deviceLocale } from '@/lib/device/deviceLocale';
 import type { NotificationPermission } from '@/lib/device/ports';
 import { type Locale, localeFor } from '@/lib/i18n/locale';
@@ -9,7 +10,7 @@ import { found } from '@/lib/rules/refusal';
 import { type App, localeOf, todayOf } from '@/lib/services/app';
 import { readSession } from '@/lib/services/profile';
 
-export type Trouble = 'otherTab' | 'damaged' | 'newer' | 'cannotOpen';
+export type Trouble = UnreadableDatabase['reason'] | 'otherTab' | 'busy' | 'cannotOpen';
 
 interface Session {
   app: App | null;
@@ -22,6 +23,8 @@ interface Session {
   today: Day;
   locale: Locale;
   reminderPermission: NotificationPermission | null;
+  /** Not in the database, since a full disk is one of its causes. */
+  copyTrouble: 'failed' | 'flawed' | null;
 }
 
 export const useSession = create<Session>(() => ({
@@ -34,6 +37,7 @@ export const useSession = create<Session>(() => ({
   today: dayOf(new Date()),
   locale: localeFor(deviceLocale()),
   reminderPermission: null,
+  copyTrouble: null,
 }));
 
 export const currentApp = (): App => found(useSession.getState().app);

@@ -28,6 +28,7 @@ export function memoryFiles(stored) {
       }
     },
     open: async (file) => fileOf(existing(file)),
+    copy: async (from, to) => void stored.set(pathOf(to), existing(from)),
     async move(from, to) {
       stored.set(pathOf(to), existing(from));
       stored.delete(pathOf(from));

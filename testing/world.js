@@ -1,14 +1,17 @@
+import { queued } from '@/lib/db/database';
 import { openDatabase } from '@/lib/db/open';
 import { setEntitlement } from '@/lib/db/singletons';
 import { charges, clients } from '@/lib/db/tables';
 import { localBilling } from '@/lib/device/localBilling';
-import { readBackup, textOf } from '@/lib/backup/reader';
 import { dayOf } from '@/lib/rules/days';
 import { refresh } from '@/lib/services/action';
+import { readCopy, readPickedFile } from '@/lib/services/backupSources';
 import { saveClient } from '@/lib/services/clients';
+import { listCopies } from '@/lib/services/copies';
 import { exportAll } from '@/lib/services/exporting';
 import { completeOnboarding } from '@/lib/services/profile';
-import { restore } from '@/lib/services/restoring';
+import { readUndo, restore } from '@/lib/services/restoring';
+import { copyBeforeUpdate } from '@/lib/services/updating';
 import { fileOf, memoryFiles } from './files';
 import { connect } from './sqlite';
 
@@ -16,6 +19,11 @@ function memoryDevices(world) {
   let scheduledCount = 0;
   return {
     files: memoryFiles(world.files),
+    outside: null,
+    async withDatabaseFile(bytes, work) {
+      const connection = await connect(bytes);
+      return work(queued(connection)).finally(() => connection.raw.close());
+    },
     showProgress: (_, run) => run(() => undefined),
     printer: { print: async (name, html) => ({ name, html, pdf: null }) },
     notifier: {
@@ -48,7 +56,7 @@ export async function makeWorld({
   ...profile
 } = {}) {
   const connection = await connect(bytes);
-  const db = await openDatabase(connection, { makeSafetyCopy: async () => undefined });
+  const db = queued(connection);
   const prefix = (worldCount += 1);
   let idCount = 0;
   const world = {
@@ -96,9 +104,15 @@ export async function makeWorld({
       (await world.charges())
         .filter((charge) => !status || charge.status === status)
         .map((charge) => charge.dueDate),
-    exportText: async () => world.textOf(await exportAll(world.app)),
+    exportText: async () => world.textOf((await exportAll(world.app)).backup),
     textOf: ({ folder, name }) => world.files.get(`${folder}/${name}`).toString(),
-    restoreText: async (text) => restore(world.app, (await readBackup(textOf(fileOf(text)))).book),
+    restoreText: async (text) => restore(world.app, await readPickedFile(world.app, fileOf(text)), 'file'),
+    copies: () => listCopies(world.app),
+    restoreCopy: async (copy, step) => restore(world.app, await readCopy(world.app, copy), copy.reason, step),
+    async undoRestore() {
+      const { copy, step } = await readUndo(world.app);
+      await world.restoreCopy(copy, step);
+    },
   };
   const now = () => world.now;
   const billing = localBilling({
@@ -116,6 +130,7 @@ export async function makeWorld({
     newId: newId ?? (() => `id-${prefix}-${(idCount += 1)}`),
     ...memoryDevices(world),
   };
+  await openDatabase(db, { beforeMigrating: (sql, version) => copyBeforeUpdate(world.app, sql, version) });
 
   if (setUp)
     await completeOnboarding(world.app, { name: '', language: 'en', currency: 'USD', tax: null, ...profile });

@@ -1,11 +1,11 @@
 import { useCallback, useMemo, useState } from 'react';
-import { ChargeGroups, type ShownGroup } from '@/components/charges/ChargeGroups';
+import { ChargeGroups } from '@/components/charges/ChargeGroups';
 import { ListSummary } from '@/components/charges/ListSummary';
-import { groupTitle } from '@/components/charges/rowText';
+import { SelectButton } from '@/components/charges/SelectButton';
 import { SelectionBar } from '@/components/charges/SelectionBar';
+import { shownGroups } from '@/components/charges/shownGroups';
 import { useSelection } from '@/components/charges/useSelection';
 import { Select } from '@/components/sheets/Picker';
-import { IconButton } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/Field';
@@ -18,8 +18,7 @@ import { usePagedRead } from '@/hooks/useRead';
 import { useServiceFilter } from '@/hooks/useServiceFilter';
 import { LIST_KINDS, type ListKind } from '@/lib/rules/chargeLists';
 import type { Day } from '@/lib/rules/days';
-import { readChargeList, readGroupMembers } from '@/lib/services/reads/chargeList';
-import { attempt } from '@/stores/attempt';
+import { readChargeList } from '@/lib/services/reads/chargeList';
 import { useSession } from '@/stores/session';
 
 export function ChargeListScreen({ route: { params }, navigation }: ScreenProps<'Charges'>) {
@@ -81,19 +80,7 @@ export function ChargeListScreen({ route: { params }, navigation }: ScreenProps<
       )}
     </>
   );
-  const groups = data.groups.map((group): ShownGroup => ({
-    ...group,
-    title: groupTitle(group, locale, today),
-    context: group.title === 'day' ? 'byDay' : 'dated',
-    onSelectAll:
-      group.status === 'collected'
-        ? undefined
-        : () =>
-            attempt(
-              async (app) => selection.toggleAll(await readGroupMembers(app, group, data.query.filter)),
-              'read',
-            ),
-  }));
+  const groups = shownGroups(data.groups, { locale, today, selection, filter: data.query.filter });
   const narrowed = data.query.filter.search?.trim() || data.query.filter.serviceTypeId !== undefined;
   const empty = narrowed ? (
     <EmptyState icon="search" title={t('common.noMatch')} hint={t('lists.noMatchHint')} />
@@ -101,17 +88,12 @@ export function ChargeListScreen({ route: { params }, navigation }: ScreenProps<
     <EmptyState icon="inbox" title={t(`empty.${data.query.kind}`)} hint={t(`empty.${data.query.kind}Hint`)} />
   );
   const selectable = !byClient && groups.some((group) => group.onSelectAll);
-  const action = selection.chosen ? (
-    <IconButton icon="x" label={t('lists.stopSelecting')} onPress={selection.stop} />
-  ) : (
-    selectable && <IconButton icon="check-square" label={t('lists.select')} onPress={selection.start} />
-  );
 
   return (
     <Screen
       holdsList
       title={title}
-      action={action}
+      action={<SelectButton selection={selection} selectable={selectable} />}
       footer={selection.chosen && <SelectionBar chosen={selection.chosen} onDone={selection.stop} />}
     >
       <ChargeGroups

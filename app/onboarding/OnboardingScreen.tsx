@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { restoreFromFile } from '@/components/data/restoreFromFile';
 import { currencyChoice, LANGUAGE_OPTIONS } from '@/components/settings/choices';
 import { pick } from '@/components/sheets/Picker';
 import { useShortForm } from '@/hooks/useShortForm';
@@ -10,6 +9,7 @@ import { Chips } from '@/components/ui/Chips';
 import { Field, FieldButton, Labelled } from '@/components/ui/Field';
 import { Frame, PageTitle } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { restoreFromFile } from '@/flows/restoring';
 import { useLocale } from '@/hooks/useLocale';
 import { currencyName, type LocaleChoice, localeFor } from '@/lib/i18n/locale';
 import { readLine } from '@/lib/rules/inputs';

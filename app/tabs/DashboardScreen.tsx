@@ -2,22 +2,20 @@ import { ChargeGroups } from '@/components/charges/ChargeGroups';
 import { groupTitle } from '@/components/charges/rowText';
 import { FirstClientPrompt } from '@/components/clients/FirstClientPrompt';
 import { FigureCards } from '@/components/dashboard/FigureCards';
+import { DataBanners } from '@/components/data/DataBanners';
 import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Frame, PageTitle } from '@/components/ui/Screen';
-import { useAddClient, useNavigator } from '@/hooks/navigation';
+import { useAddClient } from '@/hooks/navigation';
 import { useLocale } from '@/hooks/useLocale';
 import { usePagedRead } from '@/hooks/useRead';
-import { dismissExportNudge } from '@/lib/services/exporting';
 import { readDashboard } from '@/lib/services/reads/dashboard';
-import { attempt } from '@/stores/attempt';
 import { useSession } from '@/stores/session';
 
 export function DashboardScreen() {
   const locale = useLocale();
   const { t, date } = locale;
-  const navigator = useNavigator();
   const addClient = useAddClient();
   const businessName = useSession((session) => session.profile?.name);
   const { data, loadMore } = usePagedRead(readDashboard);
@@ -34,15 +32,7 @@ export function DashboardScreen() {
       />
       {data.hasDraft && <Banner icon="edit-3" text={t('dashboard.draft')} onPress={addClient} />}
       <FigureCards {...data} />
-      {data.suggestExport && (
-        <Banner
-          testID="export-nudge"
-          icon="archive"
-          text={t('dashboard.suggestExport')}
-          onPress={() => navigator.navigate('YourData')}
-          dismiss={{ label: t('common.dismiss'), onPress: () => attempt(dismissExportNudge) }}
-        />
-      )}
+      {data.notices && <DataBanners {...data.notices} />}
     </>
   );
   const nextHint = data.nextDue

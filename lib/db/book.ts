@@ -1,21 +1,8 @@
-import type { Book } from '@/lib/rules/entities';
-import { found } from '@/lib/rules/refusal';
+import type { Book, BookCounts } from '@/lib/rules/entities';
 import type { Sql } from './database';
 import type { OnRows } from './repository';
-import { getAppState, setLogo, updateAppState } from './singletons';
-import { charges, clients, logos, profiles, serviceTypes, taxRates } from './tables';
-
-export async function readBook(sql: Sql, source: 'current' | 'kept', onCharges?: OnRows): Promise<Book> {
-  return {
-    profile: found((await profiles.readAll(sql, source))[0]),
-    serviceTypes: await serviceTypes.readAll(sql, source),
-    taxRates: await taxRates.readAll(sql, source),
-    clients: await clients.readAll(sql, source),
-    charges: await charges.readAll(sql, source, onCharges),
-    logo: (await logos.readAll(sql, source))[0]?.dataUri ?? null,
-    nextReceiptNumber: (await getAppState(sql)).nextReceiptNumber,
-  };
-}
+import { setLogo, updateAppState } from './singletons';
+import { charges, clients, profiles, serviceTypes, taxRates } from './tables';
 
 /** Building each index once at the end is several times faster than keeping it up to date row by row. */
 async function withoutChargeIndexes(sql: Sql, work: () => Promise<void>): Promise<void> {
@@ -27,11 +14,9 @@ async function withoutChargeIndexes(sql: Sql, work: () => Promise<void>): Promis
   await sql.script(indexes.map((index) => `${index.sql};`).join(''));
 }
 
-/** Swaps in another book. The old one becomes the kept copy in the same transaction, so neither can be lost. */
 export async function replaceBook(sql: Sql, book: Book, onCharges?: OnRows): Promise<void> {
   await withoutChargeIndexes(sql, async () => {
-    for (const table of [charges, clients, profiles, serviceTypes, taxRates, logos])
-      await table.moveToKeptCopy(sql);
+    for (const table of [charges, clients, profiles, serviceTypes, taxRates]) await table.clear(sql);
     await taxRates.save(sql, book.taxRates);
     await serviceTypes.save(sql, book.serviceTypes);
     await profiles.save(sql, [book.profile]);
@@ -39,20 +24,18 @@ export async function replaceBook(sql: Sql, book: Book, onCharges?: OnRows): Pro
     await charges.save(sql, book.charges, onCharges);
   });
   await setLogo(sql, book.logo);
-  const { nextReceiptNumber } = await getAppState(sql);
-  await updateAppState(sql, { nextReceiptNumber: Math.max(nextReceiptNumber, book.nextReceiptNumber) });
+  await updateAppState(sql, { nextReceiptNumber: book.nextReceiptNumber });
 }
 
-export interface BookCounts {
-  clients: number;
-  charges: number;
-  serviceTypes: number;
-}
+/** By the spec's fields alone, so that it can run before a migration. */
+export const countBook = (sql: Sql) =>
+  sql.one<BookCounts>(`
+    SELECT (SELECT count(*) FROM clients) AS clients, (SELECT count(*) FROM charges) AS charges,
+      (SELECT count(*) FROM charges WHERE collectedAt IS NOT NULL) AS payments`);
 
-export async function countBook(sql: Sql): Promise<BookCounts> {
-  return {
-    clients: await clients.count(sql),
-    charges: await charges.count(sql),
-    serviceTypes: await serviceTypes.count(sql),
-  };
+/** Payments dated after the backup, or else as many as the book has gained, since one can be backdated. */
+export async function countPaymentsBeyond(sql: Sql, madeAt: string | null, held: number): Promise<number> {
+  const paidAfter = 'SELECT count(*) FROM charges INDEXED BY paid_by_date WHERE collectedAt >';
+  const query = `SELECT max((${paidAfter} ?), (${paidAfter} '') - ?) AS count`;
+  return (await sql.one<{ count: number }>(query, [madeAt ?? '', held])).count;
 }

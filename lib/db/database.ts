@@ -1,3 +1,5 @@
+import { oneAtATime } from '@/lib/pace';
+
 export type SqlValue = string | number | null;
 
 /** What the app needs from SQLite. */
@@ -23,6 +25,12 @@ export interface Database {
   /** One transaction. Its commit is announced unless it is `quiet`. */
   write<T>(work: (sql: Sql) => Promise<T>, options?: { quiet: boolean }): Promise<T>;
   onCommit(listener: () => void): () => void;
+  /** Has screens read again, for a change outside the database. */
+  announce(): void;
+  /** A read for work in the background, which `idleMs` leaves out. */
+  readAside<T>(work: (sql: Sql) => Promise<T>): Promise<T>;
+  /** How long ago the last read or write ended. Zero while one is under way. */
+  idleMs(): number;
 }
 
 function sqlOver(connection: Connection): Sql {
@@ -48,12 +56,19 @@ function sqlOver(connection: Connection): Sql {
 export function queued(connection: Connection): Database {
   const sql = sqlOver(connection);
   const listeners = new Set<() => void>();
-  let tail: Promise<unknown> = Promise.resolve();
+  const inTurn = oneAtATime();
+  let underWay = 0;
+  let idleSince = performance.now();
+
+  const announce = () => listeners.forEach((listener) => listener());
+  const readAside = <T>(work: (sql: Sql) => Promise<T>) => inTurn(() => work(sql));
 
   function read<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
-    const turn = tail.then(() => work(sql));
-    tail = turn.catch(() => undefined);
-    return turn;
+    underWay += 1;
+    return readAside(work).finally(() => {
+      underWay -= 1;
+      idleSince = performance.now();
+    });
   }
 
   async function transact<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
@@ -71,9 +86,12 @@ export function queued(connection: Connection): Database {
 
   return {
     read,
+    readAside,
+    announce,
+    idleMs: () => (underWay > 0 ? 0 : performance.now() - idleSince),
     async write(work, options) {
       const result = await read(() => transact(work));
-      if (!options?.quiet) listeners.forEach((listener) => listener());
+      if (!options?.quiet) announce();
       return result;
     },
     onCommit(listener) {

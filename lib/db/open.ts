@@ -1,18 +1,25 @@
 import { isDamaged, saysDamaged } from './damage';
-import { type Connection, type Database, queued } from './database';
+import type { Database, Sql } from './database';
 import { MIGRATIONS } from './migrations';
-import { migrate, type Migration } from './migrations/runner';
+import { migrate, type Migration, UnsafeMigration } from './migrations/runner';
 
-/** The file holds something that this app must not write to. */
+export const DATABASE_VERSION = MIGRATIONS.length;
+
+/** The file holds something that this app must not write to, or nothing where a book should be. */
 export class UnreadableDatabase extends Error {
-  constructor(readonly reason: 'damaged' | 'newer') {
-    super(reason);
+  constructor(
+    readonly reason: 'damaged' | 'newer' | 'missing' | 'updateFailed',
+    options?: ErrorOptions,
+  ) {
+    super(reason, options);
   }
 }
 
-interface OpenOptions {
+export interface OpenOptions {
   /** Called before the first migration of a database that already holds data. */
-  makeSafetyCopy: () => Promise<void>;
+  beforeMigrating: (sql: Sql, version: number) => Promise<void>;
+  /** Asked when the file is empty. */
+  hadBook?: () => Promise<boolean>;
   migrations?: readonly Migration[];
 }
 
@@ -27,11 +34,8 @@ const SETTINGS = `
 const DESCRIBE_FILE = `
   SELECT user_version AS version, (SELECT count(*) FROM sqlite_schema) AS objects FROM pragma_user_version`;
 
-export async function openDatabase(
-  connection: Connection,
-  { makeSafetyCopy, migrations = MIGRATIONS }: OpenOptions,
-): Promise<Database> {
-  const db = queued(connection);
+/** Zero for an empty file. */
+export async function versionOf(db: Database, newest = DATABASE_VERSION): Promise<number> {
   const file = await db
     .read((sql) => sql.one<{ version: number; objects: number }>(DESCRIBE_FILE))
     .catch((error) => {
@@ -39,15 +43,26 @@ export async function openDatabase(
     });
   if (!file || file.version < 0 || (file.version === 0 && file.objects > 0))
     throw new UnreadableDatabase('damaged');
-  if (file.version > migrations.length) throw new UnreadableDatabase('newer');
+  if (file.version > newest) throw new UnreadableDatabase('newer');
+  return file.version;
+}
 
+/** Checks the file and brings it up to date. */
+export async function openDatabase(
+  db: Database,
+  { beforeMigrating, hadBook, migrations = MIGRATIONS }: OpenOptions,
+): Promise<Database> {
+  const version = await versionOf(db, migrations.length);
+  if (version === 0 && (await hadBook?.())) throw new UnreadableDatabase('missing');
   await db.read((sql) => sql.script(SETTINGS));
-  if (file.version === migrations.length) return db;
+  if (version === migrations.length) return db;
 
-  if (file.version > 0) {
+  if (version > 0) {
     if (await isDamaged(db)) throw new UnreadableDatabase('damaged');
-    await makeSafetyCopy();
+    await db.read((sql) => beforeMigrating(sql, version));
   }
-  await migrate(db, file.version, migrations);
+  await migrate(db, version, migrations).catch((error) => {
+    throw error instanceof UnsafeMigration ? new UnreadableDatabase('updateFailed', { cause: error }) : error;
+  });
   return db;
 }

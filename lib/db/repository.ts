@@ -84,26 +84,6 @@ export function repository<Entity extends object>({
         await sql.run(`DELETE FROM ${name} WHERE ${keyColumn} ${IN_JSON_LIST}`, [JSON.stringify(ids)]);
     },
 
-    /** Every row in the order it was stored, from the table or from its kept copy. */
-    async readAll(sql: Sql, source: 'current' | 'kept', onRows?: OnRows): Promise<Entity[]> {
-      const table = source === 'kept' ? `kept_${name}` : name;
-      const { last } = await sql.one<{ last: number }>(
-        `SELECT coalesce(max(rowid), 0) AS last FROM ${table}`,
-      );
-      const entities: Entity[] = [];
-      for (let after = 0; after < last; after += BATCH_SIZE) {
-        const batch = `SELECT ${columnList} FROM ${table} t WHERE rowid > ? AND rowid <= ? ORDER BY rowid`;
-        entities.push(...(await query(sql, batch, [after, after + BATCH_SIZE])));
-        onRows?.(entities.length);
-      }
-      return entities;
-    },
-
-    /** Empties the table into its kept copy. */
-    moveToKeptCopy: (sql: Sql) =>
-      sql.script(`
-        DROP TABLE IF EXISTS kept_${name};
-        CREATE TABLE kept_${name} AS SELECT ${columnList} FROM ${name} t ORDER BY rowid;
-        DELETE FROM ${name};`),
+    clear: (sql: Sql) => sql.run(`DELETE FROM ${name}`),
   };
 }

@@ -1,19 +1,32 @@
 import type { Day } from '@/lib/rules/days';
 import type { Entitlement, Profile } from '@/lib/rules/entities';
+import type { ExportHistory } from '@/lib/rules/exportNudge';
 import type { Sql } from './database';
-import { entitlements, logos, profiles } from './tables';
+import { entitlements, logos, profiles, type ReceiptMark } from './tables';
 
-export interface AppState {
+/** What the phone knows about its book. Of this, only the receipt number travels in a backup. */
+export interface AppState extends ExportHistory {
   nextReceiptNumber: number;
   /** The day that statuses and schedules were last brought up to. */
   refreshedOn: Day | null;
   savedAt: string | null;
-  firstUsedOn: Day | null;
-  exportedAt: string | null;
-  nudgeDismissedOn: Day | null;
-  /** Which step put the kept copy aside, if there is one. */
+  /** Rises with everything that the user saves. The next three hold it as of the last of each. */
+  revision: number;
+  copiedRevision: number | null;
+  exportedRevision: number | null;
+  restoredRevision: number | null;
+  /** The newest backup known to be off the phone: when it was made, and how many payments it holds. */
+  safeThrough: string | null;
+  safePayments: number;
+  /** The step that "Undo restore" or "Redo restore" takes back, and the date of the copy that it brings. */
   keptBefore: 'restore' | 'undo' | null;
   keptAt: string | null;
+  /** The days between a restored copy and its restore, until the user has gone through them. */
+  fellDueFrom: Day | null;
+  fellDueTo: Day | null;
+  /** The address of the folder that the user picked for copies. */
+  folder: string | null;
+  folderFailedAt: string | null;
 }
 
 export const getAppState = (sql: Sql) => sql.one<AppState>('SELECT * FROM app_state');
@@ -25,6 +38,18 @@ export function updateAppState(sql: Sql, changes: Partial<AppState>): Promise<Ap
     Object.values(changes),
   );
 }
+
+/** Notes that the user is changing the book. */
+export const markSaved = (sql: Sql, at: Date) =>
+  sql.one<AppState>('UPDATE app_state SET savedAt = ?, revision = revision + 1 RETURNING *', [
+    at.toISOString(),
+  ]);
+
+export const raiseReceiptMark = (sql: Sql, { id, next }: ReceiptMark) =>
+  sql.run(
+    'INSERT INTO receipt_marks VALUES (?, ?) ON CONFLICT (id) DO UPDATE SET next = max(next, excluded.next)',
+    [id, next],
+  );
 
 export const getProfile = async (sql: Sql): Promise<Profile | null> => (await profiles.list(sql))[0] ?? null;
 

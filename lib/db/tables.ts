@@ -92,3 +92,17 @@ export const clientDrafts = repository<{ id: string; fields: object }>({
   name: 'client_drafts',
   columns: { id: 'plain', fields: 'json' },
 });
+
+export interface ReceiptMark {
+  /** A book is known by its profile's id. */
+  id: string;
+  next: number;
+}
+
+export const receiptMarks = repository<ReceiptMark>({ name: 'receipt_marks', columns: plain('id', 'next') });
+
+export const folderCopies = repository<{ id: string; at: string; size: number }>({
+  name: 'folder_copies',
+  columns: plain('id', 'at', 'size'),
+  orderBy: 'rowid DESC',
+});

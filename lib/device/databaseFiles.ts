@@ -1,22 +1,37 @@
-import { File } from 'expo-file-system';
+import { isRunningInExpoGo } from 'expo';
+import { Directory, File } from 'expo-file-system';
 import { defaultDatabaseDirectory } from 'expo-sqlite';
-import { databaseName } from './databaseNames';
+import type { Source } from '@/lib/backup/format';
+import { BOOK_FILE, INCOMING_FILE, type Place, releasedAmong } from './databasePlaces';
+import { home, sourceOf } from './files';
+
+export const placeOf = (name: string): Place => ({ name, directory: home().uri });
 
 // expo-sqlite gives a plain path, and File wants a URI.
-const fileOf = (generation: number) =>
-  new File(`file://${encodeURI(defaultDatabaseDirectory)}`, databaseName(generation));
+const releasedFolder = () => `file://${encodeURI(defaultDatabaseDirectory)}`;
 
-export function currentGeneration(): number {
-  let generation = 1;
-  while (fileOf(generation + 1).exists) generation += 1;
-  return generation;
+const fileOf = ({ name, directory }: Place) => new File(directory ?? releasedFolder(), name);
+
+/** The database files that may exist, in the order in which they were begun. */
+export async function listDatabases(): Promise<Place[]> {
+  // Expo Go on Android shows expo-sqlite's own folder to SQLite alone, so there only opening the file can tell.
+  const folder = new Directory(releasedFolder());
+  const names = folder.exists
+    ? folder.list().map(({ name }) => name)
+    : isRunningInExpoGo()
+      ? [BOOK_FILE]
+      : [];
+  return [
+    ...releasedAmong(names).map((name) => ({ name })),
+    ...[BOOK_FILE, INCOMING_FILE].map(placeOf).filter((place) => fileOf(place).exists),
+  ];
 }
 
-export function startGeneration(generation: number): void {
-  fileOf(generation).create();
+/** Null when the file cannot be reached. */
+export async function databaseBytes(place: Place): Promise<Source | null> {
+  const file = fileOf(place);
+  return file.exists ? sourceOf(file) : null;
 }
-
-export const readDatabaseFile = (generation: number): Promise<Uint8Array> => fileOf(generation).bytes();
 
 /** A phone runs one copy of the app, so there is never anything to wait for. */
 export async function claimDatabase(_onWaiting: () => void): Promise<void> {}

@@ -1,25 +1,35 @@
-import { databaseName } from './databaseNames';
+import type { Source } from '@/lib/backup/format';
+import { INCOMING_FILE, type Place, releasedAmong } from './databasePlaces';
+import { sourceOf } from './files.web';
 
-const GENERATION_KEY = 'databaseGeneration';
 // expo-sqlite keeps each database in a pool file, behind a header that starts with its path.
 const POOL_HEADER_BYTES = 4096;
 const RELOAD_GRACE_MS = 800;
 
-export const currentGeneration = () => Number(localStorage.getItem(GENERATION_KEY) ?? 1);
+export const placeOf = (name: string): Place => ({ name });
 
-export function startGeneration(generation: number): void {
-  localStorage.setItem(GENERATION_KEY, String(generation));
+async function readPool(): Promise<Map<string, Blob>> {
+  const pool = await (
+    await navigator.storage.getDirectory()
+  ).getDirectoryHandle('expo-sqlite', { create: true });
+  const databases = new Map<string, Blob>();
+  for await (const slot of pool.keys()) {
+    const file = await (await pool.getFileHandle(slot)).getFile();
+    const [, name] = /^\/([^\0]+)\0/.exec(await file.slice(0, 512).text()) ?? [];
+    if (name) databases.set(name, file.slice(POOL_HEADER_BYTES));
+  }
+  return databases;
 }
 
-export async function readDatabaseFile(generation: number): Promise<Uint8Array> {
-  const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
-  for await (const name of pool.keys()) {
-    const file = await (await pool.getFileHandle(name)).getFile();
-    if ((await file.slice(0, POOL_HEADER_BYTES).text()).includes(`/${databaseName(generation)}\0`)) {
-      return new Uint8Array(await file.slice(POOL_HEADER_BYTES).arrayBuffer());
-    }
-  }
-  throw new Error('The database file is not in the pool');
+/** The database files that exist, in the order in which they were begun. */
+export async function listDatabases(): Promise<Place[]> {
+  const names = [...(await readPool()).keys()];
+  return [...releasedAmong(names), ...names.filter((name) => name === INCOMING_FILE)].map(placeOf);
+}
+
+export async function databaseBytes({ name }: Place): Promise<Source | null> {
+  const file = (await readPool()).get(name);
+  return file ? sourceOf(file) : null;
 }
 
 let claim: Promise<void> | undefined;

@@ -8,8 +8,12 @@ import type { Files, Folder, StoredFile } from './ports';
 // Small, because a piece is decoded and parsed without a break.
 const CHUNK_BYTES = 32 * 1024;
 
+/** Holds the database and its copies. The dot hides it from the Files app, where one slip could delete it. */
+export const home = () => new Directory(Paths.document, '.book');
+
 function directoryOf(folder: Folder): Directory {
-  const directory = new Directory(folder === 'exports' ? Paths.document : Paths.cache, folder);
+  const parent = folder === 'copies' ? home() : folder === 'exports' ? Paths.document : Paths.cache;
+  const directory = new Directory(parent, folder);
   directory.create({ idempotent: true, intermediates: true });
   return directory;
 }
@@ -34,10 +38,19 @@ export const files: Files = {
   async write(stored, content) {
     const file = fileAt(stored);
     file.create({ overwrite: true });
-    for await (const piece of content) file.write(piece, { append: true });
+    // A handle, because on iOS `write` with `append` crashes the app when the disk is full.
+    const handle = file.open(FileMode.WriteOnly);
+    try {
+      for await (const piece of content)
+        handle.writeBytes(typeof piece === 'string' ? new TextEncoder().encode(piece) : piece);
+    } finally {
+      handle.close();
+    }
   },
 
   open: async (file) => sourceOf(fileAt(file)),
+
+  copy: (from, to) => fileAt(from).copy(fileAt(to), { overwrite: true }),
 
   move: (from, to) => fileAt(from).move(fileAt(to), { overwrite: true }),
 

@@ -36,6 +36,8 @@ export const files: Files = {
 
   open: async (file) => sourceOf(await (await handleOf(file)).getFile()),
 
+  copy: async (from, to) => files.write(to, (await files.open(from)).chunks()),
+
   move: async (from, to) => ((await handleOf(from)) as Movable).move(await directoryOf(to.folder), to.name),
 
   async list(folder) {

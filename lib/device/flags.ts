@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { type Language, LANGUAGES } from '@/lib/rules/entities';
 
-// The database decides both: an iOS device backup brings it back without these. The language is
-// read here only by the screen that shows when the database cannot be.
+// The database decides both: an iOS device backup brings it back without these. They are read only
+// when the database cannot be.
+
+export const readOnboardingFlag = async () => (await AsyncStorage.getItem('onboardingDone')) === 'true';
 
 export async function readLanguageFlag(): Promise<Language | undefined> {
   const stored = await AsyncStorage.getItem('language');

@@ -1,4 +1,5 @@
 import type { Source } from '@/lib/backup/format';
+import type { Database } from '@/lib/db/database';
 import type { OnProgress } from '@/lib/pace';
 import type { Entitlement, NotificationKind } from '@/lib/rules/entities';
 
@@ -44,10 +45,10 @@ export interface Notifier {
 }
 
 /**
- * `exports` lasts until the next export. `documents` is scratch space for what is being shared, and `drafts`
+ * `copies` lasts, and `exports` until the next export. `documents` is scratch space for what is being shared, and `drafts`
  * for what is being written.
  */
-export type Folder = 'exports' | 'documents' | 'drafts';
+export type Folder = 'copies' | 'exports' | 'documents' | 'drafts';
 
 export interface StoredFile {
   folder: Folder;
@@ -60,12 +61,33 @@ export interface Files {
   /** Not atomic: what must appear whole is written as a draft and then moved. */
   write(file: StoredFile, content: Content): Promise<void>;
   open(file: StoredFile): Promise<Source>;
-  /** Replaces any file of that name. */
+  /** Both replace any file of that name. */
+  copy(from: StoredFile, to: StoredFile): Promise<void>;
   move(from: StoredFile, to: StoredFile): Promise<void>;
   list(folder: Folder): Promise<(StoredFile & { size: number })[]>;
   remove(file: StoredFile): Promise<void>;
   share(file: StoredFile): Promise<void>;
 }
+
+/** Where copies go so that they can be reached without the app. Addresses are the system's own. */
+export interface OutsideFolder {
+  /** The place on a phone that has one for every app. Null where the user picks it. */
+  fixed: string | null;
+  /** Null when the user cancels. */
+  pick(): Promise<string | null>;
+  exists(folder: string): Promise<boolean>;
+  /** Copies a file there under its own name, and gives the new file's address. */
+  add(folder: string, file: StoredFile): Promise<string>;
+  /** Copies a file from there into the app. */
+  fetch(address: string, to: StoredFile): Promise<void>;
+  remove(address: string): Promise<void>;
+}
+
+/** Opens a database file's bytes in memory for as long as `work` runs. */
+export type WithDatabaseFile = <Result>(
+  bytes: Uint8Array,
+  work: (db: Database) => Promise<Result>,
+) => Promise<Result>;
 
 export interface PrintedDocument {
   name: string;
@@ -79,7 +101,7 @@ export interface Printer {
   share(document: PrintedDocument): Promise<void>;
 }
 
-export type LongTask = 'checking' | 'exporting' | 'restoring';
+export type LongTask = 'checking' | 'copying' | 'exporting' | 'restoring';
 
 /** Tells the user that long work is under way, and keeps them from acting on the book meanwhile. */
 export type ShowProgress = <Result>(

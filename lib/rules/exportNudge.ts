@@ -1,9 +1,8 @@
 import { type Day, dayOf, daysBetween } from './days';
 
-const DAYS_BEFORE_FIRST = 7;
-const DAYS_BETWEEN = 30;
+const DAYS_BETWEEN = 7;
 
-interface ExportHistory {
+export interface ExportHistory {
   firstUsedOn: Day | null;
   exportedAt: string | null;
   nudgeDismissedOn: Day | null;
@@ -13,7 +12,8 @@ export function shouldSuggestExport(
   { firstUsedOn, exportedAt, nudgeDismissedOn }: ExportHistory,
   today: Day,
 ): boolean {
-  if (nudgeDismissedOn && daysBetween(nudgeDismissedOn, today) < DAYS_BETWEEN) return false;
-  if (exportedAt) return daysBetween(dayOf(new Date(exportedAt)), today) >= DAYS_BETWEEN;
-  return firstUsedOn !== null && daysBetween(firstUsedOn, today) >= DAYS_BEFORE_FIRST;
+  // Either way round, so that a day noted under a wrong clock does not silence it for years.
+  const isRecent = (day: Day | null) => day !== null && Math.abs(daysBetween(day, today)) < DAYS_BETWEEN;
+  const since = exportedAt ? dayOf(new Date(exportedAt)) : firstUsedOn;
+  return since !== null && !isRecent(since) && !isRecent(nudgeDismissedOn);
 }

@@ -1,6 +1,6 @@
 import type { Sql } from '@/lib/db/database';
 import { alignStatuses, applyChange, clientsNotFilledThrough, markFilled } from '@/lib/db/queries/scheduling';
-import { getAppState, updateAppState } from '@/lib/db/singletons';
+import { getAppState, markSaved, updateAppState } from '@/lib/db/singletons';
 import { planCharges } from '@/lib/rules/chargePlan';
 import { mergeChanges } from '@/lib/rules/charges';
 import type { Day } from '@/lib/rules/days';
@@ -31,7 +31,7 @@ export async function refresh(app: App): Promise<void> {
 export function act<T>(app: App, work: (sql: Sql, today: Day) => Promise<T>): Promise<T> {
   return app.db.write(async (sql) => {
     const today = todayOf(app);
-    const { refreshedOn } = await updateAppState(sql, { savedAt: app.now().toISOString() });
+    const { refreshedOn } = await markSaved(sql, app.now());
     if (refreshedOn !== today) await catchUp(app, sql, today);
     return work(sql, today);
   });

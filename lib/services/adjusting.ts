@@ -8,7 +8,7 @@ import { found } from '@/lib/rules/refusal';
 import { checkAmount } from '@/lib/rules/typedNumbers';
 import { act } from './action';
 import type { App } from './app';
-import { changeCharges, storeChange, withIds } from './chargeAction';
+import { changeCharges, storeChange, withChosen, withIds } from './chargeAction';
 
 export function adjustCharge(app: App, id: string, { amount, dueDate }: { amount: number; dueDate: Day }) {
   return changeCharges(app, withIds([id]), ([loaded], today) => {
@@ -20,7 +20,7 @@ export function adjustCharge(app: App, id: string, { amount, dueDate }: { amount
 }
 
 export function moveCharges(app: App, ids: readonly string[], dueDate: Day) {
-  return changeCharges(app, withIds(ids), (loaded, today) => {
+  return changeCharges(app, withChosen(app, ids), (loaded, today) => {
     readDay(dueDate, today);
     const movable = loaded.filter((charge) => isOpen(charge) && charge.dueDate !== dueDate);
     return changeOf({ updated: movable.map((charge) => moved(charge, dueDate, today)) });

@@ -2,11 +2,13 @@ import type { Sql } from '@/lib/db/database';
 import { applyChange } from '@/lib/db/queries/scheduling';
 import { charges } from '@/lib/db/tables';
 import type { ChargeChange } from '@/lib/rules/charges';
+import { MANY_CHARGES } from '@/lib/rules/copies';
 import type { Day } from '@/lib/rules/days';
 import type { Charge } from '@/lib/rules/entities';
 import { revert, type Undoable } from '@/lib/rules/undo';
 import { act } from './action';
 import type { App } from './app';
+import { copyBefore } from './copies';
 
 /** Loads charges, asks a rule what changes, stores that, and says how to take it back. */
 export function changeCharges(
@@ -34,6 +36,12 @@ export async function storeChange(
 }
 
 export const withIds = (ids: readonly string[]) => (sql: Sql) => charges.getMany(sql, ids);
+
+/** For the charges that the user picked. Undo lasts only as long as its toast, so many at once get a copy. */
+export const withChosen = (app: App, ids: readonly string[]) => async (sql: Sql) => {
+  if (ids.length >= MANY_CHARGES) await copyBefore(app, sql, 'bulk');
+  return charges.getMany(sql, ids);
+};
 
 export async function undo(app: App, done: Undoable): Promise<void> {
   await changeCharges(app, withIds(done.after.map((charge) => charge.id)), (current, today) =>

@@ -13,6 +13,7 @@ import { found, Refusal } from '@/lib/rules/refusal';
 import { lookBackFrom, nextDueDates } from '@/lib/rules/schedule';
 import { act } from './action';
 import { type App, todayOf } from './app';
+import { copyBefore } from './copies';
 import { draftKey } from './drafts';
 import { hasRoomForClient } from './premium';
 import { loadSchedules } from './schedules';
@@ -127,6 +128,7 @@ export function previewSave(
 /** The database deletes the client's charges with it. */
 export function deleteClient(app: App, id: string): Promise<void> {
   return act(app, async (sql) => {
+    if (await clients.get(sql, id)) await copyBefore(app, sql, 'delete');
     await clients.remove(sql, [id]);
     await clientDrafts.remove(sql, [draftKey(id)]);
   });

@@ -7,7 +7,7 @@ import { readNote } from '@/lib/rules/inputs';
 import { uncollect } from '@/lib/rules/payments';
 import { found } from '@/lib/rules/refusal';
 import type { App } from './app';
-import { changeCharges, withIds } from './chargeAction';
+import { changeCharges, withChosen, withIds } from './chargeAction';
 
 // Charges that are no longer open are passed over, so doing any of these twice changes nothing.
 
@@ -15,7 +15,7 @@ const collectOpen = (app: App) => (loaded: Charge[]) =>
   changeOf({ updated: loaded.filter(isOpen).map((charge) => collected(charge, app.now())) });
 
 export const collect = (app: App, ids: readonly string[]) =>
-  changeCharges(app, withIds(ids), collectOpen(app));
+  changeCharges(app, withChosen(app, ids), collectOpen(app));
 
 /** `owed` is what is overdue or due today. */
 export function collectFromClient(app: App, clientId: string, which: 'owed' | 'overdue') {
@@ -27,7 +27,7 @@ export function collectFromClient(app: App, clientId: string, which: 'owed' | 'o
 }
 
 export function skip(app: App, ids: readonly string[]) {
-  return changeCharges(app, withIds(ids), (loaded) =>
+  return changeCharges(app, withChosen(app, ids), (loaded) =>
     changeOf({ updated: loaded.filter(isOpen).map((charge) => cancelled(charge, 'skipped')) }),
   );
 }

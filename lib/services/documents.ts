@@ -1,6 +1,6 @@
 import type { Sql } from '@/lib/db/database';
 import { allChargesOf } from '@/lib/db/queries/clientRows';
-import { getAppState, getLogo, getProfile, updateAppState } from '@/lib/db/singletons';
+import { getAppState, getLogo, getProfile, raiseReceiptMark, updateAppState } from '@/lib/db/singletons';
 import { charges, clients, serviceTypes } from '@/lib/db/tables';
 import type { PrintedDocument, StoredFile } from '@/lib/device/ports';
 import { chargesCsv } from '@/lib/documents/chargesCsv';
@@ -67,7 +67,9 @@ export async function makeReceipt(app: App, chargeId: string): Promise<PrintedDo
       return false;
     await charges.save(sql, [{ ...charge, receipt: draft.charge.receipt }]);
     const { nextReceiptNumber } = await getAppState(sql);
-    await updateAppState(sql, { nextReceiptNumber: Math.max(nextReceiptNumber, charge.receiptNumber + 1) });
+    const next = Math.max(nextReceiptNumber, charge.receiptNumber + 1);
+    await updateAppState(sql, { nextReceiptNumber: next });
+    await raiseReceiptMark(sql, { id: found(await getProfile(sql)).id, next });
     return true;
   });
   // Another receipt took the number while this one was printing.

@@ -1,34 +1,42 @@
-import { storedBookText } from '@/lib/db/asBackup';
+import { storedBookText, within } from '@/lib/db/asBackup';
 import { countBook } from '@/lib/db/book';
 import { getAppState, updateAppState } from '@/lib/db/singletons';
-import { charges } from '@/lib/db/tables';
 import type { StoredFile } from '@/lib/device/ports';
 import { chargesCsv } from '@/lib/documents/chargesCsv';
 import { Refusal } from '@/lib/rules/refusal';
-import { act } from './action';
 import { type App, localeOf, todayOf } from './app';
 import { readBack, withDraft, writeWhole } from './storedFiles';
 
 const EXPORTED = /^(?:payments|charges)-[\d-]+\.(?:json|csv)$/;
 
-/** Writes the backup, reads it back as Restore would, makes the spreadsheet from that, and gives the backup. */
-export async function exportAll(app: App): Promise<StoredFile> {
+export type Exported = Record<'backup' | 'spreadsheet', StoredFile>;
+
+/** Writes the backup, reads it back as Restore would, and makes the spreadsheet from that. */
+export async function exportAll(app: App): Promise<Exported> {
   const { db, files } = app;
   const exportedAt = app.now().toISOString();
   const backup: StoredFile = { folder: 'exports', name: `payments-${todayOf(app)}.json` };
   const spreadsheet: StoredFile = { folder: 'exports', name: `charges-${todayOf(app)}.csv` };
 
-  await app.showProgress('exporting', async (onProgress) => {
-    const stage = (index: 0 | 1 | 2) => (fraction: number) => onProgress((index + fraction) / 3);
-    const chargeCount = await db.read(charges.count);
-    const text = storedBookText(db.read, { exportedAt, chargeCount, onProgress: stage(0) });
-    await withDraft(app, text, async (draft) => {
-      const { book, flaws } = await readBack(app, draft, { onProgress: stage(1) });
-      if (flaws[0]) throw new Refusal('bookFlawed', { flaw: flaws[0] });
-      await writeWhole(app, spreadsheet, chargesCsv(book, localeOf(app, book.profile), stage(2)));
-      await files.move(draft, backup);
-    });
-  });
+  const { revision, counts } = await app.showProgress('exporting', (onProgress) =>
+    // One turn, so that a new day cannot change the book between two of its pieces.
+    db.read(async (sql) => {
+      const stage = (index: 0 | 1 | 2) => (fraction: number) => onProgress((index + fraction) / 3);
+      const stored = { ...(await getAppState(sql)), counts: await countBook(sql) };
+      const text = storedBookText(within(sql), {
+        exportedAt,
+        chargeCount: stored.counts.charges,
+        onProgress: stage(0),
+      });
+      await withDraft(app, text, async (draft) => {
+        const { book, flaws } = await readBack(app, draft, { onProgress: stage(1) });
+        if (flaws[0]) throw new Refusal('bookFlawed', { flaw: flaws[0] });
+        await writeWhole(app, spreadsheet, chargesCsv(book, localeOf(app, book.profile), stage(2)));
+        await files.move(draft, backup);
+      });
+      return stored;
+    }),
+  );
 
   // Only now, so that a failed export leaves the last good one in place.
   const older = (await files.list('exports')).filter(
@@ -36,24 +44,29 @@ export async function exportAll(app: App): Promise<StoredFile> {
   );
   for (const file of [...older, ...(await files.list('documents'))])
     await files.remove(file).catch(() => undefined);
+  const safe = { safeThrough: exportedAt, safePayments: counts.payments };
   // A database that cannot be written to is the very moment when the files must still get out.
-  await app.db
-    .write((sql) => updateAppState(sql, { exportedAt, nudgeDismissedOn: null }))
+  await db
+    .write((sql) =>
+      updateAppState(sql, { exportedAt, exportedRevision: revision, nudgeDismissedOn: null, ...safe }),
+    )
     .catch(() => undefined);
-  return backup;
+  return { backup, spreadsheet };
 }
 
-export async function readDataSummary(app: App) {
-  const stored = await app.db.read(async (sql) => ({
-    counts: await countBook(sql),
-    state: await getAppState(sql),
-  }));
-  // Names carry the date, so the newest sorts first.
-  const files = (await app.files.list('exports')).sort((a, b) => (a.name < b.name ? 1 : -1));
-  const ending = (extension: string) => files.find((file) => file.name.endsWith(extension));
-  return { ...stored, backup: ending('.json'), spreadsheet: ending('.csv') };
+export async function lastExported({ files }: App): Promise<Exported | null> {
+  const listed = (await files.list('exports')).filter(({ name }) => EXPORTED.test(name));
+  const [backup, spreadsheet] = ['.json', '.csv'].map((end) => listed.find(({ name }) => name.endsWith(end)));
+  return backup && spreadsheet ? { backup, spreadsheet } : null;
+}
+
+/** The last export if it is still this book as it stands today, and otherwise a new one. */
+export async function currentExport(app: App): Promise<Exported> {
+  const { revision, exportedRevision } = await app.db.read(getAppState);
+  const last = await lastExported(app);
+  return revision === exportedRevision && last?.backup.name.includes(todayOf(app)) ? last : exportAll(app);
 }
 
 export async function dismissExportNudge(app: App): Promise<void> {
-  await act(app, (sql, today) => updateAppState(sql, { nudgeDismissedOn: today }));
+  await app.db.write((sql) => updateAppState(sql, { nudgeDismissedOn: todayOf(app) }));
 }

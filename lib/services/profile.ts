@@ -1,6 +1,6 @@
 import { checkRescale, hasTakenMoney, rescaleAmounts } from '@/lib/db/queries/currency';
 import { getEntitlement, getLogo, getProfile, setLogo, updateAppState } from '@/lib/db/singletons';
-import { profiles, taxRates } from '@/lib/db/tables';
+import { clients, profiles, taxRates } from '@/lib/db/tables';
 import { decimalsOf } from '@/lib/rules/currencies';
 import { type Profile, profileSchema } from '@/lib/rules/entities';
 import { readLine } from '@/lib/rules/inputs';
@@ -9,6 +9,7 @@ import { found, Refusal } from '@/lib/rules/refusal';
 import { TEXT_LIMITS } from '@/lib/rules/text';
 import { act } from './action';
 import type { App } from './app';
+import { copyBefore } from './copies';
 import { checkedTaxRate } from './taxRates';
 
 export const readSession = (app: App) =>
@@ -55,6 +56,7 @@ export function changeCurrency(app: App, currency: string): Promise<void> {
       const { losesFraction, overflows } = await checkRescale(sql, shift, MAX_AMOUNT);
       if (losesFraction) throw new Refusal('currencyLosesFraction', { name: currency });
       if (overflows) throw new Refusal('currencyOverflows', { name: currency });
+      if ((await clients.count(sql)) > 0) await copyBefore(app, sql, 'bulk');
       await rescaleAmounts(sql, shift);
     }
     await profiles.save(sql, [checked({ ...profile, currency })]);

@@ -1,45 +1,78 @@
-import { countBook, readBook, replaceBook } from '@/lib/db/book';
+import type { Backup } from '@/lib/backup/format';
+import { countBook, replaceBook } from '@/lib/db/book';
 import type { Sql } from '@/lib/db/database';
-import { type AppState, getAppState, getProfile, updateAppState } from '@/lib/db/singletons';
-import { clientDrafts } from '@/lib/db/tables';
-import type { OnProgress } from '@/lib/pace';
-import type { Book } from '@/lib/rules/entities';
-import { found } from '@/lib/rules/refusal';
+import { type AppState, getAppState, getProfile, markSaved, updateAppState } from '@/lib/db/singletons';
+import { clientDrafts, receiptMarks } from '@/lib/db/tables';
+import type { CopyReason } from '@/lib/rules/copies';
+import { calendar, dayOf } from '@/lib/rules/days';
+import { type Book, countsOf, MAX_RECEIPT_NUMBER } from '@/lib/rules/entities';
 import { catchUp } from './action';
 import { type App, todayOf } from './app';
+import { type Copy, copyBefore, listCopies } from './copies';
+
+/** Where a book comes from: a file off the phone, one of the copies, or the damaged database itself. */
+export type Origin = 'file' | 'salvage' | CopyReason;
 
 export const countStored = (app: App) => app.db.read(countBook);
 
-async function swapIn(app: App, sql: Sql, book: Book, step: AppState['keptBefore'], onProgress?: OnProgress) {
-  const today = todayOf(app);
-  const now = app.now().toISOString();
-  const hadBook = (await getProfile(sql)) !== null;
-  const { firstUsedOn } = await getAppState(sql);
-  await replaceBook(sql, book, (done) => onProgress?.(done / book.charges.length));
-  await clientDrafts.remove(
-    sql,
-    (await clientDrafts.list(sql)).map((draft) => draft.id),
+const isBeforeRestore = (origin: Origin) => origin === 'restore' || origin === 'restoreAgain';
+
+/** No number that a client may hold is given again, and none is skipped because of another file. */
+async function nextReceiptNumberOf(sql: Sql, book: Book, state: AppState, origin: Origin) {
+  const issuedHere = (await receiptMarks.get(sql, book.profile.id))?.next ?? 1;
+  // An older backup of this same book does not know what its phone issued since.
+  const carriesOn = !isBeforeRestore(origin) && (await getProfile(sql))?.id === book.profile.id;
+  const known = [issuedHere, carriesOn ? state.nextReceiptNumber : 1].filter(
+    (next) => next <= MAX_RECEIPT_NUMBER + 1,
   );
-  await updateAppState(sql, {
-    keptBefore: hadBook ? step : null,
-    keptAt: now,
-    savedAt: now,
-    firstUsedOn: firstUsedOn ?? today,
-  });
-  await catchUp(app, sql, today);
+  return Math.max(book.nextReceiptNumber, ...known);
 }
 
-/** Replaces everything but the entitlement, in one transaction, and keeps a copy of what was there. */
-export function restore(app: App, book: Book): Promise<void> {
+/**
+ * Replaces everything but what belongs to the phone, in one transaction, after a copy of what was there.
+ * `step` is `undo` when this takes a restore back.
+ */
+export function restore(
+  app: App,
+  { book, exportedAt }: Backup,
+  origin: Origin,
+  step: 'restore' | 'undo' = 'restore',
+) {
   return app.showProgress('restoring', (onProgress) =>
-    app.db.write((sql) => swapIn(app, sql, book, 'restore', onProgress)),
+    app.db.write(async (sql) => {
+      const today = todayOf(app);
+      const state = await getAppState(sql);
+      const isUntouched = state.keptBefore === 'restore' && state.revision === state.restoredRevision;
+      const copiedAt =
+        (await getProfile(sql)) && (await copyBefore(app, sql, isUntouched ? 'restoreAgain' : 'restore'));
+      const nextReceiptNumber = await nextReceiptNumberOf(sql, book, state, origin);
+      await replaceBook(sql, { ...book, nextReceiptNumber }, (done) =>
+        onProgress(done / book.charges.length),
+      );
+      await clientDrafts.clear(sql);
+
+      await updateAppState(sql, {
+        restoredRevision: (await markSaved(sql, app.now())).revision,
+        firstUsedOn: state.firstUsedOn ?? today,
+        keptBefore: copiedAt ? step : null,
+        // After one wrong file and then another, Undo still leads to the user's own book.
+        keptAt: isUntouched && step === 'restore' ? state.keptAt : copiedAt,
+        fellDueFrom: calendar(dayOf(new Date(exportedAt))).next,
+        fellDueTo: today,
+        ...(origin === 'file' && { safeThrough: exportedAt, safePayments: countsOf(book).payments }),
+      });
+      await catchUp(app, sql, today);
+    }),
   );
 }
 
-/** Swaps the book with the kept copy, so that undoing loses nothing either: doing it again swaps back. */
-export function undoRestore(app: App, onProgress?: OnProgress): Promise<void> {
-  return app.db.write(async (sql) => {
-    const step = found((await getAppState(sql)).keptBefore);
-    await swapIn(app, sql, await readBook(sql, 'kept'), step === 'restore' ? 'undo' : 'restore', onProgress);
-  });
+/** The copy that takes the last restore back, or that brings it again once it has been undone. */
+export async function readUndo(app: App): Promise<{ copy: Copy; step: 'restore' | 'undo' } | null> {
+  const { keptBefore, keptAt } = await app.db.read(getAppState);
+  const copy = (await listCopies(app)).find(({ at, reason }) => at === keptAt && isBeforeRestore(reason));
+  return keptBefore && copy ? { copy, step: keptBefore === 'restore' ? 'undo' : 'restore' } : null;
+}
+
+export async function dismissFellDue(app: App): Promise<void> {
+  await app.db.write((sql) => updateAppState(sql, { fellDueFrom: null, fellDueTo: null }));
 }

@@ -8,6 +8,7 @@ import type { Charge, Client } from '@/lib/rules/entities';
 import type { Tax } from '@/lib/rules/money';
 import { lookBackFrom, type Schedule } from '@/lib/rules/schedule';
 import type { App } from './app';
+import { copyBefore } from './copies';
 
 export interface ScheduledClient {
   client: Client;
@@ -42,6 +43,7 @@ export async function repriceClients(
   list: readonly Client[],
   change: { amount: number } | { taxRateId: string | null; tax: Tax | null },
 ): Promise<void> {
+  if (list.length > 1) await copyBefore(app, sql, 'bulk');
   const plans = (await loadSchedules(sql, list, () => lookBackFrom(today))).map(
     ({ client, schedule, charges }) =>
       planCharges({

@@ -8,6 +8,7 @@ import { duplicateKey, TEXT_LIMITS } from '@/lib/rules/text';
 import { checkAmount } from '@/lib/rules/typedNumbers';
 import { act } from './action';
 import type { App } from './app';
+import { copyBefore } from './copies';
 import { repriceClients } from './schedules';
 
 export type ServiceTypeInput = Pick<ServiceType, 'name' | 'usualAmount' | 'usualFrequency'>;
@@ -78,6 +79,7 @@ export function deleteServiceType(app: App, id: string, moveClientsTo: string | 
     if (moveClientsTo !== null) found(await serviceTypes.get(sql, moveClientsTo));
     const updatedAt = app.now().toISOString();
     const users = await clientsUsing(sql, 'serviceTypeId', id);
+    if (users.length > 1) await copyBefore(app, sql, 'bulk');
     await clients.save(
       sql,
       users.map((client) => ({ ...client, serviceTypeId: moveClientsTo, updatedAt })),

@@ -2,13 +2,11 @@ import { salvageBackup, textOf } from '@/lib/backup/reader';
 import type { Content, StoredFile } from '@/lib/device/ports';
 import type { OnProgress, Pause } from '@/lib/pace';
 import { keepRefusal } from '@/lib/rules/refusal';
-import type { App } from './app';
-
-type Drafting = Pick<App, 'files' | 'newId'>;
+import type { Phone } from './app';
 
 /** Writes a draft for `finish` to check and move. One that is not moved is removed, so no half file stays. */
 export async function withDraft<Result>(
-  { files, newId }: Drafting,
+  { files, newId }: Phone,
   content: Content,
   finish: (draft: StoredFile) => Promise<Result>,
 ): Promise<Result> {
@@ -21,14 +19,14 @@ export async function withDraft<Result>(
   }
 }
 
-export const writeWhole = (app: Drafting, file: StoredFile, content: Content) =>
+export const writeWhole = (app: Phone, file: StoredFile, content: Content) =>
   withDraft(app, content, (draft) => app.files.move(draft, file));
 
 export class UnreadableFile extends Error {}
 
 /** Reads a backup that the app wrote, by the same steps as Restore. */
 export async function readBack(
-  { files }: Drafting,
+  { files }: Phone,
   file: StoredFile,
   { pause, onProgress }: { pause?: Pause; onProgress?: OnProgress } = {},
 ) {
@@ -41,6 +39,6 @@ export async function readBack(
 }
 
 /** What a killed app was writing. */
-export async function clearDrafts({ files }: Drafting): Promise<void> {
+export async function clearDrafts({ files }: Phone): Promise<void> {
   for (const draft of await files.list('drafts')) await files.remove(draft);
 }

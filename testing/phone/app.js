@@ -1,8 +1,8 @@
-import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Root } from '@/app/Root';
 import { dismissSheets } from '@/lib/feedback/sheets';
 import { useSession } from '@/stores/session';
-import { device } from './device';
+import { BOOK, device, HOME } from './device';
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -14,7 +14,7 @@ export async function settle(rounds = 4) {
 
 /** Starts the real app. With a `world`, on that world's database. */
 export async function launchApp(world) {
-  if (world) device.databases.set('payments.db', world.connection);
+  if (world) device.databases.set(BOOK, world.connection);
   dismissSheets();
   useSession.setState(useSession.getInitialState(), true);
   render(<Root />);
@@ -44,3 +44,17 @@ export async function type(testID, text) {
 export function grantNotifications() {
   device.permission = { status: 'granted', granted: true, canAskAgain: false };
 }
+
+export async function relaunch() {
+  screen.unmount();
+  await launchApp();
+}
+
+export const filesIn = (folder) =>
+  [...device.files.keys()]
+    .filter((uri) => uri.slice(0, uri.lastIndexOf('/')) === folder)
+    .map((uri) => uri.split('/').at(-1));
+
+/** The copies are taken once the user has paused. */
+export const untilCopied = (folder = `${HOME}/copies`, name = /_daily_whole_/) =>
+  waitFor(() => expect(filesIn(folder)).toContainEqual(expect.stringMatching(name)));

@@ -1,27 +1,8 @@
-import { connect } from '../sqlite';
+import { PNG } from '../files';
 import { device } from './device';
 import { File } from './fileSystem';
 
 // The smaller Expo modules. Each throws wherever a phone would misbehave.
-
-export const sqlite = {
-  defaultDatabaseDirectory: '/documents/SQLite',
-  async openDatabaseAsync(name) {
-    if (!device.databases.has(name))
-      device.databases.set(name, await connect(device.files.get(`file:///documents/SQLite/${name}`)));
-    const connection = device.databases.get(name);
-    return {
-      execAsync: connection.execAsync,
-      prepareAsync: async (source) => ({
-        finalizeAsync: async () => undefined,
-        async executeAsync(params) {
-          const rows = await connection.getAllAsync(source, params);
-          return { getAllAsync: async () => rows };
-        },
-      }),
-    };
-  },
-};
 
 export const print = {
   async printToFileAsync(options) {
@@ -70,7 +51,10 @@ function imageOf({ width, height }) {
     renderAsync: async () => ({
       width,
       height,
-      saveAsync: async ({ format }) => ({ base64: btoa(`${format} ${width}x${height}`) }),
+      async saveAsync({ format }) {
+        device.savedPicture = `${format} ${width}x${height}`;
+        return { base64: PNG.split(',')[1] };
+      },
     }),
   };
 }

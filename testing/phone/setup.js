@@ -1,8 +1,12 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { resetDevice } from './device';
 
 jest.mock('expo-notifications', () => require('./notifications'));
 jest.mock('expo-file-system', () => require('./fileSystem'));
-jest.mock('expo-sqlite', () => require('./modules').sqlite);
+jest.mock('expo-sqlite', () => require('./sqlite'));
+jest.mock('expo/src/environment/ExpoGo', () => ({
+  isRunningInExpoGo: () => require('./device').device.expoGo,
+}));
 jest.mock('expo-print', () => require('./modules').print);
 jest.mock('expo-sharing', () => require('./modules').sharing);
 jest.mock('expo-image-picker', () => require('./modules').imagePicker);
@@ -39,8 +43,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-beforeEach(() => {
+beforeEach(async () => {
   resetDevice();
+  await AsyncStorage.clear();
   jest.clearAllMocks();
   // Only the date is set. Timers stay real.
   const real = [

@@ -1,4 +1,4 @@
-import { exportAndShare } from '@/components/data/exportAndShare';
+import { exportAndShare } from '@/flows/exporting';
 import { notices } from '@/lib/feedback/notices';
 import { ask } from '@/lib/feedback/sheets';
 import { chargesNamed } from '@/lib/i18n/chargeText';

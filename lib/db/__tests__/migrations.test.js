@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { connect } from '@/testing/sqlite';
+import { queued } from '../database';
 import { MIGRATIONS } from '../migrations';
 import { rebuildTable } from '../migrations/rebuildTable';
 import { openDatabase } from '../open';
@@ -10,7 +11,10 @@ async function released(name = 'database-v1.db') {
   const connection = await connect(readFileSync(`testing/fixtures/${name}`));
   const copies = [];
   const migrate = (...migrations) =>
-    openDatabase(connection, { makeSafetyCopy: async () => void copies.push(connection.dump()), migrations });
+    openDatabase(queued(connection), {
+      beforeMigrating: async () => void copies.push(connection.dump()),
+      migrations,
+    });
   return { connection, copies, migrate, before: connection.dump() };
 }
 
@@ -61,9 +65,10 @@ test.each([
   ],
 ])('a migration that %s is not committed', async (_, migration, message) => {
   const { connection, migrate, before } = await released();
-  await expect(migrate(...RELEASED, 'ALTER TABLE clients ADD COLUMN extra TEXT', migration)).rejects.toThrow(
-    message,
+  const error = await migrate(...RELEASED, 'ALTER TABLE clients ADD COLUMN extra TEXT', migration).catch(
+    (thrown) => thrown,
   );
+  expect((error.cause ?? error).message).toContain(message);
   expect(connection.dump()).toEqual(before);
   expect(connection.all('SELECT * FROM pragma_user_version, pragma_foreign_keys')).toEqual([
     { user_version: 1, foreign_keys: 1 },

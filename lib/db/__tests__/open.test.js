@@ -3,11 +3,12 @@ import { gardenRound } from '@/testing/books';
 import { connect } from '@/testing/sqlite';
 import { makeWorld } from '@/testing/world';
 import { isDamaged } from '../damage';
+import { queued } from '../database';
 import { openDatabase } from '../open';
 import { charges, taxRates } from '../tables';
 
 const fixture = (name) => readFileSync(`testing/fixtures/${name}`);
-const makeSafetyCopy = async () => undefined;
+const open = (connection) => openDatabase(queued(connection), { beforeMigrating: async () => undefined });
 
 test.each([
   ['database-v1.db', () => makeWorld({ bytes: fixture('database-v1.db'), setUp: false })],
@@ -20,14 +21,14 @@ test.each([
       return world;
     },
   ],
-])('%s opens whole', async (_, open) => {
+])('%s opens whole', async (_, openWorld) => {
   const {
     exportedAt: _at,
     entitlement: _plan,
     version: _version,
     ...stored
   } = JSON.parse(fixture('backup-v1.json'));
-  expect(JSON.parse(await (await open()).exportText())).toMatchObject(stored);
+  expect(JSON.parse(await (await openWorld()).exportText())).toMatchObject(stored);
 });
 
 test.each([
@@ -40,18 +41,30 @@ test.each([
   const connection = await connect(new Uint8Array(bytes));
   const statements = [];
   connection.onStatement = (source) => statements.push(source.trim().split(' ')[0]);
-  await expect(openDatabase(connection, { makeSafetyCopy })).rejects.toMatchObject({ reason });
+  await expect(open(connection)).rejects.toMatchObject({ reason });
   expect(statements).toEqual(['SELECT']);
 });
 
 test('damage deep in the file is told apart from a sound one', async () => {
   const bytes = fixture('database-v1.db');
-  const check = async () =>
-    isDamaged(await openDatabase(await connect(new Uint8Array(bytes)), { makeSafetyCopy }));
+  const check = async () => isDamaged(queued(await connect(new Uint8Array(bytes))));
   expect(await check()).toBe(false);
   bytes.fill(7, bytes.length - 4096);
   expect(await check()).toBe(true);
+  await expect(open(await connect(new Uint8Array(bytes)))).rejects.toMatchObject({ reason: 'damaged' });
 });
+
+test.each(['database is locked', 'Access to closed resource', 'disk I/O error'])(
+  '“%s” is not called damage',
+  async (message) => {
+    const connection = await connect(fixture('database-v1.db'));
+    connection.onStatement = () => {
+      throw new Error(message);
+    };
+    await expect(open(connection)).rejects.toThrow(message);
+    expect(await isDamaged(queued(connection))).toBe(false);
+  },
+);
 
 test.each([
   [
@@ -71,7 +84,8 @@ test.each([
 });
 
 test('every percent comes back exactly as it was stored', async () => {
-  const { db } = (await makeWorld()).app;
+  const world = await makeWorld();
+  const { db } = world.app;
   const rates = Array.from({ length: 100_001 }, (_, index) => ({
     id: String(index),
     name: 'Tax',
@@ -79,8 +93,7 @@ test('every percent comes back exactly as it was stored', async () => {
     inclusive: false,
   }));
   await db.write((sql) => taxRates.save(sql, rates));
-  for (const read of [taxRates.list, (sql) => taxRates.readAll(sql, 'current')]) {
-    const stored = await db.read(read);
+  for (const stored of [await db.read(taxRates.list), JSON.parse(await world.exportText()).taxRates]) {
     expect(stored.filter(({ id, percent }) => percent === id / 1000)).toHaveLength(rates.length);
   }
 });

@@ -25,11 +25,12 @@ test('weeks run from Monday to Sunday', () => {
 test.each([
   [{}, '2027-01-07', false],
   [{}, '2027-01-08', true],
-  [{ exportedAt: timeOn('2027-01-08').toISOString() }, '2027-02-06', false],
-  [{ exportedAt: timeOn('2027-01-08').toISOString() }, '2027-02-07', true],
-  [{ nudgeDismissedOn: '2027-01-08' }, '2027-02-06', false],
-  [{ nudgeDismissedOn: '2027-01-08' }, '2027-02-07', true],
-])('export is suggested after 7 days, then every 30: %j on %s', (history, today, expected) => {
+  [{ exportedAt: timeOn('2027-01-08').toISOString() }, '2027-01-14', false],
+  [{ exportedAt: timeOn('2027-01-08').toISOString() }, '2027-01-15', true],
+  [{ nudgeDismissedOn: '2027-01-08' }, '2027-01-14', false],
+  [{ nudgeDismissedOn: '2027-01-08' }, '2027-01-15', true],
+  [{ nudgeDismissedOn: '2037-01-08' }, '2027-01-15', true],
+])('export is suggested a week after the last one: %j on %s', (history, today, expected) => {
   expect(
     shouldSuggestExport(
       { firstUsedOn: '2027-01-01', exportedAt: null, nudgeDismissedOn: null, ...history },

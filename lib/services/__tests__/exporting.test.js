@@ -3,7 +3,12 @@ import { readBackup, textOf } from '@/lib/backup/reader';
 import { gardenRound, randomFrom } from '@/testing/books';
 import { fileOf } from '@/testing/files';
 import { makeWorld } from '@/testing/world';
+import { collect } from '../collecting';
 import { makeReceipt } from '../documents';
+import { currentExport, dismissExportNudge } from '../exporting';
+import { chooseFolder } from '../outsideFolder';
+import { correctDatePaid } from '../payments';
+import { readDashboard } from '../reads/dashboard';
 
 const exported = (world) => [...world.files.keys()].filter((path) => !path.startsWith('copies/')).sort();
 const ON_THE_6TH = ['exports/charges-2027-01-06.csv', 'exports/payments-2027-01-06.json'];
@@ -65,4 +70,42 @@ test('the last receipt number is issued, the next is refused, and the book still
   expect((await makeReceipt(world.app, first.id)).name).toMatch(/^Receipt-99999999-/);
   await expect(makeReceipt(world.app, second.id)).rejects.toMatchObject({ code: 'receiptsUsedUp' });
   await world.restoreText(await world.exportText());
+});
+
+test('the listed files are this book as it stands, after a restore or any other change', async () => {
+  const world = await makeWorld({ name: 'Mine' });
+  await world.add();
+  const shared = async (which) => world.textOf((await currentExport(world.app))[which]);
+  await world.exportText();
+  const write = jest.spyOn(world.app.files, 'write');
+  expect(await shared('backup')).toContain('"Mine"');
+  expect(write).not.toHaveBeenCalled();
+
+  await world.restoreText(readFileSync('testing/fixtures/backup-v1.json'));
+  expect(JSON.parse(await shared('backup')).businessProfile.name).toBe('Green Leaf Gardens');
+  await world.add({ name: 'Newcomer' });
+  expect(await shared('spreadsheet')).toContain('Newcomer');
+});
+
+test('after a week the dashboard counts the payments that no export holds, unless there is a folder', async () => {
+  const world = await makeWorld();
+  await world.add({ startDate: '2026-12-01' });
+  const ids = (await world.charges()).map(({ id }) => id);
+  async function unexportedOn(day) {
+    await world.openOn(day);
+    return (await readDashboard(world.app, 0)).notices.unexported;
+  }
+  await collect(world.app, ids.slice(0, 2));
+  expect([await unexportedOn('2027-01-12'), await unexportedOn('2027-01-13')]).toEqual([null, 2]);
+
+  await world.exportText();
+  expect(await unexportedOn('2027-01-21')).toBeNull();
+  await collect(world.app, ids.slice(2, 5));
+  await correctDatePaid(world.app, ids[2], '2026-12-21');
+  expect(await unexportedOn('2027-01-21')).toBe(3);
+
+  await dismissExportNudge(world.app);
+  expect([await unexportedOn('2027-01-27'), await unexportedOn('2027-01-28')]).toEqual([null, 3]);
+  await chooseFolder(world.app, 'content://tree');
+  expect(await unexportedOn('2027-01-28')).toBeNull();
 });

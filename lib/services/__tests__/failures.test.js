@@ -10,7 +10,7 @@ import { saveDraft } from '../drafts';
 import { dismissExportNudge } from '../exporting';
 import { correctDatePaid, payPart, recordPayment } from '../payments';
 import { changeCurrency, completeOnboarding, saveLogo, updateProfile } from '../profile';
-import { undoRestore } from '../restoring';
+import { chooseFolder } from '../outsideFolder';
 import { bringBackServiceType, deleteServiceType, listServiceTypes, saveServiceType } from '../serviceTypes';
 import { deleteTaxRate, listTaxRates, saveTaxRate } from '../taxRates';
 
@@ -82,7 +82,8 @@ const ACTIONS = {
   'dismiss the export line': ({ app }) => dismissExportNudge(app),
   purchase: ({ app }) => app.billing.purchase('monthly'),
   restore: ({ world, backup }) => world.restoreText(backup),
-  'undo a restore': ({ app }) => undoRestore(app),
+  'undo a restore': ({ world }) => world.undoRestore(),
+  'choose a folder': ({ app }) => chooseFolder(app, 'content://tree'),
 };
 
 test.each([

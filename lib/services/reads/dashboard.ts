@@ -1,13 +1,12 @@
 import { lateClients } from '@/lib/db/queries/clientRows';
 import { countClientsIn, pendingDueDate } from '@/lib/db/queries/slices';
-import { getAppState } from '@/lib/db/singletons';
 import { clientDrafts, clients } from '@/lib/db/tables';
 import { slicesOf, upcomingGroups, upcomingSlice } from '@/lib/rules/chargeLists';
-import { shouldSuggestExport } from '@/lib/rules/exportNudge';
 import { type App, todayOf } from '../app';
 import { draftKey } from '../drafts';
 import { readGroups } from './chargeGroups';
 import { readFigures, readProjection } from './figures';
+import { readDataNotices } from './yourData';
 
 const NAMES_ON_CARD = 3;
 
@@ -28,7 +27,7 @@ export function readDashboard(app: App, limit: number) {
         late.length < NAMES_ON_CARD ? late.length : await countClientsIn(sql, slicesOf('overdue', today), {}),
       projection: figures.month ? await readProjection(sql, today) : 0,
       nextDue: upcoming.length === 0 ? await pendingDueDate(sql, 'min') : null,
-      suggestExport: hasClients && shouldSuggestExport(await getAppState(sql), today),
+      notices: hasClients ? await readDataNotices(sql, today) : null,
       hasDraft: (await clientDrafts.get(sql, draftKey(null))) !== null,
     };
   });

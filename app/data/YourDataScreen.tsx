@@ -1,0 +1,120 @@
+import { StyleSheet, View } from 'react-native';
+import { FellDueBanner } from '@/components/data/DataBanners';
+import { FolderRow } from '@/components/data/FolderRow';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Block } from '@/components/ui/Card';
+import { layout, Spread } from '@/components/ui/Layout';
+import { Caption, LinkRow, RowGroup } from '@/components/ui/Rows';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { exportAndShare, shareExported } from '@/flows/exporting';
+import { restoreFromFile, undoRestore } from '@/flows/restoring';
+import type { ScreenProps } from '@/hooks/navigation';
+import { useLocale, useToday } from '@/hooks/useLocale';
+import { useRead } from '@/hooks/useRead';
+import { whereabouts } from '@/lib/device/whereabouts';
+import { whenText } from '@/lib/i18n/dataText';
+import { readDataSummary } from '@/lib/services/reads/yourData';
+import { currentApp } from '@/stores/session';
+
+const COUNTED = ['clients', 'charges', 'payments'] as const;
+
+const EXPORTED = [
+  { which: 'backup', testID: 'data-share-json', icon: 'archive' },
+  { which: 'spreadsheet', testID: 'data-share-csv', icon: 'grid' },
+] as const;
+
+export function YourDataScreen({ navigation }: ScreenProps<'YourData'>) {
+  const locale = useLocale();
+  const { t, number } = locale;
+  const today = useToday();
+  const summary = useRead(readDataSummary);
+  const where = useRead(whereabouts);
+  if (!summary || !where) return <Screen title={t('data.title')} />;
+  const { counts, copies, undo, state } = summary;
+  const { outside } = currentApp();
+  const when = (instant: string) => whenText(locale, instant, today);
+
+  return (
+    <Screen title={t('data.title')}>
+      <Block testID="data-summary">
+        <Spread>
+          <Text variant="caption">{t('data.savedHere')}</Text>
+          {state.savedAt && <Badge tone="collected" label={when(state.savedAt)} />}
+        </Spread>
+        <View style={[layout.wrap, styles.counts]}>
+          {COUNTED.map((kind) => (
+            <View key={kind} accessible>
+              <Text variant="title">{number(counts[kind])}</Text>
+              <Text variant="caption">{t(`data.${kind}`)}</Text>
+            </View>
+          ))}
+        </View>
+      </Block>
+      <FellDueBanner count={summary.fellDue} />
+      <Button testID="data-export" icon="share" label={t('data.export')} onPress={exportAndShare} />
+      {summary.exported && (
+        <>
+          <Caption text={t('data.exported')} aside={state.exportedAt ? when(state.exportedAt) : undefined} />
+          <RowGroup>
+            {EXPORTED.map(({ which, ...row }) => (
+              <LinkRow
+                key={which}
+                {...row}
+                title={t(`data.${which}`)}
+                detail={t(`data.${which}Hint`)}
+                endIcon="share"
+                onPress={() => shareExported(which)}
+              />
+            ))}
+          </RowGroup>
+        </>
+      )}
+
+      <Caption text={t('copies.automatic')} />
+      <RowGroup>
+        <LinkRow
+          testID="data-copies"
+          icon="clock"
+          title={t('copies.title')}
+          detail={
+            copies[0]
+              ? t('copies.kept', { count: copies.length, when: when(copies[0].at) })
+              : t('copies.none')
+          }
+          onPress={() => navigation.navigate('Copies')}
+        />
+        {outside && <FolderRow {...summary} fixed={outside.fixed !== null} />}
+      </RowGroup>
+
+      <Caption text={t('data.bringIn')} />
+      <RowGroup>
+        <LinkRow
+          testID="data-restore"
+          icon="download"
+          title={t('data.restore')}
+          detail={t('data.showsFirst')}
+          onPress={restoreFromFile}
+        />
+        {undo && (
+          <LinkRow
+            icon="rotate-ccw"
+            title={t(undo.step === 'undo' ? 'data.undoRestore' : 'data.redoRestore')}
+            detail={t('data.keptAt', { date: when(undo.copy.at) })}
+            onPress={() => undoRestore(undo)}
+          />
+        )}
+      </RowGroup>
+
+      <Caption text={t('data.where.title')} />
+      <Text testID="data-where" variant="small">
+        {t(`data.where.${where}`)}
+      </Text>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  counts: { columnGap: 32 },
+});

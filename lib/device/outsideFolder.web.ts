@@ -1,0 +1,3 @@
+import type { OutsideFolder } from './ports';
+
+export const outsideFolder: OutsideFolder | null = null;

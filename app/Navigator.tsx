@@ -3,6 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useDateQuestion } from '@/components/clock/DateQuestion';
 import { layout } from '@/components/ui/Layout';
 import type { Routes } from '@/hooks/navigation';
 import { useColors } from '@/hooks/useColors';
@@ -34,6 +35,7 @@ export function Navigator() {
   const container = useNavigationContainerRef<Routes>();
   const [mounted, setMounted] = useState(false);
   const setUp = useSession((session) => session.profile !== null);
+  useDateQuestion();
 
   useEffect(() => {
     if (!mounted || !setUp) return;

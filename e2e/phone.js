@@ -33,6 +33,7 @@ export function phoneOn(page, url) {
     locator.filter({ visible: true }).and(page.locator(':not([aria-hidden="true"] *)'));
   const phone = {
     page,
+    url,
     id: (testID) => top(page.getByTestId(testID)),
     text: (text) => top(page.getByText(text)),
     button: (name) => page.getByRole('button', { name }),

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { translatorFor } from '@/lib/i18n/translator';
+import { spoil, untilCopied } from './storage';
 
 /** Visits every screen and sheet with the garden round, calling `look` with a name at each. */
 export async function tour(phone, backup, language, look) {
@@ -30,6 +31,11 @@ export async function tour(phone, backup, language, look) {
   await expect(phone.id('toast')).toBeVisible();
   await phone.download('data-export');
   await see('your-data', phone.id('data-share-csv'));
+  await untilCopied(phone);
+  await phone.tap('data-copies');
+  await see('copies', phone.id('copy-row'));
+  await phone.tap('copy-row');
+  await seeSheet('copy');
   await phone.open();
   await phone.tap('card-month');
   await see('paywall', phone.id('paywall-buy'));
@@ -109,4 +115,29 @@ export async function tour(phone, backup, language, look) {
   await see('service-type', phone.id('service-delete'));
   await phone.tap('service-delete');
   await seeSheet('delete-service-type');
+
+  await phone.reopenOn('2027-01-20');
+  await phone.openSetting('settings-data');
+  await phone.pickFile('data-restore', backup);
+  await phone.tap('confirm');
+  await phone.id('fell-due').getByRole('button').first().click();
+  await see('fell-due', phone.id('fell-due-done'));
+  async function launchOn(day) {
+    await phone.setClock(`${day}T10:00`);
+    await phone.page.goto(phone.url);
+  }
+  await launchOn('2028-01-20');
+  await see('date-question', phone.id('clock-confirm'));
+  await phone.press(t('clock.wrong'));
+  await see('dashboard-banners', phone.id('clock-banner'));
+  await launchOn('2028-01-20');
+  await phone.tap('clock-confirm');
+  await (await phone.scrollTo(phone.id('charge-collect'))).click();
+  await expect(phone.id('toast')).toBeVisible();
+  await launchOn('2027-01-20');
+  await phone.tap('clock-confirm');
+  await see('misdated', phone.id('confirm'));
+  await spoil(phone, { position: 0, bytes: [7] });
+  await launchOn('2027-01-20');
+  await see('trouble', phone.id('copy-row'));
 }

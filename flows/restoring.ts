@@ -4,6 +4,7 @@ import { notices } from '@/lib/feedback/notices';
 import { ask, confirm } from '@/lib/feedback/sheets';
 import { copyText, countsText, flawsText, whenText } from '@/lib/i18n/dataText';
 import { capitalised } from '@/lib/i18n/phrases';
+import { checkBacklog } from '@/lib/rules/catchUpLimit';
 import { dayOf } from '@/lib/rules/days';
 import { type BookCounts, countsOf } from '@/lib/rules/entities';
 import type { App, Phone } from '@/lib/services/app';
@@ -41,8 +42,9 @@ export async function confirmRestore(
   origin: Origin,
   here: BookCounts | null,
 ): Promise<Chosen | null> {
-  const { locale } = useSession.getState();
+  const { locale, today } = useSession.getState();
   const { t, date, time } = locale;
+  checkBacklog(backup.book.clients, today);
   const made = new Date(backup.exportedAt);
   const counts = countsText(locale, countsOf(backup.book));
   const lines = [

@@ -3,7 +3,7 @@ import { useCallback, useContext, useEffect, useState } from 'react';
 import { Refusal } from '@/lib/rules/refusal';
 import type { App } from '@/lib/services/app';
 import { reportFailure } from '@/stores/attempt';
-import { currentApp, useSession } from '@/stores/session';
+import { currentApp, forReading, useSession } from '@/stores/session';
 
 /**
  * Reads now and after each commit while the screen is in view, and again when it comes back into view.
@@ -12,10 +12,11 @@ import { currentApp, useSession } from '@/stores/session';
 export function useRead<Data>(read: (app: App) => Promise<Data>): Data | undefined {
   const navigation = useContext(NavigationContext);
   const premium = useSession((session) => session.premium);
+  const doubtedSince = useSession((session) => session.doubtedSince);
   const [result, setResult] = useState<{ data: Data } | { error: unknown }>();
 
   useEffect(() => {
-    const app = currentApp();
+    const app = forReading(currentApp());
     let latest = 0;
     let loaded = false;
     function load() {
@@ -43,7 +44,7 @@ export function useRead<Data>(read: (app: App) => Promise<Data>): Data | undefin
       stopBlur?.();
       stopFocus?.();
     };
-  }, [read, navigation, premium]);
+  }, [read, navigation, premium, doubtedSince]);
 
   // Stale figures must not pass for current ones, so the error boundary takes over.
   if (result && 'error' in result) throw result.error;

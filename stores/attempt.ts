@@ -12,7 +12,12 @@ export function failureText(error: unknown, failure: Failure): string {
   return locale.t(`failures.${saysFull(error) ? 'full' : failure}`);
 }
 
+export const doubtIn = (error: unknown) =>
+  (error instanceof Refusal && error.code === 'dateInDoubt' && error.details.day) || null;
+
 export async function reportFailure(error: unknown, failure: Failure): Promise<void> {
+  const doubtedSince = doubtIn(error);
+  if (doubtedSince) return useSession.setState({ doubtedSince, asksAboutDate: true });
   notices.problem(failureText(error, failure));
   if (error instanceof Refusal) return;
   console.warn(error);

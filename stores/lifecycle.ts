@@ -13,7 +13,7 @@ import { rememberBelongings } from '@/lib/services/belongings';
 import { copyDatabaseFile, listCopies } from '@/lib/services/copies';
 import { clearDrafts } from '@/lib/services/storedFiles';
 import { copyBeforeUpdate } from '@/lib/services/updating';
-import { reportFailure } from './attempt';
+import { doubtIn, reportFailure } from './attempt';
 import { keepCopiesSoon, startKeepingCopies } from './copyKeeper';
 import { phoneApp, thisPhone } from './phoneApp';
 import { syncReminders } from './reminderSync';
@@ -21,9 +21,16 @@ import { followDatabase, type Trouble, useSession } from './session';
 
 const MINUTE_MS = 60_000;
 
-async function checkClock(app: App): Promise<void> {
+export async function checkClock(app: App): Promise<void> {
+  const error = await refresh(app).catch((thrown: unknown) => thrown);
+  const doubtedSince = doubtIn(error);
+  // Asked once. After that the banner, or any attempt to save, asks again.
+  useSession.setState((session) => ({
+    doubtedSince,
+    asksAboutDate: doubtedSince !== null && (session.asksAboutDate || session.doubtedSince === null),
+  }));
   // A full disk must not keep anyone from reading or exporting their records.
-  await refresh(app).catch((error) => reportFailure(error, 'save'));
+  if (error && !doubtedSince) await reportFailure(error, 'save');
   await followDatabase(app);
   keepCopiesSoon();
 }

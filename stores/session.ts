@@ -3,7 +3,7 @@ import type { UnreadableDatabase } from '@/lib/db/open';
 import { deviceLocale } from '@/lib/device/deviceLocale';
 import type { NotificationPermission } from '@/lib/device/ports';
 import { type Locale, localeFor } from '@/lib/i18n/locale';
-import { type Day, dayOf } from '@/lib/rules/days';
+import { type Day, dayOf, timeOn } from '@/lib/rules/days';
 import type { Entitlement, Profile } from '@/lib/rules/entities';
 import { hasPremium } from '@/lib/rules/plans';
 import { found } from '@/lib/rules/refusal';
@@ -23,6 +23,9 @@ interface Session {
   today: Day;
   locale: Locale;
   reminderPermission: NotificationPermission | null;
+  /** The last day of use, while the user has yet to say that the phone's date is right. */
+  doubtedSince: Day | null;
+  asksAboutDate: boolean;
   /** Not in the database, since a full disk is one of its causes. */
   copyTrouble: 'failed' | 'flawed' | null;
 }
@@ -37,10 +40,18 @@ export const useSession = create<Session>(() => ({
   today: dayOf(new Date()),
   locale: localeFor(deviceLocale()),
   reminderPermission: null,
+  doubtedSince: null,
+  asksAboutDate: false,
   copyTrouble: null,
 }));
 
 export const currentApp = (): App => found(useSession.getState().app);
+
+/** While the date is in doubt, the book is shown as it stood on the last day of use. */
+export function forReading(app: App): App {
+  const { doubtedSince } = useSession.getState();
+  return doubtedSince ? { ...app, now: () => timeOn(doubtedSince) } : app;
+}
 
 /** Keeps the old object when nothing changed, so that screens which use it do not redraw. */
 const reuse = <Value>(old: Value, fresh: Value) =>
@@ -51,8 +62,8 @@ export async function followDatabase(app: App): Promise<void> {
   useSession.setState((session) => ({
     profile: reuse(session.profile, profile),
     entitlement: reuse(session.entitlement, entitlement),
-    premium: hasPremium(entitlement, app.now()),
-    today: todayOf(app),
+    premium: hasPremium(entitlement, forReading(app).now()),
+    today: todayOf(forReading(app)),
     locale: profile ? localeOf(app, profile) : session.locale,
   }));
 }

@@ -43,7 +43,7 @@ const ON_A_CHARGE = [
 ];
 const oneTerm = fc.oneof(...Object.entries(TERMS).map(([name, value]) => fc.record({ [name]: value })));
 
-const step = fc.oneof(
+export const steps = fc.oneof(
   {
     weight: 3,
     arbitrary: fc.record({
@@ -55,7 +55,14 @@ const step = fc.oneof(
   },
   { weight: 1, arbitrary: fc.record({ do: fc.constant('toggle'), who: int(0, 5), choices: CHOICES }) },
   { weight: 2, arbitrary: fc.record({ do: fc.constant('wait'), days: fc.oneof(int(1, 9), int(10, 100)) }) },
-  { weight: 1, arbitrary: fc.record({ do: fc.constant('wrongClock'), days: int(-300, 200) }) },
+  {
+    weight: 1,
+    arbitrary: fc.record({
+      do: fc.constant('wrongClock'),
+      days: fc.oneof(int(-300, -3), int(1, 400)),
+      who: int(0, 5),
+    }),
+  },
   {
     weight: 7,
     arbitrary: fc.record({
@@ -72,7 +79,7 @@ const step = fc.oneof(
 export const histories = fc.record({
   firstDay: int(0, 730).map((offset) => addDays('2027-01-01', offset)),
   clients: fc.array(fc.record(TERMS), { minLength: 1, maxLength: 3 }),
-  steps: fc.array(step, { minLength: 5, maxLength: 30, size: 'max' }),
+  steps: fc.array(steps, { minLength: 5, maxLength: 30, size: 'max' }),
 });
 
 const WANTS = { uncollect: 'collected', receipt: 'collected', redate: 'collected', unskip: 'cancelled' };
@@ -101,7 +108,7 @@ function actOnCharge(world, client, charge, { do: action, amount, days }) {
 }
 
 /** Plays a history. `afterStep` gets each step, the charges before it, and the money recorded so far. */
-export async function play({ firstDay, clients: firstTerms, steps }, afterStep) {
+export async function play({ firstDay, clients: firstTerms, steps: planned }, afterStep) {
   const world = await makeWorld({ today: firstDay });
   const rates = [null];
   for (const [percent, inclusive] of [
@@ -132,36 +139,45 @@ export async function play({ firstDay, clients: firstTerms, steps }, afterStep) 
   }
 
   let recorded = 0;
-  for (const next of steps) {
-    const before = await world.charges();
-    const today = world.today();
-    const client = await world.client(world.clients[(next.who ?? 0) % world.clients.length]);
-    let target = null;
-    if (next.do === 'edit') await world.edit(client, fieldsOf(next.terms, client), next.choices);
-    else if (next.do === 'toggle') await world.edit(client, { active: !client.active }, next.choices);
-    else if (next.do === 'wait') await world.openOn(addDays(today, next.days));
-    else if (next.do === 'wrongClock') {
-      await world.openOn(addDays(today, next.days));
-      await world.openOn(today);
-    } else {
-      const candidates = before.filter(
-        (charge) =>
-          charge.clientId === client.id &&
-          (WANTS[next.do] ? charge.status === WANTS[next.do] : isOpen(charge)),
-      );
-      target = candidates[next.which % candidates.length];
-      if (!target) continue;
-      const [call, money = 0] = actOnCharge(world, client, target, next);
-      const result = await call.catch(keepRefusal);
-      const takenBack = next.undone && result?.after;
-      if (takenBack) await undo(world.app, result);
-      if (takenBack || result instanceof Refusal) {
-        await afterStep?.({ world, step: { do: 'nothing' }, before, recorded });
-        continue;
+  world.playOn = async (more, after) => {
+    for (const next of more) {
+      const before = await world.charges();
+      const today = world.today();
+      const client = await world.client(world.clients[(next.who ?? 0) % world.clients.length]);
+      let target = null;
+      if (next.do === 'edit') await world.edit(client, fieldsOf(next.terms, client), next.choices);
+      else if (next.do === 'toggle') await world.edit(client, { active: !client.active }, next.choices);
+      else if (next.do === 'wait') await world.openOn(addDays(today, next.days));
+      else if (next.do === 'wrongClock') {
+        world.setClock(addDays(today, next.days));
+        // An edit is refused while the date is in doubt. A date that is ahead is then confirmed, and put right.
+        if (next.days < 0 || next.days > 180) {
+          const refusal = await world.edit(client, { active: !client.active }).catch(keepRefusal);
+          if (refusal.code !== 'dateInDoubt') throw new Error('An edit went through under a date in doubt');
+        }
+        if (next.days > 0) await world.openOn(world.today());
+        await world.openOn(today);
+      } else {
+        const candidates = before.filter(
+          (charge) =>
+            charge.clientId === client.id &&
+            (WANTS[next.do] ? charge.status === WANTS[next.do] : isOpen(charge)),
+        );
+        target = candidates[next.which % candidates.length];
+        if (!target) continue;
+        const [call, money = 0] = actOnCharge(world, client, target, next);
+        const result = await call.catch(keepRefusal);
+        const takenBack = next.undone && result?.after;
+        if (takenBack) await undo(world.app, result);
+        if (takenBack || result instanceof Refusal) {
+          await after?.({ world, step: { do: 'nothing' }, before, recorded });
+          continue;
+        }
+        recorded += money;
       }
-      recorded += money;
+      await after?.({ world, step: next, client, target, before, recorded });
     }
-    await afterStep?.({ world, step: next, client, target, before, recorded });
-  }
+  };
+  await world.playOn(planned, afterStep);
   return world;
 }

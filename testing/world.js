@@ -7,6 +7,7 @@ import { dayOf } from '@/lib/rules/days';
 import { refresh } from '@/lib/services/action';
 import { readCopy, readPickedFile } from '@/lib/services/backupSources';
 import { saveClient } from '@/lib/services/clients';
+import { confirmDate } from '@/lib/services/clock';
 import { listCopies } from '@/lib/services/copies';
 import { exportAll } from '@/lib/services/exporting';
 import { completeOnboarding } from '@/lib/services/profile';
@@ -68,10 +69,13 @@ export async function makeWorld({
     storeFailure: null,
     today: () => dayOf(world.now),
     setClock: (when) => void (world.now = localTime(when)),
-    /** Opens the app at another time. */
+    /** Opens the app at another time, and says that the date is right if it asks. */
     async openOn(when) {
       world.setClock(when);
-      await refresh(world.app);
+      await refresh(world.app).catch((error) => {
+        if (error.code !== 'dateInDoubt') throw error;
+        return confirmDate(world.app, world.today());
+      });
     },
     add(fields = {}, choices) {
       const blank = {

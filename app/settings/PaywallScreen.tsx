@@ -17,6 +17,7 @@ import { dayOf } from '@/lib/rules/days';
 import { FREE_CLIENT_LIMIT } from '@/lib/rules/plans';
 import { keepRefusal, Refusal } from '@/lib/rules/refusal';
 import type { App } from '@/lib/services/app';
+import { buyPremium } from '@/lib/services/premium';
 import { attempt } from '@/stores/attempt';
 import { followDatabase, useSession } from '@/stores/session';
 
@@ -53,7 +54,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
       <Button
         testID="paywall-buy"
         label={t(status === 'waiting' ? 'paywall.waiting' : 'paywall.buy')}
-        onPress={() => askStore((app) => app.billing.purchase(chosen.id))}
+        onPress={() => askStore((app) => buyPremium(app, chosen.id))}
       />
     </>
   );

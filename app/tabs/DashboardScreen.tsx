@@ -1,6 +1,7 @@
 import { ChargeGroups } from '@/components/charges/ChargeGroups';
 import { groupTitle } from '@/components/charges/rowText';
 import { FirstClientPrompt } from '@/components/clients/FirstClientPrompt';
+import { DateBanner } from '@/components/clock/DateBanner';
 import { FigureCards } from '@/components/dashboard/FigureCards';
 import { DataBanners } from '@/components/data/DataBanners';
 import { Banner } from '@/components/ui/Banner';
@@ -30,6 +31,7 @@ export function DashboardScreen() {
           <IconButton testID="client-add" icon="user-plus" label={t('clients.add')} onPress={addClient} />
         }
       />
+      <DateBanner misdated={data.notices?.misdated ?? false} />
       {data.hasDraft && <Banner icon="edit-3" text={t('dashboard.draft')} onPress={addClient} />}
       <FigureCards {...data} />
       {data.notices && <DataBanners {...data.notices} />}

@@ -9,9 +9,10 @@ interface SheetBodyProps {
   message?: string;
   children: ReactNode;
   onCancel: () => void;
+  cancelLabel?: string;
 }
 
-export function SheetBody({ title, message, children, onCancel }: SheetBodyProps) {
+export function SheetBody({ title, message, children, onCancel, cancelLabel }: SheetBodyProps) {
   const { t } = useLocale();
   return (
     <Column role="dialog" aria-modal aria-label={title} onAccessibilityEscape={() => onCancel()}>
@@ -20,7 +21,7 @@ export function SheetBody({ title, message, children, onCancel }: SheetBodyProps
       </Text>
       {!!message && <Text tone="muted">{message}</Text>}
       {children}
-      <Button kind="quiet" label={t('common.cancel')} onPress={() => onCancel()} />
+      <Button kind="quiet" label={cancelLabel ?? t('common.cancel')} onPress={() => onCancel()} />
     </Column>
   );
 }

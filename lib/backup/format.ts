@@ -59,7 +59,9 @@ export const fileHead = z.object({
 export type FileClient = z.infer<typeof fileClient>;
 export type FileCharge = z.infer<typeof fileCharge>;
 
-export interface BackupFile extends z.infer<typeof fileHead> {
+type FileHead = z.infer<typeof fileHead>;
+
+export interface BackupFile extends FileHead {
   businessProfile: z.infer<typeof fileProfile>;
   serviceTypes: z.infer<typeof fileServiceType>[];
   taxRates: TaxRate[];

@@ -27,6 +27,10 @@ export interface AppState extends ExportHistory {
   /** The address of the folder that the user picked for copies. */
   folder: string | null;
   folderFailedAt: string | null;
+  /** The jumps forward of the date that a step back could still undo, as JSON. */
+  leaps: string;
+  /** The day that a leap was undone, until the user has said what to do with the records dated after it. */
+  misdatedOn: Day | null;
 }
 
 export const getAppState = (sql: Sql) => sql.one<AppState>('SELECT * FROM app_state');

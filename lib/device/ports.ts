@@ -101,7 +101,7 @@ export interface Printer {
   share(document: PrintedDocument): Promise<void>;
 }
 
-export type LongTask = 'checking' | 'copying' | 'exporting' | 'restoring';
+export type LongTask = 'catchingUp' | 'checking' | 'copying' | 'exporting' | 'restoring';
 
 /** Tells the user that long work is under way, and keeps them from acting on the book meanwhile. */
 export type ShowProgress = <Result>(

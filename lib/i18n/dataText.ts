@@ -26,6 +26,6 @@ export function copyText(locale: Locale, { reason, state, counts }: CopyLabel): 
 
 export function flawsText({ t, date }: Locale, flaws: readonly Flaw[]): string {
   const lines = flaws.slice(0, FLAWS_NAMED).map((flaw) => flawText(t, date, flaw));
-  if (flaws.length > FLAWS_NAMED) lines.push(t('data.moreFlaws', { count: flaws.length - FLAWS_NAMED }));
+  if (flaws.length > FLAWS_NAMED) lines.push(t('data.andMore', { count: flaws.length - FLAWS_NAMED }));
   return [t('data.hasFlaws'), ...lines].join('\n');
 }

@@ -28,10 +28,10 @@ function withTerms({ billFrom, anchorWeek, filledThrough }: Schedule, terms: Ter
 
 const isFuturePending = (charge: Charge, today: Day) => charge.status === 'pending' && charge.dueDate > today;
 
-const followsTerms = (charge: Charge, today: Day): charge is Scheduled =>
+export const followsTerms = (charge: Charge, today: Day): charge is Scheduled =>
   isScheduled(charge) && !charge.fixed && isFuturePending(charge, today);
 
-function dayAfterPeriods(charges: readonly Scheduled[], today: Day): Day {
+export function dayAfterPeriods(charges: readonly Scheduled[], today: Day): Day {
   return calendar(charges.reduce((last, charge) => later(last, periodHeldBy(charge).to), today)).next;
 }
 

@@ -1,4 +1,5 @@
 import type en from '@/locales/en.json';
+import type { Day } from './days';
 import type { Flaw } from './flaws';
 
 export type RefusalCode = keyof (typeof en)['refusals'];
@@ -8,6 +9,7 @@ export interface RefusalDetails {
   amount?: number;
   max?: number;
   name?: string;
+  day?: Day;
   flaw?: Flaw;
 }
 

@@ -55,7 +55,7 @@ export function billingDays(schedule: Schedule, range: DayRange, isFree: IsFree 
   return days;
 }
 
-function firstUnfilledDay(schedule: Schedule): Day {
+export function firstUnfilledDay(schedule: Progress & Pick<Terms, 'startDate'>): Day {
   return later(calendar(schedule.filledThrough).next, later(schedule.billFrom, schedule.startDate));
 }
 

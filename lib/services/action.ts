@@ -1,38 +1,40 @@
 import type { Sql } from '@/lib/db/database';
-import { alignStatuses, applyChange, clientsNotFilledThrough, markFilled } from '@/lib/db/queries/scheduling';
-import { getAppState, markSaved, updateAppState } from '@/lib/db/singletons';
-import { planCharges } from '@/lib/rules/chargePlan';
-import { mergeChanges } from '@/lib/rules/charges';
+import { type AppState, getAppState, markSaved } from '@/lib/db/singletons';
+import { isInDoubt } from '@/lib/rules/clock';
 import type { Day } from '@/lib/rules/days';
-import { fillWindow, horizonOf } from '@/lib/rules/schedule';
+import { Refusal } from '@/lib/rules/refusal';
 import { type App, todayOf } from './app';
-import { loadSchedules } from './schedules';
+import { catchUp } from './catchUp';
 
-/** Sets statuses and adds the charges that the passing days call for. It never deletes. */
-export async function catchUp(app: App, sql: Sql, today: Day): Promise<void> {
-  await alignStatuses(sql, today);
-  const horizons = [horizonOf('monthly', today), horizonOf('daily', today)] as const;
-  const behind = await loadSchedules(sql, await clientsNotFilledThrough(sql, ...horizons), fillWindow);
-  const plans = behind.map(({ client, schedule, charges }) =>
-    planCharges({ clientId: client.id, before: schedule, terms: schedule, charges, today, newId: app.newId }),
-  );
-  await applyChange(sql, mergeChanges(plans.map((plan) => plan.change)));
-  await markFilled(sql, ...horizons);
-  await updateAppState(sql, { refreshedOn: today });
+/** The last day of use, when the user has yet to say that today's date is right. Before there is a book, any date will do. */
+export const doubtedSince = ({ firstUsedOn, refreshedOn }: AppState, today: Day): Day | null =>
+  firstUsedOn !== null && refreshedOn !== null && refreshedOn !== today && isInDoubt(refreshedOn, today)
+    ? refreshedOn
+    : null;
+
+export function requireTrustedDate(state: AppState, today: Day): void {
+  const day = doubtedSince(state, today);
+  if (day) throw new Refusal('dateInDoubt', { day });
 }
 
 /** Runs at launch, on foreground and each minute, so on a day already seen it is one read and no write. */
 export async function refresh(app: App): Promise<void> {
-  const { refreshedOn } = await app.db.read(getAppState);
-  if (refreshedOn !== todayOf(app)) await app.db.write((sql) => catchUp(app, sql, todayOf(app)));
+  const seen = await app.db.read(getAppState);
+  if (seen.refreshedOn === todayOf(app)) return;
+  requireTrustedDate(seen, todayOf(app));
+  await app.db.write(async (sql) => bringUpToDate(app, sql, await getAppState(sql)));
+}
+
+async function bringUpToDate(app: App, sql: Sql, state: AppState): Promise<Day> {
+  const today = todayOf(app);
+  requireTrustedDate(state, today);
+  if (state.refreshedOn !== today) await catchUp(app, sql, state, today);
+  return today;
 }
 
 /** One thing the user does: one transaction, on a book brought up to today first. */
 export function act<T>(app: App, work: (sql: Sql, today: Day) => Promise<T>): Promise<T> {
-  return app.db.write(async (sql) => {
-    const today = todayOf(app);
-    const { refreshedOn } = await markSaved(sql, app.now());
-    if (refreshedOn !== today) await catchUp(app, sql, today);
-    return work(sql, today);
-  });
+  return app.db.write(async (sql) =>
+    work(sql, await bringUpToDate(app, sql, await markSaved(sql, app.now()))),
+  );
 }

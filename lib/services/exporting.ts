@@ -4,6 +4,7 @@ import { getAppState, updateAppState } from '@/lib/db/singletons';
 import type { StoredFile } from '@/lib/device/ports';
 import { chargesCsv } from '@/lib/documents/chargesCsv';
 import { Refusal } from '@/lib/rules/refusal';
+import { doubtedSince } from './action';
 import { type App, localeOf, todayOf } from './app';
 import { readBack, withDraft, writeWhole } from './storedFiles';
 
@@ -18,7 +19,7 @@ export async function exportAll(app: App): Promise<Exported> {
   const backup: StoredFile = { folder: 'exports', name: `payments-${todayOf(app)}.json` };
   const spreadsheet: StoredFile = { folder: 'exports', name: `charges-${todayOf(app)}.csv` };
 
-  const { revision, counts } = await app.showProgress('exporting', (onProgress) =>
+  const { counts, ...state } = await app.showProgress('exporting', (onProgress) =>
     // One turn, so that a new day cannot change the book between two of its pieces.
     db.read(async (sql) => {
       const stage = (index: 0 | 1 | 2) => (fraction: number) => onProgress((index + fraction) / 3);
@@ -46,11 +47,17 @@ export async function exportAll(app: App): Promise<Exported> {
     await files.remove(file).catch(() => undefined);
   const safe = { safeThrough: exportedAt, safePayments: counts.payments };
   // A database that cannot be written to is the very moment when the files must still get out.
-  await db
-    .write((sql) =>
-      updateAppState(sql, { exportedAt, exportedRevision: revision, nudgeDismissedOn: null, ...safe }),
-    )
-    .catch(() => undefined);
+  if (!doubtedSince(state, todayOf(app)))
+    await db
+      .write((sql) =>
+        updateAppState(sql, {
+          exportedAt,
+          exportedRevision: state.revision,
+          nudgeDismissedOn: null,
+          ...safe,
+        }),
+      )
+      .catch(() => undefined);
   return { backup, spreadsheet };
 }
 

@@ -3,6 +3,7 @@ import { getEntitlement } from '@/lib/db/singletons';
 import { clients } from '@/lib/db/tables';
 import { hasPremium, mayAddClient } from '@/lib/rules/plans';
 import { Refusal } from '@/lib/rules/refusal';
+import { refresh } from './action';
 import type { App } from './app';
 
 export const isPremium = async (app: App, sql: Sql) => hasPremium(await getEntitlement(sql), app.now());
@@ -15,3 +16,9 @@ export const hasRoomForClient = async (app: App, sql: Sql) =>
   mayAddClient(await clients.count(sql), await isPremium(app, sql));
 
 export const canAddClient = (app: App) => app.db.read((sql) => hasRoomForClient(app, sql));
+
+export async function buyPremium(app: App, productId: string): Promise<void> {
+  // A plan bought under a wrong date could run out the moment that the date is put right.
+  await refresh(app);
+  await app.billing.purchase(productId);
+}

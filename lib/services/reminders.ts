@@ -1,12 +1,13 @@
 import type { Sql } from '@/lib/db/database';
 import { rowsInSlice } from '@/lib/db/queries/slices';
-import { getProfile } from '@/lib/db/singletons';
+import { getAppState, getProfile } from '@/lib/db/singletons';
 import { notificationRecords } from '@/lib/db/tables';
 import type { NotificationText } from '@/lib/device/ports';
 import { LAST_DAY } from '@/lib/rules/days';
 import type { NotificationRecord, Profile } from '@/lib/rules/entities';
 import { fireTime, firstDueToNotify, MAX_NOTIFICATIONS, NOTIFICATION_KINDS } from '@/lib/rules/reminders';
-import { type App, localeOf } from './app';
+import { doubtedSince } from './action';
+import { type App, localeOf, todayOf } from './app';
 
 type Wanted = Omit<NotificationRecord, 'scheduledId'> & { content: NotificationText };
 
@@ -51,7 +52,7 @@ async function nameChannels(app: App, profile: Profile) {
  */
 export async function alignReminders(app: App, { rebuild = false } = {}): Promise<void> {
   const permission = await app.notifier.permission();
-  if (permission === 'unavailable') return;
+  if (permission === 'unavailable' || doubtedSince(await app.db.read(getAppState), todayOf(app))) return;
   const { profile, records, wanted } = await app.db.read(async (sql) => {
     const stored = await getProfile(sql);
     const allowed = stored && permission === 'granted';

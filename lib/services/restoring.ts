@@ -3,11 +3,13 @@ import { countBook, replaceBook } from '@/lib/db/book';
 import type { Sql } from '@/lib/db/database';
 import { type AppState, getAppState, getProfile, markSaved, updateAppState } from '@/lib/db/singletons';
 import { clientDrafts, receiptMarks } from '@/lib/db/tables';
+import { checkBacklog } from '@/lib/rules/catchUpLimit';
 import type { CopyReason } from '@/lib/rules/copies';
 import { calendar, dayOf } from '@/lib/rules/days';
 import { type Book, countsOf, MAX_RECEIPT_NUMBER } from '@/lib/rules/entities';
-import { catchUp } from './action';
+import { requireTrustedDate } from './action';
 import { type App, todayOf } from './app';
+import { catchUp } from './catchUp';
 import { type Copy, copyBefore, listCopies } from './copies';
 
 /** Where a book comes from: a file off the phone, one of the copies, or the damaged database itself. */
@@ -42,6 +44,9 @@ export function restore(
     app.db.write(async (sql) => {
       const today = todayOf(app);
       const state = await getAppState(sql);
+      requireTrustedDate(state, today);
+      checkBacklog(book.clients, today);
+      const savedOn = dayOf(new Date(exportedAt));
       const isUntouched = state.keptBefore === 'restore' && state.revision === state.restoredRevision;
       const copiedAt =
         (await getProfile(sql)) && (await copyBefore(app, sql, isUntouched ? 'restoreAgain' : 'restore'));
@@ -57,11 +62,13 @@ export function restore(
         keptBefore: copiedAt ? step : null,
         // After one wrong file and then another, Undo still leads to the user's own book.
         keptAt: isUntouched && step === 'restore' ? state.keptAt : copiedAt,
-        fellDueFrom: calendar(dayOf(new Date(exportedAt))).next,
+        fellDueFrom: calendar(savedOn).next,
         fellDueTo: today,
+        misdatedOn: null,
         ...(origin === 'file' && { safeThrough: exportedAt, safePayments: countsOf(book).payments }),
       });
-      await catchUp(app, sql, today);
+      // From the book's own day, so that a restore on a phone with a wrong date can be undone like any leap.
+      await catchUp(app, sql, { refreshedOn: savedOn, leaps: '[]' }, today);
     }),
   );
 }

@@ -3,7 +3,8 @@ import { countBook } from '@/lib/db/book';
 import { type AppState, getAppState, updateAppState } from '@/lib/db/singletons';
 import { pacer, type Pause } from '@/lib/pace';
 import { dayOf } from '@/lib/rules/days';
-import type { App } from './app';
+import { doubtedSince } from './action';
+import { type App, todayOf } from './app';
 import { rememberBelongings } from './belongings';
 import { addCopy, type Copy, listCopies, tidyCopies, verdictOn } from './copies';
 import { updateFolder } from './outsideFolder';
@@ -39,6 +40,7 @@ interface UpkeepOptions {
 
 /** Takes the day's copy if one is due, thins the copies, and brings the user's folder up to date. */
 export async function keepCopies(app: App, { atOnce = false, pause = pacer() }: UpkeepOptions = {}) {
+  if (doubtedSince(await app.db.readAside(getAppState), todayOf(app))) return { isFlawed: false };
   await rememberBelongings(app);
   // First too, so that a full disk gets back what room it can.
   let changed = await tidyCopies(app, pause);

@@ -22,7 +22,9 @@ const APP_STATE = `(
   fellDueFrom TEXT,
   fellDueTo TEXT,
   folder TEXT,
-  folderFailedAt TEXT
+  folderFailedAt TEXT,
+  leaps TEXT NOT NULL DEFAULT '[]',
+  misdatedOn TEXT
 ) STRICT`;
 
 export async function version2(sql: Sql): Promise<void> {
@@ -39,6 +41,9 @@ CREATE TABLE receipt_marks (
   next INTEGER NOT NULL
 ) STRICT;
 INSERT INTO receipt_marks SELECT p.id, s.nextReceiptNumber FROM business_profile p, app_state s;
+
+-- Charges that had fallen due before the date was turned back to a day that nothing explains.
+CREATE TABLE owed_charges (id TEXT PRIMARY KEY NOT NULL) STRICT;
 
 -- The files that this install wrote to the user's folder. It deletes no others.
 CREATE TABLE folder_copies (

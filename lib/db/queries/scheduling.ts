@@ -11,6 +11,12 @@ export const clientsNotFilledThrough = (sql: Sql, day: Day, dayWhenDaily: Day) =
 
 export type Window = [clientId: string, from: Day];
 
+// A charge that was owed before the date was turned back is overdue to a plan, which then leaves it alone.
+const AS_PLANNED = charges.columnList.replace(
+  't.status',
+  `iif(t.status = 'pending' AND t.id IN owed_charges, 'overdue', t.status) AS status`,
+);
+
 /** For each client, the charges that are due, or hold a period, from its day on. */
 export async function chargesInWindows(sql: Sql, windows: readonly Window[]): Promise<Map<string, Charge[]>> {
   const byClient = new Map<string, Charge[]>();
@@ -18,10 +24,10 @@ export async function chargesInWindows(sql: Sql, windows: readonly Window[]): Pr
   const rows = await charges.query(
     sql,
     `WITH windows AS MATERIALIZED (SELECT value ->> 0 AS clientId, value ->> 1 AS day FROM json_each(?))
-     SELECT ${charges.columnList} FROM windows w
+     SELECT ${AS_PLANNED} FROM windows w
        CROSS JOIN charges t INDEXED BY charges_by_client ON t.clientId = w.clientId AND t.dueDate >= w.day
      UNION ALL
-     SELECT ${charges.columnList} FROM windows w
+     SELECT ${AS_PLANNED} FROM windows w
        CROSS JOIN charges t INDEXED BY one_charge_per_period ON t.clientId = w.clientId AND t.heldThrough >= w.day
        WHERE t.dueDate < w.day`,
     [JSON.stringify(windows)],

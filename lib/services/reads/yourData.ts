@@ -42,6 +42,7 @@ export async function readDataNotices(sql: Sql, today: Day) {
   const state = await getAppState(sql);
   return {
     unexported: await unexportedPayments(sql, state, today),
+    misdated: state.misdatedOn !== null,
     folderFailed: state.folderFailedAt !== null,
     fellDue: await countFellDue(sql, state),
   };

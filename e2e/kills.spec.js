@@ -1,34 +1,10 @@
-import { chromium } from '@playwright/test';
-import { gardenRound } from '@/testing/books';
-import { launchOptions } from '../scripts/chromium';
+import { gardenRound, seededBook } from '@/testing/books';
 import { expect, test } from './fixtures';
-import { installClock, PHONE, phoneOn } from './phone';
+import { start } from './killable';
+import { filesIn, halfWritten, untilCopied } from './storage';
 
 const KILLS = Number(process.env.KILLS ?? 3);
 const PAYMENT = 123_456;
-
-async function start(profile, url) {
-  const context = await chromium.launchPersistentContext(profile, { ...launchOptions(), ...PHONE });
-  await installClock(context, '2027-01-06T10:00');
-  const session = await context.browser().newBrowserCDPSession();
-  return {
-    context,
-    phone: phoneOn(context.pages()[0], url),
-    /** Gives a function that kills the processes of this browser, and no others. */
-    async killer() {
-      const { processInfo } = await session.send('SystemInfo.getProcessInfo');
-      return () => {
-        for (const { id } of processInfo) {
-          try {
-            process.kill(id, 'SIGKILL');
-          } catch (error) {
-            if (error.code !== 'ESRCH') throw error;
-          }
-        }
-      };
-    },
-  };
-}
 
 const isCollected = (charge) => charge.status === 'collected';
 const sum = (charges) => charges.reduce((total, charge) => total + charge.total, 0);
@@ -53,8 +29,10 @@ test(`killed ${KILLS} times during writes, every confirmed payment is there and 
 
   let confirmed = 0;
   let cutShort = 0;
+  let midWrite = 0;
   for (let round = 0; round <= KILLS; round += 1) {
-    const { phone, context, killer } = await start(profile, url);
+    const { phone, context, killAt } = await start(profile, url);
+    midWrite += Number((await halfWritten(phone)).journal);
     const { charges } = await phone.exported();
     const payments = (sum(charges.filter(isCollected)) - sum(before.filter(isCollected))) / PAYMENT;
     expect(sum(charges)).toBe(sum(before));
@@ -83,20 +61,82 @@ test(`killed ${KILLS} times during writes, every confirmed payment is there and 
     confirmed += 1;
 
     await readyToPay();
-    const kill = await killer();
-    // Half of the kills come as the transaction starts, and half around its commit.
-    await phone.page.exposeFunction('onWrite', () => setTimeout(kill, (round * 7) % 40));
-    await phone.page.evaluate(
-      (statement) => {
-        const post = Worker.prototype.postMessage;
-        Worker.prototype.postMessage = function (message) {
-          if (message.data?.source === statement) window.onWrite();
-          post.call(this, message);
-        };
-      },
-      round % 2 ? 'COMMIT' : 'BEGIN IMMEDIATE',
-    );
-    await Promise.all([context.waitForEvent('close'), phone.tap('payment-save').catch(() => undefined)]);
+    // A third of the kills come as the transaction starts, a third just before its commit, and a third during it.
+    const moment = [
+      { statement: 'BEGIN IMMEDIATE' },
+      { statement: 'COMMIT', hold: true },
+      { statement: 'COMMIT' },
+    ][round % 3];
+    await killAt({ ...moment, afterMs: (round * 7) % 40 }, () => phone.tap('payment-save'));
   }
-  console.log(`${cutShort} of ${KILLS} kills came before the payment was committed.`);
+  console.log(
+    `Of ${KILLS} kills, ${cutShort} came before the payment was committed, and ${midWrite} left a journal.`,
+  );
+  expect(midWrite).toBeGreaterThan(0);
+});
+
+const WHILE_RESTORING = [
+  { call: 'write', hold: true },
+  { call: 'move', hold: true },
+  { statement: 'CREATE UNIQUE INDEX', afterMs: 5 },
+  { statement: 'COMMIT', afterMs: 3 },
+];
+const WHILE_COPYING = [{ call: 'write', afterMs: 5 }, { call: 'move' }];
+
+test('killed while it copies or restores, the app has the old book or the new, and every copy is whole', async ({
+  url,
+}, testInfo) => {
+  const moments = Array.from({ length: Math.ceil(KILLS / 6) }, (_, lap) =>
+    [...WHILE_RESTORING, ...WHILE_COPYING].map((moment) => ({
+      moment,
+      afterMs: (moment.afterMs ?? 0) + 9 * lap,
+    })),
+  ).flat();
+  test.setTimeout(120_000 + moments.length * 40_000);
+  const profile = testInfo.outputPath('profile');
+  const books = [];
+  for (const seed of [1, 2])
+    books.push(await (await seededBook({ seed, clientCount: 40 + seed, chargeCount: 5000 })).exportText());
+  const chargesOf = books.map((text) => JSON.stringify(JSON.parse(text).charges));
+  const first = await start(profile, url);
+  await first.phone.startWith(books[0]);
+  await untilCopied(first.phone);
+  await first.context.close();
+
+  const midWrite = { journal: 0, draft: 0 };
+  for (const next of [...moments, null]) {
+    const { phone, context, killAt } = await start(profile, url);
+    for (const [kind, left] of Object.entries(await halfWritten(phone))) midWrite[kind] += Number(left);
+    const current = chargesOf.indexOf(JSON.stringify((await phone.exported()).charges));
+    expect(current).not.toBe(-1);
+    const copies = (await filesIn(phone.page, 'copies')).filter((name) => name.includes('_'));
+    expect(copies).toContainEqual(expect.stringContaining('_daily_'));
+    if (!next) {
+      for (const name of copies) {
+        const text = await phone.page.evaluate(async (file) => {
+          const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('copies');
+          return JSON.stringify(
+            JSON.parse(await (await (await folder.getFileHandle(file)).getFile()).text()).charges,
+          );
+        }, name);
+        expect(chargesOf.includes(text)).toBe(true);
+      }
+      await context.close();
+      break;
+    }
+
+    await phone.pickFile('data-restore', books[1 - current]);
+    await phone.id('confirm').click({ trial: true });
+    if (WHILE_RESTORING.includes(next.moment)) {
+      await killAt({ ...next.moment, afterMs: next.afterMs }, () => phone.tap('confirm'));
+    } else {
+      await phone.tap('confirm');
+      await expect(phone.id('toast')).toContainText('restored');
+      await killAt({ ...next.moment, afterMs: next.afterMs }, async () => undefined);
+    }
+  }
+  console.log(
+    `Of ${moments.length} kills, ${midWrite.journal} left a journal and ${midWrite.draft} a draft.`,
+  );
+  expect(Math.min(midWrite.journal, midWrite.draft)).toBeGreaterThan(0);
 });

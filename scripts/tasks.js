@@ -9,6 +9,7 @@ const UNATTENDED = {
   BROWSER: 'none',
 };
 const TIME_ZONES = ['Europe/Madrid', 'America/Los_Angeles', 'America/Santiago', 'Pacific/Auckland'];
+const BENCHMARKS = { services: {}, largest: {}, screens: { inBrowser: true }, copying: { inBrowser: true } };
 
 function run(command, env = UNATTENDED) {
   console.log(`\n> ${command}`);
@@ -43,9 +44,12 @@ const TASKS = {
     run('npx tsc --noEmit');
     run('npx jest');
     for (const TZ of TIME_ZONES)
-      run('npx jest --selectProjects logic --testPathPattern "rules/|schedule|history|totals|reminders"', {
-        TZ,
-      });
+      run(
+        'npx jest --selectProjects logic --testPathPattern "rules/|schedule|history|totals|reminders|clock|copies"',
+        {
+          TZ,
+        },
+      );
     prepareBrowser();
     run('npx playwright test');
   },
@@ -54,10 +58,9 @@ const TASKS = {
     run('npx playwright test e2e/kills.spec.js', { KILLS: '50' });
   },
   bench(args) {
-    if (args !== 'screens') run('npx tsx --tsconfig testing/tsconfig.json bench/services.js');
-    if (args === 'services') return;
-    prepareBrowser();
-    run('npx tsx --tsconfig testing/tsconfig.json bench/screens.js');
+    const chosen = Object.keys(BENCHMARKS).filter((name) => !args || args.includes(name));
+    if (chosen.some((name) => BENCHMARKS[name].inBrowser)) prepareBrowser();
+    for (const name of chosen) run(`npx tsx --tsconfig testing/tsconfig.json bench/${name}.js`);
   },
   screenshots() {
     prepareBrowser();

@@ -53,7 +53,7 @@ export function TroubleScreen({ trouble }: { trouble: Trouble }) {
       });
     };
   }
-  const newest = copies.find(({ state }) => state === 'whole' || state === 'unchecked') ?? copies[0];
+  const newest = copies.find(({ state, counts }) => state !== 'flawed' && counts.clients > 0) ?? copies[0];
   const shown = showsAll ? copies : copies.filter((copy) => copy === newest);
 
   const footer = trouble !== 'otherTab' && (
@@ -99,6 +99,7 @@ export function TroubleScreen({ trouble }: { trouble: Trouble }) {
               testID="data-restore"
               icon="download"
               title={t('data.restore')}
+              detail={t('trouble.restoreHint')}
               onPress={trying(recoverFromFile)}
             />
             <LinkRow

@@ -4,7 +4,7 @@ import { getAppState, markSaved, updateAppState } from '@/lib/db/singletons';
 import { clients } from '@/lib/db/tables';
 import { checkBacklog } from '@/lib/rules/catchUpLimit';
 import { isLong, type Leap, leapUndone } from '@/lib/rules/clock';
-import { type Day, later } from '@/lib/rules/days';
+import { type Day, later, timeOn } from '@/lib/rules/days';
 import { horizonOf, lookBackFrom } from '@/lib/rules/schedule';
 import { rewound } from '@/lib/rules/stepBack';
 import { doubtedSince } from './action';
@@ -33,7 +33,8 @@ export function confirmDate(app: App, today: Day): Promise<void> {
     const lastUsedOn = doubtedSince(state, today);
     if (!lastUsedOn || today !== todayOf(app)) return;
     checkBacklog(await clientsBehind(sql, today), today);
-    await copyBefore(app, sql, 'clock');
+    // Dated as the book stands, not by the date that it has yet to be brought to.
+    await copyBefore(app, sql, 'clock', timeOn(lastUsedOn));
     await markSaved(sql, app.now());
 
     const leap = leapUndone(leapsOf(state), lastUsedOn, today);

@@ -57,11 +57,16 @@ export function addCopy(
  * Copies the book inside the transaction that is about to change it, and gives the copy's date. It is read back
  * at once, unless that would keep the user waiting for a change to part of the book: then `tidyCopies` does it.
  */
-export async function copyBefore(phone: Phone, sql: Sql, reason: CopyReason): Promise<string> {
+export async function copyBefore(
+  phone: Phone,
+  sql: Sql,
+  reason: CopyReason,
+  date = phone.now(),
+): Promise<string> {
   const counts = await countBook(sql);
   // "Undo restore" finds its copy by date, so no two may share one.
   const taken = new Set((await listCopies(phone)).map((copy) => Date.parse(copy.at)));
-  let instant = phone.now().getTime();
+  let instant = date.getTime();
   while (taken.has(instant)) instant += 1;
   const at = new Date(instant).toISOString();
 

@@ -19,6 +19,7 @@ import type { Copy } from '@/lib/services/copies';
 import { readFellDue } from '@/lib/services/reads/fellDue';
 import { countStored, type Origin, restore } from '@/lib/services/restoring';
 import { attempt } from '@/stores/attempt';
+import { copiesChanged } from '@/stores/copyKeeper';
 import { offerReminders } from '@/stores/reminderSync';
 import { followDatabase, useSession } from '@/stores/session';
 
@@ -129,7 +130,7 @@ export const restoreFromFile = () =>
 export const openCopy = (copy: Copy, onFellDue: () => void) =>
   attempt(async (app) => {
     const chosen = await chooseCopy(app, copy, await countStored(app));
-    if (chosen === 'deleted') app.db.announce();
+    if (chosen === 'deleted') copiesChanged();
     else if ((await restoreChosen(app, chosen)) > 0) onFellDue();
   });
 

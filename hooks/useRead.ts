@@ -7,9 +7,10 @@ import { currentApp, forReading, useSession } from '@/stores/session';
 
 /**
  * Reads now and after each commit while the screen is in view, and again when it comes back into view.
- * `read` must be stable. The last result stays until the next arrives, and is undefined before the first.
+ * `read` must be stable, and a new `version` reads again.
+ * The last result stays until the next arrives, and is undefined before the first.
  */
-export function useRead<Data>(read: (app: App) => Promise<Data>): Data | undefined {
+export function useRead<Data>(read: (app: App) => Promise<Data>, version?: number): Data | undefined {
   const navigation = useContext(NavigationContext);
   const premium = useSession((session) => session.premium);
   const doubtedSince = useSession((session) => session.doubtedSince);
@@ -44,7 +45,7 @@ export function useRead<Data>(read: (app: App) => Promise<Data>): Data | undefin
       stopBlur?.();
       stopFocus?.();
     };
-  }, [read, navigation, premium, doubtedSince]);
+  }, [read, navigation, premium, doubtedSince, version]);
 
   // Stale figures must not pass for current ones, so the error boundary takes over.
   if (result && 'error' in result) throw result.error;

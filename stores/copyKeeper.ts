@@ -1,3 +1,4 @@
+import { create } from 'zustand';
 import { saysDamaged } from '@/lib/db/damage';
 import { useProgress } from '@/lib/feedback/progress';
 import { oneAtATime, pacer, sleep } from '@/lib/pace';
@@ -7,6 +8,11 @@ import { useSession } from './session';
 
 const QUIET_MS = 1000;
 const SLICE_MS = 8;
+
+/** Rises when the copies change. They are files, so no commit says so. */
+export const useCopiesVersion = create<number>(() => 0);
+
+export const copiesChanged = () => useCopiesVersion.setState((version) => version + 1, true);
 
 class Stopped extends Error {}
 
@@ -25,8 +31,9 @@ async function run(mine: NonNullable<typeof keeper>, atOnce: boolean) {
   try {
     await untilQuiet();
     mine.waiting = false;
-    const { isFlawed } = await keepCopies(app, { atOnce, pause: pacer(SLICE_MS, untilQuiet) });
+    const { changed, isFlawed } = await keepCopies(app, { atOnce, pause: pacer(SLICE_MS, untilQuiet) });
     useSession.setState({ copyTrouble: isFlawed ? 'flawed' : null });
+    if (changed) copiesChanged();
   } catch (error) {
     if (keeper !== mine) return;
     console.warn(error);

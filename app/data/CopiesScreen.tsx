@@ -9,10 +9,11 @@ import { useLocale } from '@/hooks/useLocale';
 import { useRead } from '@/hooks/useRead';
 import { COPY_SPACE_MEGABYTES } from '@/lib/rules/copies';
 import { listCopies } from '@/lib/services/copies';
+import { useCopiesVersion } from '@/stores/copyKeeper';
 
 export function CopiesScreen({ navigation }: ScreenProps<'Copies'>) {
   const { t, number } = useLocale();
-  const copies = useRead(listCopies);
+  const copies = useRead(listCopies, useCopiesVersion());
   const title = t('copies.title');
   if (!copies) return <Screen title={title} />;
   if (copies.length === 0)

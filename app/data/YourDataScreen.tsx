@@ -16,6 +16,7 @@ import { useRead } from '@/hooks/useRead';
 import { whereabouts } from '@/lib/device/whereabouts';
 import { whenText } from '@/lib/i18n/dataText';
 import { readDataSummary } from '@/lib/services/reads/yourData';
+import { useCopiesVersion } from '@/stores/copyKeeper';
 import { currentApp } from '@/stores/session';
 
 const COUNTED = ['clients', 'charges', 'payments'] as const;
@@ -29,7 +30,7 @@ export function YourDataScreen({ navigation }: ScreenProps<'YourData'>) {
   const locale = useLocale();
   const { t, number } = locale;
   const today = useToday();
-  const summary = useRead(readDataSummary);
+  const summary = useRead(readDataSummary, useCopiesVersion());
   const where = useRead(whereabouts);
   if (!summary || !where) return <Screen title={t('data.title')} />;
   const { counts, copies, undo, state } = summary;

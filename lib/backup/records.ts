@@ -1,4 +1,4 @@
-import type * as z from 'zod/mini';
+import * as z from 'zod/mini';
 import { eachPaced, type Pause } from '@/lib/pace';
 import { chargeSchema, taxRateSchema } from '@/lib/rules/entities';
 import type { Flaw, FlawedRecord, RecordKind } from '@/lib/rules/flaws';
@@ -130,7 +130,7 @@ export async function checkRecords(json: Loose, { onFlaw, pause }: Checking): Pr
     }
     return true;
   }
-  const charges = await readList('charge', json.charges, fileCharge, chargeFits);
+  const charges = await readList('charge', json.charges, z.compile(fileCharge), chargeFits);
 
   return {
     ...head,

@@ -25,8 +25,6 @@ export interface Database {
   /** One transaction. Its commit is announced unless it is `quiet`. */
   write<T>(work: (sql: Sql) => Promise<T>, options?: { quiet: boolean }): Promise<T>;
   onCommit(listener: () => void): () => void;
-  /** Has screens read again, for a change outside the database. */
-  announce(): void;
   /** A read for work in the background, which `idleMs` leaves out. */
   readAside<T>(work: (sql: Sql) => Promise<T>): Promise<T>;
   /** How long ago the last read or write ended. Zero while one is under way. */
@@ -60,7 +58,6 @@ export function queued(connection: Connection): Database {
   let underWay = 0;
   let idleSince = performance.now();
 
-  const announce = () => listeners.forEach((listener) => listener());
   const readAside = <T>(work: (sql: Sql) => Promise<T>) => inTurn(() => work(sql));
 
   function read<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
@@ -87,11 +84,10 @@ export function queued(connection: Connection): Database {
   return {
     read,
     readAside,
-    announce,
     idleMs: () => (underWay > 0 ? 0 : performance.now() - idleSince),
     async write(work, options) {
       const result = await read(() => transact(work));
-      if (!options?.quiet) announce();
+      if (!options?.quiet) listeners.forEach((listener) => listener());
       return result;
     },
     onCommit(listener) {

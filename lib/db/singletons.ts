@@ -33,21 +33,22 @@ export interface AppState extends ExportHistory {
   misdatedOn: Day | null;
 }
 
+/** What every write needs to know. */
+export type DateState = Pick<AppState, 'firstUsedOn' | 'refreshedOn' | 'leaps'>;
+
 export const getAppState = (sql: Sql) => sql.one<AppState>('SELECT * FROM app_state');
 
-export function updateAppState(sql: Sql, changes: Partial<AppState>): Promise<AppState> {
+export function updateAppState(sql: Sql, changes: Partial<AppState>): Promise<void> {
   const assignments = Object.keys(changes).map((field) => `${field} = ?`);
-  return sql.one<AppState>(
-    `UPDATE app_state SET ${assignments.join(', ')} RETURNING *`,
-    Object.values(changes),
-  );
+  return sql.run(`UPDATE app_state SET ${assignments.join(', ')}`, Object.values(changes));
 }
 
 /** Notes that the user is changing the book. */
 export const markSaved = (sql: Sql, at: Date) =>
-  sql.one<AppState>('UPDATE app_state SET savedAt = ?, revision = revision + 1 RETURNING *', [
-    at.toISOString(),
-  ]);
+  sql.one<DateState & { revision: number }>(
+    'UPDATE app_state SET savedAt = ?, revision = revision + 1 RETURNING revision, firstUsedOn, refreshedOn, leaps',
+    [at.toISOString()],
+  );
 
 export const raiseReceiptMark = (sql: Sql, { id, next }: ReceiptMark) =>
   sql.run(

@@ -1,5 +1,5 @@
 import type { Sql } from '@/lib/db/database';
-import { type AppState, getAppState, markSaved } from '@/lib/db/singletons';
+import { type DateState, getAppState, markSaved } from '@/lib/db/singletons';
 import { isInDoubt } from '@/lib/rules/clock';
 import type { Day } from '@/lib/rules/days';
 import { Refusal } from '@/lib/rules/refusal';
@@ -7,12 +7,12 @@ import { type App, todayOf } from './app';
 import { catchUp } from './catchUp';
 
 /** The last day of use, when the user has yet to say that today's date is right. Before there is a book, any date will do. */
-export const doubtedSince = ({ firstUsedOn, refreshedOn }: AppState, today: Day): Day | null =>
+export const doubtedSince = ({ firstUsedOn, refreshedOn }: DateState, today: Day): Day | null =>
   firstUsedOn !== null && refreshedOn !== null && refreshedOn !== today && isInDoubt(refreshedOn, today)
     ? refreshedOn
     : null;
 
-export function requireTrustedDate(state: AppState, today: Day): void {
+export function requireTrustedDate(state: DateState, today: Day): void {
   const day = doubtedSince(state, today);
   if (day) throw new Refusal('dateInDoubt', { day });
 }
@@ -25,7 +25,7 @@ export async function refresh(app: App): Promise<void> {
   await app.db.write(async (sql) => bringUpToDate(app, sql, await getAppState(sql)));
 }
 
-async function bringUpToDate(app: App, sql: Sql, state: AppState): Promise<Day> {
+async function bringUpToDate(app: App, sql: Sql, state: DateState): Promise<Day> {
   const today = todayOf(app);
   requireTrustedDate(state, today);
   if (state.refreshedOn !== today) await catchUp(app, sql, state, today);

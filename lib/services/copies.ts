@@ -71,7 +71,7 @@ export async function copyBefore(
   const at = new Date(instant).toISOString();
 
   const isLarge = counts.charges >= LARGE_BOOK;
-  const canWait = isLarge && (reason === 'delete' || reason === 'bulk');
+  const canWait = isLarge && (reason === 'delete' || reason === 'bulk' || reason === 'clock');
   const take = (onProgress?: OnProgress) =>
     addCopy(
       phone,

@@ -72,7 +72,8 @@ export async function updateFolder(app: App, pause: Pause): Promise<boolean> {
       await folderCopies.save(sql, added);
       await updateAppState(sql, { folderFailedAt: failed ? app.now().toISOString() : null });
     },
-    { quiet: true },
+    // The Dashboard cares only about a change between working and failing.
+    { quiet: failed === (state.folderFailedAt !== null) },
   );
   return true;
 }

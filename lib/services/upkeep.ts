@@ -40,7 +40,8 @@ interface UpkeepOptions {
 
 /** Takes the day's copy if one is due, thins the copies, and brings the user's folder up to date. */
 export async function keepCopies(app: App, { atOnce = false, pause = pacer() }: UpkeepOptions = {}) {
-  if (doubtedSince(await app.db.readAside(getAppState), todayOf(app))) return { isFlawed: false };
+  if (doubtedSince(await app.db.readAside(getAppState), todayOf(app)))
+    return { changed: false, isFlawed: false };
   await rememberBelongings(app);
   // First too, so that a full disk gets back what room it can.
   let changed = await tidyCopies(app, pause);
@@ -60,6 +61,6 @@ export async function keepCopies(app: App, { atOnce = false, pause = pacer() }: 
     await tidyCopies(app, pause);
     changed = true;
   }
-  if ((await updateFolder(app, pause)) || changed) app.db.announce();
-  return { isFlawed: (await listCopies(app))[0]?.state === 'flawed' };
+  if (await updateFolder(app, pause)) changed = true;
+  return { changed, isFlawed: (await listCopies(app))[0]?.state === 'flawed' };
 }

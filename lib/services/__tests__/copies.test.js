@@ -153,7 +153,7 @@ test('copies of a book with a damaged record are marked, and never push out a wh
   for (let day = 1; day <= 60; day += 1) {
     await world.openOn(addDays('2027-01-06', day));
     await note(world, `Day ${day}`);
-    expect(await keepCopies(world.app)).toEqual({ isFlawed: true });
+    expect(await keepCopies(world.app)).toMatchObject({ isFlawed: true });
   }
   expect((await listed(world)).filter((copy) => copy === 'daily whole')).toHaveLength(1);
   expect((await world.copies()).length).toBeLessThan(15);

@@ -59,14 +59,17 @@ async function parse(text: AsyncIterable<string>, pause: Pause) {
 }
 
 async function read(text: AsyncIterable<string>, checking: Checking): Promise<Backup> {
-  const file = await checkRecords(await parse(text, checking.pause), checking);
+  const json = await parse(text, checking.pause);
+  const { readCharges, rest } = await checkRecords(json, checking);
+  const charges = await readCharges(json.charges);
+  const file = { ...rest(), charges };
   return { exportedAt: file.exportedAt, book: await completeBook(file, checking) };
 }
 
 /** Checks all of a backup and turns it into a book, or refuses it with the cause and the record. */
-export function readBackup(text: AsyncIterable<string>, pause = pacer()): Promise<Backup> {
+export function readBackup(text: AsyncIterable<string>): Promise<Backup> {
   return read(text, {
-    pause,
+    pause: pacer(),
     onFlaw(flaw) {
       throw new Refusal('backupFlawed', { flaw });
     },
@@ -79,7 +82,7 @@ export interface Salvage extends Backup {
 }
 
 /** Like `readBackup`, but saves what it can. It is for the app's own records, which have no better original. */
-export async function salvageBackup(text: AsyncIterable<string>, pause = pacer()): Promise<Salvage> {
+export async function salvageBackup(text: AsyncIterable<string>): Promise<Salvage> {
   const flaws: Flaw[] = [];
-  return { ...(await read(text, { pause, onFlaw: (flaw) => flaws.push(flaw) })), flaws };
+  return { ...(await read(text, { pause: pacer(), onFlaw: (flaw) => flaws.push(flaw) })), flaws };
 }

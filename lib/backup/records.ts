@@ -50,8 +50,10 @@ const shortName = (name: unknown) =>
     ? [...tidyLine(name.slice(0, 200))].slice(0, TEXT_LIMITS.label).join('')
     : undefined;
 
-/** Checks each record of a parsed file, and how they fit together. It empties the file's lists as it goes. */
-export async function checkRecords(json: Loose, { onFlaw, pause }: Checking): Promise<BackupFile> {
+const idsOrNone = (items: readonly { id: string }[]) => new Set([null, ...items.map(({ id }) => id)]);
+
+/** Checks all of a parsed file but its charges, and gives a way to check those. It empties each list as it goes. */
+export async function checkRecords(json: Loose, { onFlaw, pause }: Checking) {
   const clients = new Map<unknown, FileClient>();
   const describe = (kind: RecordKind, { name, clientId, dueDate }: Loose): FlawedRecord => ({
     kind,
@@ -63,42 +65,46 @@ export async function checkRecords(json: Loose, { onFlaw, pause }: Checking): Pr
     (problem, field) =>
       onFlaw({ problem, field, record: { ...describe(kind, loosely(raw)), number } });
 
-  async function readList<Item extends { id: string }>(
+  /** Gives a function that reads a list, or the next part of it. */
+  function listReader<Item extends { id: string }>(
     kind: RecordKind,
-    list: unknown,
     schema: z.ZodMiniType<Item>,
     fits: (item: Item, report: Report) => boolean = () => true,
   ) {
-    if (!Array.isArray(list)) throw new Refusal('backupIncomplete');
-    const items: Item[] = [];
-    const ids = new Set<string | null>([null]);
-    await eachPaced<unknown>(list, pause, (raw, index) => {
-      // So that a large book is not in memory twice.
-      list[index] = null;
-      const report = reportOn(kind, raw, index + 1);
-      const item = readRecord(kind, schema, raw, report);
-      if (item && isRepeat(ids, item.id)) report('twice');
-      else if (item && fits(item, report)) items.push(item);
-    });
-    return { items, ids };
+    const ids = new Set<string>();
+    let number = 0;
+    return async (list: unknown): Promise<Item[]> => {
+      if (!Array.isArray(list)) throw new Refusal('backupIncomplete');
+      const items: Item[] = [];
+      await eachPaced<unknown>(list, pause, (raw, index) => {
+        // So that a large book is not in memory twice.
+        list[index] = null;
+        const report = reportOn(kind, raw, (number += 1));
+        const item = readRecord(kind, schema, raw, report);
+        if (item && isRepeat(ids, item.id)) report('twice');
+        else if (item && fits(item, report)) items.push(item);
+      });
+      return items;
+    };
   }
 
   if (json.unreadable) reportOn('file')('unreadable');
   const head = found(readRecord('file', fileHead, json, reportOn('file')));
   const profile = found(readRecord('business', fileProfile, json.businessProfile, reportOn('business')));
-  const serviceTypes = await readList('serviceType', json.serviceTypes, fileServiceType);
-  const taxRates = await readList('taxRate', json.taxRates, taxRateSchema);
-  if (!taxRates.ids.has(profile.defaultTaxId)) {
+  const serviceTypes = await listReader('serviceType', fileServiceType)(json.serviceTypes);
+  const taxRates = await listReader('taxRate', taxRateSchema)(json.taxRates);
+  const [serviceTypeIds, taxRateIds] = [idsOrNone(serviceTypes), idsOrNone(taxRates)];
+  if (!taxRateIds.has(profile.defaultTaxId)) {
     reportOn('business')('missingLink', 'defaultTaxId');
     profile.defaultTaxId = null;
   }
 
-  await readList('client', json.clients, fileClient, (client, report) => {
-    if (!serviceTypes.ids.has(client.serviceTypeId)) {
+  await listReader('client', fileClient, (client, report) => {
+    if (!serviceTypeIds.has(client.serviceTypeId)) {
       report('missingLink', 'serviceTypeId');
       client.serviceTypeId = null;
     }
-    if (!taxRates.ids.has(client.taxRateId)) {
+    if (!taxRateIds.has(client.taxRateId)) {
       report('missingLink', 'taxRateId');
       Object.assign(client, { taxRateId: null, active: false });
     }
@@ -108,7 +114,7 @@ export async function checkRecords(json: Loose, { onFlaw, pause }: Checking): Pr
     }
     clients.set(client.id, client);
     return true;
-  });
+  })(json.clients);
 
   const receiptNumbers = new Set<number>();
   function chargeFits(charge: FileCharge, report: Report): boolean {
@@ -130,14 +136,16 @@ export async function checkRecords(json: Loose, { onFlaw, pause }: Checking): Pr
     }
     return true;
   }
-  const charges = await readList('charge', json.charges, z.compile(fileCharge), chargeFits);
 
   return {
-    ...head,
-    businessProfile: profile,
-    serviceTypes: serviceTypes.items,
-    taxRates: taxRates.items,
-    clients: [...clients.values()],
-    charges: charges.items,
+    readCharges: listReader('charge', z.compile(fileCharge), chargeFits),
+    /** Ask once the charges are read, as one of them can call for a stand-in client. */
+    rest: (): Omit<BackupFile, 'charges'> => ({
+      ...head,
+      businessProfile: profile,
+      serviceTypes,
+      taxRates,
+      clients: [...clients.values()],
+    }),
   };
 }

@@ -17,21 +17,30 @@ interface Contents {
   missedRows?: () => boolean;
 }
 
-/** A backup's text, a piece at a time, so that no book is too large to write. */
-export async function* backupText({ profile, lists, missedRows, ...head }: Contents): AsyncGenerator<string> {
+/**
+ * A backup's text, a piece at a time, so that no book is too large to write. The charges come last, with each
+ * piece on a line of its own, which lets `auditBackup` read them back the same way.
+ */
+export async function* backupText({
+  profile,
+  lists: { charges, ...lists },
+  missedRows,
+  ...head
+}: Contents): AsyncGenerator<string> {
   const businessProfile = { ...profile, logoUri: head.logo && 'logo.png' };
   yield JSON.stringify({ format: BACKUP_FORMAT, version: BACKUP_VERSION, ...head, businessProfile }).slice(
     0,
     -1,
   );
-  for (const [name, pieces] of Object.entries(lists)) {
+  for (const [name, pieces] of Object.entries({ ...lists, charges })) {
+    const lineBreak = name === 'charges' ? '\n' : '';
     let comma = '';
     yield `,"${name}":[`;
     for await (const piece of pieces) {
-      yield comma + piece.slice(1, -1);
+      yield lineBreak + comma + piece.slice(1, -1);
       comma = ',';
     }
-    yield ']';
+    yield `${lineBreak}]`;
   }
   yield missedRows?.() ? ',"unreadable":true}' : '}';
 }

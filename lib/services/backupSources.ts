@@ -79,7 +79,7 @@ export function readCopy(phone: Phone, copy: Copy): Promise<Salvage> {
     const file = await fileOf(phone, copy);
     return copy.state === 'raw'
       ? readDatabaseFile(phone, await phone.files.open(file), onProgress)
-      : readBack(phone, file, { onProgress }).catch(refuseDamage);
+      : readBack(phone, file, onProgress).catch(refuseDamage);
   });
 }
 

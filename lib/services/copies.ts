@@ -5,9 +5,8 @@ import type { Sql } from '@/lib/db/database';
 import type { Content, StoredFile } from '@/lib/device/ports';
 import type { OnProgress, Pause } from '@/lib/pace';
 import { copiesToDrop, type CopyLabel, copyName, type CopyReason, labelOf } from '@/lib/rules/copies';
-import { countsOf } from '@/lib/rules/entities';
 import type { Phone } from './app';
-import { readBack, UnreadableFile, withDraft } from './storedFiles';
+import { auditFile, UnreadableFile, withDraft } from './storedFiles';
 
 export interface Copy extends CopyLabel {
   file: StoredFile;
@@ -34,9 +33,9 @@ export const relabel = (phone: Phone, copy: Copy, changes: Partial<CopyLabel>) =
 
 type Verdict = Pick<CopyLabel, 'state' | 'counts'>;
 
-export async function verdictOn(...file: Parameters<typeof readBack>): Promise<Verdict> {
-  const { book, flaws } = await readBack(...file);
-  return { state: flaws.length === 0 ? 'whole' : 'flawed', counts: countsOf(book) };
+export async function verdictOn(...file: Parameters<typeof auditFile>): Promise<Verdict> {
+  const { isWhole, counts } = await auditFile(...file);
+  return { state: isWhole ? 'whole' : 'flawed', counts };
 }
 
 /** Writes a copy, which gets its name only once `judge` has passed it. */

@@ -30,7 +30,7 @@ export async function exportAll(app: App): Promise<Exported> {
         onProgress: stage(0),
       });
       await withDraft(app, text, async (draft) => {
-        const { book, flaws } = await readBack(app, draft, { onProgress: stage(1) });
+        const { book, flaws } = await readBack(app, draft, stage(1));
         if (flaws[0]) throw new Refusal('bookFlawed', { flaw: flaws[0] });
         await writeWhole(app, spreadsheet, chargesCsv(book, localeOf(app, book.profile), stage(2)));
         await files.move(draft, backup);

@@ -6,7 +6,7 @@ import type { Pause } from '@/lib/pace';
 import { copiesToDrop } from '@/lib/rules/copies';
 import type { App } from './app';
 import { type Copy, listCopies } from './copies';
-import { readBack, UnreadableFile } from './storedFiles';
+import { auditFile, UnreadableFile } from './storedFiles';
 
 /** Null turns it off. The files in a folder that is given up stay there. */
 export function chooseFolder(app: App, folder: string | null): Promise<void> {
@@ -24,8 +24,7 @@ async function send(app: App, outside: OutsideFolder, folder: string, copy: Copy
     await app.files.copy(copy.file, draft);
     address = await outside.add(folder, draft);
     await outside.fetch(address, draft);
-    if ((await readBack(app, draft, { pause })).flaws.length > 0)
-      throw new UnreadableFile('It changed on the way');
+    if (!(await auditFile(app, draft, { pause })).isWhole) throw new UnreadableFile('It changed on the way');
     return address;
   } catch (error) {
     if (address) await outside.remove(address).catch(() => undefined);

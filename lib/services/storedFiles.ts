@@ -1,3 +1,4 @@
+import { auditBackup } from '@/lib/backup/audit';
 import { salvageBackup, textOf } from '@/lib/backup/reader';
 import type { Content, StoredFile } from '@/lib/device/ports';
 import type { OnProgress, Pause } from '@/lib/pace';
@@ -24,19 +25,23 @@ export const writeWhole = (app: Phone, file: StoredFile, content: Content) =>
 
 export class UnreadableFile extends Error {}
 
-/** Reads a backup that the app wrote, by the same steps as Restore. */
-export async function readBack(
+function asUnreadable(error: unknown): never {
+  const refusal = keepRefusal(error);
+  const isSound = refusal.code === 'backupTooLarge' || refusal.code === 'backupNewer';
+  // The other refusals tell the user to pick another file, and this one was not picked.
+  throw isSound ? refusal : new UnreadableFile(`The file did not read back: ${refusal.code}`);
+}
+
+/** Reads a backup that the app wrote into a book, by the same steps as Restore. */
+export const readBack = async ({ files }: Phone, file: StoredFile, onProgress?: OnProgress) =>
+  salvageBackup(textOf(await files.open(file), onProgress)).catch(asUnreadable);
+
+/** The same checks, where the book itself is not needed. */
+export const auditFile = async (
   { files }: Phone,
   file: StoredFile,
   { pause, onProgress }: { pause?: Pause; onProgress?: OnProgress } = {},
-) {
-  return salvageBackup(textOf(await files.open(file), onProgress), pause).catch((error) => {
-    const refusal = keepRefusal(error);
-    const isSound = refusal.code === 'backupTooLarge' || refusal.code === 'backupNewer';
-    // The other refusals tell the user to pick another file, and this one was not picked.
-    throw isSound ? refusal : new UnreadableFile(`The file did not read back: ${refusal.code}`);
-  });
-}
+) => auditBackup(textOf(await files.open(file), onProgress), pause).catch(asUnreadable);
 
 /** What a killed app was writing. */
 export async function clearDrafts({ files }: Phone): Promise<void> {

@@ -1,0 +1,43 @@
+import { seededBook } from '@/testing/books';
+import { fileOf } from '@/testing/files';
+import { auditBackup } from '../audit';
+import { textOf } from '../reader';
+
+const audit = (text) => auditBackup(textOf(fileOf(text, 5000)));
+
+let text;
+beforeAll(
+  async () => (text = await (await seededBook({ seed: 1, clientCount: 10, chargeCount: 1200 })).exportText()),
+);
+
+test('an audit counts what the file holds', async () => {
+  const { charges } = JSON.parse(text);
+  const payments = charges.filter(({ status }) => status === 'collected').length;
+  expect(await audit(text)).toEqual({
+    isWhole: true,
+    counts: { clients: 10, charges: charges.length, payments },
+  });
+});
+
+test.each([
+  ['a bad total in the last piece', () => text.replace(/"total":(?![^]*"total":)/, '"total":1')],
+  [
+    'one id in two pieces',
+    () => text.replace(JSON.parse(text).charges.at(-1).id, JSON.parse(text).charges[0].id),
+  ],
+  ['a bad currency', () => text.replace('"USD"', '"ZZZ"')],
+  ['rows that could not be read', () => text.replace(/}$/, ',"unreadable":true}')],
+])('%s is a flaw', async (_, spoiled) => {
+  expect((await audit(spoiled())).isWhole).toBe(false);
+});
+
+test('a file that ends early is refused, also at the end of a piece', async () => {
+  const breaks = [...text.matchAll(/\n/g)].map(({ index }) => index);
+  expect(breaks.length).toBeGreaterThan(3);
+  for (const end of [
+    100,
+    text.length - 1,
+    ...breaks.flatMap((index) => [index - 1, index, index + 1, index + 2]),
+  ])
+    await expect(audit(text.slice(0, end))).rejects.toMatchObject({ code: 'backupCutOff' });
+});

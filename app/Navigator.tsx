@@ -40,7 +40,7 @@ export function Navigator() {
   useEffect(() => {
     if (!mounted || !setUp) return;
     return currentApp().notifier.onOpen((id) => {
-      dismissSheets();
+      dismissSheets({ keepTyping: true });
       container.navigate('Charge', { id });
     });
   }, [container, mounted, setUp]);

@@ -1,8 +1,11 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { BackHandler, StyleSheet, View } from 'react-native';
 import { layout } from '@/components/ui/Layout';
+import { leaveTopSheet } from '@/flows/leavingSheet';
+import { useProgress } from '@/lib/feedback/progress';
 import { useOpenSheets } from '@/lib/feedback/sheets';
 import { useTapShield } from '@/lib/feedback/tapShield';
+import { Coverable } from './Coverable';
 import { ProgressCard } from './ProgressCard';
 import { SheetStack } from './SheetStack';
 import { Toasts } from './Toasts';
@@ -24,13 +27,25 @@ function TapShield() {
 
 /** The one host, at the root, for everything that stands above the screens. */
 export function Overlays({ children }: { children: ReactNode }) {
-  const covered = useOpenSheets(({ sheets }) => sheets.length > 0);
+  const hasSheet = useOpenSheets(({ sheets }) => sheets.length > 0);
+  const working = useProgress(({ tasks }) => tasks.length > 0);
+
+  // Added anew each time, because the newest listener is asked first and the navigator has one too.
+  useEffect(() => {
+    if (!hasSheet && !working) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      if (!working) void leaveTopSheet();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [hasSheet, working]);
+
   return (
     <>
-      <View style={layout.fill} aria-hidden={covered}>
+      <Coverable style={layout.fill} covered={hasSheet || working}>
         {children}
-      </View>
-      <SheetStack />
+      </Coverable>
+      <SheetStack covered={working} />
       <ProgressCard />
       <Toasts />
       <TapShield />

@@ -1,13 +1,14 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect } from 'react';
-import { BackHandler, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { createContext, useContext } from 'react';
+import { Pressable, StyleSheet, type TextInputProps, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SheetBody } from '@/components/sheets/SheetBody';
 import { Button } from '@/components/ui/Button';
 import { InputContext } from '@/components/ui/Field';
 import { RADIUS, SIZE } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
-import { type OpenSheet, useOpenSheets } from '@/lib/feedback/sheets';
+import { noteTyping, type OpenSheet, useOpenSheets } from '@/lib/feedback/sheets';
+import { Coverable } from './Coverable';
 import { SHEET_FRAME, SheetInput } from './sheetPlatform';
 
 function SheetContent({ content, dismiss }: OpenSheet) {
@@ -28,6 +29,17 @@ function SheetContent({ content, dismiss }: OpenSheet) {
   );
 }
 
+const SheetId = createContext(0);
+
+function NotedInput({ onChangeText, ...props }: TextInputProps) {
+  const id = useContext(SheetId);
+  function change(text: string) {
+    noteTyping(id);
+    onChangeText?.(text);
+  }
+  return <SheetInput {...props} onChangeText={change} />;
+}
+
 const OPENING = { duration: 200 };
 
 function Sheet({ sheet, covered }: { sheet: OpenSheet; covered: boolean }) {
@@ -36,16 +48,8 @@ function Sheet({ sheet, covered }: { sheet: OpenSheet; covered: boolean }) {
   const { height } = useWindowDimensions();
   const { dismiss, holdsTyping } = sheet;
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      dismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [dismiss]);
-
   return (
-    <View style={[StyleSheet.absoluteFill, SHEET_FRAME.style]} aria-hidden={covered}>
+    <Coverable style={[StyleSheet.absoluteFill, SHEET_FRAME.style]} covered={covered}>
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -72,20 +76,22 @@ function Sheet({ sheet, covered }: { sheet: OpenSheet; covered: boolean }) {
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View style={[styles.content, { paddingBottom: bottom + 12 }]}>
             <View style={[styles.grip, { backgroundColor: colors.line }]} />
-            <InputContext value={SheetInput}>
-              <SheetContent {...sheet} />
-            </InputContext>
+            <SheetId value={sheet.id}>
+              <InputContext value={NotedInput}>
+                <SheetContent {...sheet} />
+              </InputContext>
+            </SheetId>
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
-    </View>
+    </Coverable>
   );
 }
 
-export function SheetStack() {
+export function SheetStack({ covered }: { covered: boolean }) {
   const { sheets } = useOpenSheets();
   return sheets.map((sheet, index) => (
-    <Sheet key={sheet.id} sheet={sheet} covered={index < sheets.length - 1} />
+    <Sheet key={sheet.id} sheet={sheet} covered={covered || index < sheets.length - 1} />
   ));
 }
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { leaveTopSheet } from '@/flows/leavingSheet';
 import { useLocale } from '@/hooks/useLocale';
 
 interface SheetBodyProps {
@@ -15,7 +16,7 @@ interface SheetBodyProps {
 export function SheetBody({ title, message, children, onCancel, cancelLabel }: SheetBodyProps) {
   const { t } = useLocale();
   return (
-    <Column role="dialog" aria-modal aria-label={title} onAccessibilityEscape={() => onCancel()}>
+    <Column role="dialog" aria-modal aria-label={title} onAccessibilityEscape={leaveTopSheet}>
       <Text variant="heading" role="heading">
         {title}
       </Text>

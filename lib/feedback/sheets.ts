@@ -21,6 +21,8 @@ export interface OpenSheet {
   content: { question: Question; answer: (value: string) => void } | { node: ReactNode };
   /** A sheet with typed text closes only through its own buttons, so a stray tap loses nothing. */
   holdsTyping: boolean;
+  /** Set at its first keystroke. Nothing is drawn from it, so it is not state. */
+  wasTypedIn?: boolean;
   dismiss: () => void;
 }
 
@@ -64,4 +66,11 @@ export async function confirm({
   return (await ask({ title, message, answers: [{ ...answer, value: 'yes' }] })) === 'yes';
 }
 
-export const dismissSheets = () => useOpenSheets.getState().sheets.forEach((sheet) => sheet.dismiss());
+export function noteTyping(id: number): void {
+  const sheet = useOpenSheets.getState().sheets.find((other) => other.id === id);
+  if (sheet?.holdsTyping) sheet.wasTypedIn = true;
+}
+
+export function dismissSheets({ keepTyping = false } = {}): void {
+  for (const sheet of useOpenSheets.getState().sheets) if (!(keepTyping && sheet.wasTypedIn)) sheet.dismiss();
+}

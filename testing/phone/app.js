@@ -1,4 +1,5 @@
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { Root } from '@/app/Root';
 import { dismissSheets } from '@/lib/feedback/sheets';
 import { useSession } from '@/stores/session';
@@ -58,3 +59,20 @@ export const filesIn = (folder) =>
 /** The copies are taken once the user has paused. */
 export const untilCopied = (folder = `${HOME}/copies`, name = /_daily_whole_/) =>
   waitFor(() => expect(filesIn(folder)).toContainEqual(expect.stringMatching(name)));
+
+/** Android's Back. Says whether the app took it. */
+export async function pressBack() {
+  let taken;
+  act(() => void (taken = device.backListeners.some((listener) => listener())));
+  await settle();
+  return taken;
+}
+
+export async function returnToApp() {
+  act(() =>
+    AppState.addEventListener.mock.calls.forEach(
+      ([event, listener]) => event === 'change' && listener('active'),
+    ),
+  );
+  await settle(8);
+}

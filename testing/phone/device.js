@@ -29,6 +29,10 @@ export function resetDevice() {
     onStatement: null,
     files: new Disk(),
     expoGo: false,
+    fontScale: 1,
+    /** Setting it leaves `Date` in the zone that the process began in, as on Hermes. */
+    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    backListeners: [],
     locale: { languageCode: 'en', regionCode: 'US', currencyCode: 'USD' },
     permission: { status: 'undetermined', granted: false, canAskAgain: true },
     answersPrompt: 'granted',

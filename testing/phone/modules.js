@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { PNG } from '../files';
 import { device } from './device';
 import { File } from './fileSystem';
@@ -10,10 +11,12 @@ export const print = {
     if (/src="(?!data:)/.test(options.html)) throw new Error('iOS loads only inlined images');
     if (!options.margins || !options.html.includes('@page'))
       throw new Error('Each system needs its own margins');
-    device.printed.push(options);
-    const file = new File(`file:///cache/Print/${device.printed.length}-random.pdf`);
-    file.write(`%PDF ${options.html}`);
-    return { uri: file.uri };
+    // Android's WebView scales text by the system's font size unless it is told not to.
+    const zoom = Platform.OS === 'android' ? (options.textZoom ?? 100 * device.fontScale) : 100;
+    device.printed.push({ ...options, zoom });
+    const uri = `file:///cache/Print/${device.printed.length}-random.pdf`;
+    device.files.set(uri, Buffer.from(`%PDF ${options.html}`));
+    return { uri, base64: options.base64 ? device.files.get(uri).toString('base64') : undefined };
   },
 };
 
@@ -67,4 +70,19 @@ export const imageManipulator = {
 export const linking = {
   openURL: async (url) => void device.opened.push(url),
   openSettings: async () => void device.opened.push('settings'),
+};
+
+export const localization = {
+  getLocales: () => [device.locale],
+  getCalendars: () => [{ timeZone: device.timeZone }],
+};
+
+/** Android's Back goes to the newest listener that takes it. */
+export const backHandler = {
+  addEventListener(_, listener) {
+    device.backListeners.unshift(listener);
+    return {
+      remove: () => (device.backListeners = device.backListeners.filter((other) => other !== listener)),
+    };
+  },
 };

@@ -12,7 +12,11 @@ jest.mock('expo-sharing', () => require('./modules').sharing);
 jest.mock('expo-image-picker', () => require('./modules').imagePicker);
 jest.mock('expo-image-manipulator', () => require('./modules').imageManipulator);
 jest.mock('expo-linking', () => require('./modules').linking);
-jest.mock('expo-localization', () => ({ getLocales: () => [require('./device').device.locale] }));
+jest.mock('expo-localization', () => require('./modules').localization);
+jest.mock('react-native/Libraries/Utilities/BackHandler', () => ({
+  __esModule: true,
+  default: require('./modules').backHandler,
+}));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -27,6 +31,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+// It runs in a web view. e2e/phonePreview.spec.js runs its real bundle.
 jest.mock('@/components/documents/PdfPages', () => ({ __esModule: true, default: 'PdfPages' }));
 
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));

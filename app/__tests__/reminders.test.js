@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState, Platform } from 'react-native';
-import { grantNotifications, launchApp, settle, tap, tapText, type } from '@/testing/phone/app';
+import { Platform } from 'react-native';
+import { grantNotifications, launchApp, returnToApp, settle, tap, tapText, type } from '@/testing/phone/app';
 import { device } from '@/testing/phone/device';
 import { makeWorld } from '@/testing/world';
 
@@ -40,8 +40,7 @@ test('check 11: with permission denied, Settings shows a banner that opens the s
   expect([device.opened, device.notifications.size, device.prompts]).toEqual([['settings'], 0, 0]);
 
   grantNotifications();
-  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
-  await settle();
+  await returnToApp();
   expect(screen.queryByTestId('permission-banner')).toBeNull();
   expect(device.notifications.size).toBeGreaterThan(0);
 });
@@ -70,4 +69,21 @@ test('a tap opens its charge, from a cold start too, and says when it is gone', 
   act(() => device.tapListeners.forEach((listener) => listener(tapOn('deleted'))));
   await settle();
   expect(screen.getByText('This no longer exists.')).toBeTruthy();
+});
+
+test('where it has never asked, the banner asks, and after a final no it opens the system settings', async () => {
+  device.answersPrompt = 'denied';
+  await launchApp((await dueYesterday()).world);
+  await tap('tab-settings');
+  await tapText(/Allow notifications/);
+  expect([device.prompts, device.opened]).toEqual([1, []]);
+  await tapText(/Notifications are off/);
+  expect([device.prompts, device.opened]).toEqual([1, ['settings']]);
+});
+
+test('notifications that are allowed but switched off in the system count as off', async () => {
+  device.permission = { status: 'denied', granted: true, canAskAgain: true };
+  await launchApp((await dueYesterday()).world);
+  await tap('tab-settings');
+  expect(screen.getByTestId('permission-banner')).toBeTruthy();
 });

@@ -15,15 +15,14 @@ Notifications.setNotificationHandler({
 
 export const notifier: Notifier = {
   async permission() {
-    const { granted, status } = await Notifications.getPermissionsAsync();
-    if (granted) return 'granted';
-    return status === Notifications.PermissionStatus.UNDETERMINED ? 'undetermined' : 'denied';
+    const { granted, status, canAskAgain } = await Notifications.getPermissionsAsync();
+    // Android says "denied" whenever notifications are off: before it has ever asked, and after they were allowed.
+    if (granted) return status === Notifications.PermissionStatus.DENIED ? 'denied' : 'granted';
+    return canAskAgain ? 'undetermined' : 'denied';
   },
 
   async askPermission() {
-    // Android 13 can report "denied" before it has ever asked, so the status alone does not decide.
-    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-    if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
+    if ((await notifier.permission()) === 'undetermined') await Notifications.requestPermissionsAsync();
   },
 
   async nameChannels(names) {

@@ -3,7 +3,7 @@ import { device } from './device';
 
 // Stands in for expo-notifications, and throws wherever a phone would misbehave.
 
-export const PermissionStatus = { UNDETERMINED: 'undetermined' };
+export const PermissionStatus = { DENIED: 'denied' };
 export const AndroidImportance = { DEFAULT: 5 };
 export const SchedulableTriggerInputTypes = { DATE: 'date' };
 

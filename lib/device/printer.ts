@@ -2,7 +2,7 @@ import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { PAGE_MARGIN_POINTS as margin } from '@/lib/documents/page';
 import { deviceRegion } from './deviceLocale';
-import { files } from './files';
+import { fileAt, files } from './files';
 import type { Printer } from './ports';
 
 const LETTER_REGIONS = ['US', 'CA', 'MX', 'PR', 'CL', 'CO', 'CR', 'DO', 'GT', 'NI', 'PA', 'PH', 'SV', 'VE'];
@@ -14,11 +14,21 @@ export const printer: Printer = {
     const paper = LETTER_REGIONS.includes(deviceRegion() ?? '') ? LETTER : A4;
     // iOS takes its margins from here, Android from the document's @page rule.
     const margins = { top: margin, right: margin, bottom: margin, left: margin };
-    const printed = new File((await printToFileAsync({ html, ...paper, margins })).uri);
-    const pdf = await printed.base64();
+    // Android would scale the text by the system's font size. Expo Go lets no app read the printed file.
+    const { uri, base64: pdf } = await printToFileAsync({
+      html,
+      ...paper,
+      margins,
+      textZoom: 100,
+      base64: true,
+    });
+    if (!pdf) throw new Error('The PDF came back empty');
     // expo-print picks a random name, and the share sheet shows it.
-    await files.write({ folder: 'documents', name }, [await printed.bytes()]);
-    printed.delete();
+    const named = fileAt({ folder: 'documents', name });
+    named.create({ overwrite: true });
+    named.write(pdf, { encoding: 'base64' });
+    const printed = new File(uri);
+    if (printed.exists) printed.delete();
     return { name, html, pdf };
   },
 

@@ -92,3 +92,31 @@ test('call, email and the reminder hand safe links to the phone', async () => {
   expect([start, more]).toEqual(['sms:+442079460000', []]);
   expect(body).toMatch(/^Hello%20Ana%20%26%20Co%3F.*%24121\.00/);
 });
+
+test.each([{ fontScale: 2 }, { expoGo: true }])('with %j the client gets the same PDF', async (settings) => {
+  Object.assign(device, settings);
+  await launchWithPayment();
+  await openReceipt();
+  await tap('document-share');
+  expect([device.printed[0].zoom, device.shared[0].text]).toEqual([100, `%PDF ${device.printed[0].html}`]);
+});
+
+test.each([
+  ['030/1234567', '0301234567'],
+  ['555–0100', '5550100'],
+])('%s is called and messaged as %s', async (phone, digits) => {
+  await launchWithPayment({ phone, startDate: '2026-12-28' });
+  await tap('tab-clients');
+  await tap('client-row');
+  for (const text of ['Call', 'Send a reminder', 'Open in messages']) await tapText(text);
+  expect(device.opened).toEqual([`tel:${digits}`, expect.stringMatching(`^sms:${digits}[&?]body=`)]);
+});
+
+test('two numbers in one field are offered as a choice', async () => {
+  await launchWithPayment({ phone: '555 0100 555 0199', startDate: '2026-12-28' });
+  await tap('tab-clients');
+  await tap('client-row');
+  for (const text of ['Call', '555 0199', 'Send a reminder', 'Open in messages', '555 0100'])
+    await tapText(text);
+  expect(device.opened).toEqual(['tel:5550199', expect.stringMatching(/^sms:5550100[&?]/)]);
+});

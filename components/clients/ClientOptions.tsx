@@ -4,6 +4,7 @@ import { PriceLines } from '@/components/charges/PriceLines';
 import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Layout';
 import { LinkRow, RowGroup } from '@/components/ui/Rows';
+import { withNumber } from '@/flows/dialling';
 import { useNavigator, usePremiumGate } from '@/hooks/navigation';
 import { useLocale } from '@/hooks/useLocale';
 import { call, writeEmail } from '@/lib/device/contact';
@@ -68,7 +69,7 @@ export function ClientOptions({ client, tax, owed }: ClientDetail) {
             icon="phone"
             title={phone}
             detail={t('clients.call')}
-            onPress={() => attempt(() => call(phone), 'link')}
+            onPress={() => attempt(() => withNumber(phone, call), 'link')}
           />
         )}
         {email !== '' && (

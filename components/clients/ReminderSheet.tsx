@@ -3,6 +3,7 @@ import { SheetBody } from '@/components/sheets/SheetBody';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { withNumber } from '@/flows/dialling';
 import { useLocale } from '@/hooks/useLocale';
 import { useRead } from '@/hooks/useRead';
 import { shareText, writeSms } from '@/lib/device/contact';
@@ -27,7 +28,8 @@ function ReminderSheet({ client, chargeId, close }: ReminderSheetProps) {
     useCallback((app) => readChargesToRemind(app, client.id, chargeId), [client.id, chargeId]),
   );
   const message = charges && reminderMessage(locale, { client: client.name, business }, charges);
-  const send = (handOver: () => Promise<unknown>) => async () => (await attempt(handOver, 'link')) && close();
+  const send = (handOver: () => Promise<boolean | void>) => () =>
+    attempt(async () => (await handOver()) !== false && close(), 'link');
   return (
     <SheetBody title={t('remind.title')} message={t('remind.hint')} onCancel={close}>
       {message && (
@@ -39,7 +41,7 @@ function ReminderSheet({ client, chargeId, close }: ReminderSheetProps) {
             <Button
               icon="message-circle"
               label={t('remind.sms')}
-              onPress={send(() => writeSms(client.phone, message))}
+              onPress={send(() => withNumber(client.phone, (digits) => writeSms(digits, message)))}
             />
           )}
           <Button

@@ -4,6 +4,7 @@ import { UnreadableDatabase } from '@/lib/db/open';
 import { claimDatabase } from '@/lib/device/databaseFiles';
 import { readLanguageFlag, readOnboardingFlag, saveFlags } from '@/lib/device/flags';
 import { openStorage } from '@/lib/device/storage';
+import { followPhoneTimeZone } from '@/lib/device/timeZone';
 import { askToKeepRecords } from '@/lib/device/whereabouts';
 import { localeFor } from '@/lib/i18n/locale';
 import { oneAtATime } from '@/lib/pace';
@@ -22,6 +23,7 @@ import { followDatabase, type Trouble, useSession } from './session';
 const MINUTE_MS = 60_000;
 
 export async function checkClock(app: App): Promise<void> {
+  followPhoneTimeZone();
   const error = await refresh(app).catch((thrown: unknown) => thrown);
   const doubtedSince = doubtIn(error);
   // Asked once. After that the banner, or any attempt to save, asks again.

@@ -4,6 +4,7 @@ import { Banner } from '@/components/ui/Banner';
 import { LinkRow, RowGroup } from '@/components/ui/Rows';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/hooks/useLocale';
+import { timeOn } from '@/lib/rules/days';
 import type { Profile } from '@/lib/rules/entities';
 import { updateProfile } from '@/lib/services/profile';
 import { attempt } from '@/stores/attempt';
@@ -34,7 +35,7 @@ export function ReminderSettings({ profile }: { profile: Profile }) {
       field: 'reminderHour',
       icon: 'clock',
       count: 24,
-      labelOf: (hour: number) => time(new Date(2001, 0, 15, hour)),
+      labelOf: (hour: number) => time(timeOn('2001-01-15', hour)),
     },
     {
       field: 'reminderDaysBefore',

@@ -1,4 +1,4 @@
-import { dayOf } from '@/lib/rules/days';
+import { wallClockAt } from '@/lib/rules/localTime';
 
 const LONGEST_PART = 40;
 
@@ -16,7 +16,6 @@ export function fileName(parts: readonly (string | number)[], extension: 'pdf' |
 
 /** "payments-2027-01-06-094100.json", in local time. */
 export function datedName(instant: string, extension: 'json' | 'db'): string {
-  const at = new Date(instant);
-  const time = [at.getHours(), at.getMinutes(), at.getSeconds()].map((part) => String(part).padStart(2, '0'));
-  return `payments-${dayOf(at)}-${time.join('')}.${extension}`;
+  const [day, time = ''] = wallClockAt(new Date(instant)).toISOString().split('T');
+  return `payments-${day}-${time.slice(0, 8).replace(/:/g, '')}.${extension}`;
 }

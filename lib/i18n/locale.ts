@@ -1,6 +1,7 @@
 import { decimalsOf } from '@/lib/rules/currencies';
 import { addDays, type Day, timeOn } from '@/lib/rules/days';
 import type { Language } from '@/lib/rules/entities';
+import { wallClockAt } from '@/lib/rules/localTime';
 import { plainAmount, type Tax } from '@/lib/rules/money';
 import type { Refusal } from '@/lib/rules/refusal';
 import { flawText } from './flawText';
@@ -50,7 +51,7 @@ function build({ language, region, currency }: LocaleChoice) {
       ...DATE_STYLES[style],
       timeZone: 'UTC',
     }));
-    return format.format(local.getTime() - local.getTimezoneOffset() * 60_000);
+    return format.format(wallClockAt(local));
   }
   const date = (day: Day, style: DateStyle = 'medium') => clock(timeOn(day), style);
   const money = (minor: number) => moneyFormat.format(minor / 10 ** decimals);

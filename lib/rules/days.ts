@@ -3,6 +3,7 @@ import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { getISODay } from 'date-fns/getISODay';
+import { instantOf, wallClockAt } from './localTime';
 
 /** A calendar day as `YYYY-MM-DD`. Days compare as text, and no time zone moves one. */
 export type Day = string;
@@ -17,18 +18,27 @@ export const LAST_DAY: Day = '9998-12-31';
 
 const twoDigits = (value: number) => (value < 10 ? `0${value}` : `${value}`);
 
+const dayFrom = (year: number, month: number, date: number): Day =>
+  `${year}-${twoDigits(month + 1)}-${twoDigits(date)}`;
+
+const partsOf = (day: Day) =>
+  [Number(day.slice(0, 4)), Number(day.slice(5, 7)) - 1, Number(day.slice(8))] as const;
+
 export function dayOf(instant: Date): Day {
-  return `${instant.getFullYear()}-${twoDigits(instant.getMonth() + 1)}-${twoDigits(instant.getDate())}`;
+  const wallClock = wallClockAt(instant);
+  return dayFrom(wallClock.getUTCFullYear(), wallClock.getUTCMonth(), wallClock.getUTCDate());
 }
 
 /** Local time. Noon, the default, exists on every day; midnight is skipped by some clock changes. */
-export function timeOn(day: Day, hour = 12): Date {
-  return new Date(Number(day.slice(0, 4)), Number(day.slice(5, 7)) - 1, Number(day.slice(8)), hour);
-}
+export const timeOn = (day: Day, hour = 12): Date => instantOf(Date.UTC(...partsOf(day), hour));
 
-export const addDays = (day: Day, count: number): Day => dayOf(addDaysToDate(timeOn(day), count));
-export const addMonths = (day: Day, count: number): Day => dayOf(addMonthsToDate(timeOn(day), count));
-export const daysBetween = (from: Day, to: Day) => differenceInCalendarDays(timeOn(to), timeOn(from));
+// For date-fns, which counts in the engine's own zone. Whichever that is, a day goes in and comes out the same.
+const noonOf = (day: Day) => new Date(...partsOf(day), 12);
+const dayAt = (noon: Date) => dayFrom(noon.getFullYear(), noon.getMonth(), noon.getDate());
+
+export const addDays = (day: Day, count: number): Day => dayAt(addDaysToDate(noonOf(day), count));
+export const addMonths = (day: Day, count: number): Day => dayAt(addMonthsToDate(noonOf(day), count));
+export const daysBetween = (from: Day, to: Day) => differenceInCalendarDays(noonOf(to), noonOf(from));
 export const later = (a: Day, b: Day): Day => (a > b ? a : b);
 export const earlier = (a: Day, b: Day): Day => (a < b ? a : b);
 
@@ -51,7 +61,7 @@ const knownDays = new Map<Day, CalendarDay>();
 export function calendar(day: Day): CalendarDay {
   const known = knownDays.get(day);
   if (known) return known;
-  const noon = timeOn(day);
+  const noon = noonOf(day);
   const weekday = getISODay(noon);
   const monday = addDays(day, 1 - weekday);
   const month = day.slice(0, 8);

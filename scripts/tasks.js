@@ -50,6 +50,8 @@ const TASKS = {
           TZ,
         },
       );
+    // The bundles catch imports that only the web accepts, and hold the phone's preview for a flow to run.
+    TASKS['build:phones']();
     prepareBrowser();
     run('npx playwright test');
   },

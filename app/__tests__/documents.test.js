@@ -37,9 +37,12 @@ test.each([
     const [{ html }] = device.printed;
     for (const text of [`src="${PNG}"`, 'Receipt no. 1', '$100.00', '$21.00', '$121.00'])
       expect(html).toContain(text);
-    expect(Buffer.from(screen.UNSAFE_getByType('PdfPages').props.pdf, 'base64').toString()).toBe(
+    expect(Buffer.from(screen.UNSAFE_getByType('PhonePreview').props.pdf, 'base64').toString()).toBe(
       `%PDF ${html}`,
     );
+    expect(screen.UNSAFE_getByType('PhonePreview').props).toMatchObject({ view: 'text', html });
+    await tapText('PDF page');
+    expect(screen.UNSAFE_getByType('PhonePreview').props.view).toBe('page');
     await tap('document-share');
     expect(device.shared).toEqual([{ name: 'Receipt-1-Ana-Ruiz.pdf', text: `%PDF ${html}` }]);
   },

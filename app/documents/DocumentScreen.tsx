@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { layout } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
-import { RADIUS, SPACE } from '@/constants/theme';
+import { SPACE } from '@/constants/theme';
 import type { ScreenProps } from '@/hooks/navigation';
 import { useColors } from '@/hooks/useColors';
 import { useLocale } from '@/hooks/useLocale';
@@ -55,7 +55,7 @@ export function DocumentScreen({ route }: ScreenProps<'Document'>) {
   );
   return (
     <Screen holdsList title={title} footer={share}>
-      <View style={[layout.fill, styles.paper, { backgroundColor: colors.paper, borderColor: colors.line }]}>
+      <View style={[layout.fill, styles.margins]}>
         <DocumentView {...document} />
       </View>
     </Screen>
@@ -63,5 +63,5 @@ export function DocumentScreen({ route }: ScreenProps<'Document'>) {
 }
 
 const styles = StyleSheet.create({
-  paper: { marginHorizontal: SPACE.margin, borderRadius: RADIUS.field, borderWidth: 1, overflow: 'hidden' },
+  margins: { marginHorizontal: SPACE.margin },
 });

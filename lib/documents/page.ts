@@ -7,7 +7,6 @@ export const PAGE_MARGIN_POINTS = 42;
 // System fonts and no backgrounds: the app's fonts are absent when printing, and backgrounds may vanish.
 const STYLES = new Html(`
   @page { margin: ${PAGE_MARGIN_POINTS}pt; }
-  @media screen and (max-width: 500px) { body { padding: 16px; } .ledger { font-size: 8px; } }
   body { margin: 0; font: 13px/1.45 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: #1a1a18; overflow-wrap: anywhere; }
   header { display: flex; align-items: center; gap: 16px; padding-bottom: 16px; border-bottom: 2px solid #1a1a18; }
   header img { max-width: 96px; max-height: 72px; }
@@ -27,6 +26,15 @@ const STYLES = new Html(`
   .ledger { font-size: 11px; }
   .ledger td { overflow-wrap: normal; }
   .ledger .note { padding-top: 0; color: #66645d; white-space: pre-wrap; overflow-wrap: anywhere; }
+  @media screen and (max-width: 500px) {
+    body { padding: 16px; font-size: 14px; }
+    dt, th { font-size: 12px; }
+    .ledger, .ledger thead, .ledger tbody { display: block; font-size: 12px; }
+    .ledger tr { display: grid; grid-template-columns: repeat(12, 1fr); padding: 4px 0; }
+    .ledger tr > * { grid-column: span 3; padding: 2px 4px 2px 0; }
+    .ledger .amount { grid-column: span 4; }
+    .ledger .note { grid-column: span 12; }
+  }
 `);
 
 interface Page {

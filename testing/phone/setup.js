@@ -32,7 +32,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 // It runs in a web view. e2e/phonePreview.spec.js runs its real bundle.
-jest.mock('@/components/documents/PdfPages', () => ({ __esModule: true, default: 'PdfPages' }));
+jest.mock('@/components/documents/PhonePreview', () => ({ __esModule: true, default: 'PhonePreview' }));
 
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
 

@@ -1,20 +1,10 @@
-'use dom';
-
-import type { DOMProps } from 'expo/dom';
 import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
 // Imported for its side effect: pdf.js then works in this thread and fetches no worker file.
 import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 import { useEffect, useState } from 'react';
 
-interface PdfPagesProps {
-  /** Base64. */
-  pdf: string;
-  title: string;
-  failureText: string;
-  dom?: DOMProps;
-}
-
-const SCALE = 2;
+// Sharp at the readable zoom, on a screen of two or three pixels to the point.
+const SCALE = 3;
 
 /** One canvas serves every page: thirty of them would use up a phone's memory. */
 async function* drawPages(pdf: string): AsyncGenerator<string> {
@@ -31,7 +21,8 @@ async function* drawPages(pdf: string): AsyncGenerator<string> {
   await file.destroy();
 }
 
-export default function PdfPages({ pdf, title, failureText }: PdfPagesProps) {
+/** Each page of a PDF as a picture, as soon as it is drawn. `pdf` is base64. */
+export function usePdfPages(pdf: string) {
   const [pages, setPages] = useState<string[]>([]);
   const [failed, setFailed] = useState(false);
 
@@ -50,18 +41,5 @@ export default function PdfPages({ pdf, title, failureText }: PdfPagesProps) {
     };
   }, [pdf]);
 
-  return (
-    <div style={{ width: '100%', fontFamily: 'sans-serif' }}>
-      {failed && <p style={{ margin: 16 }}>{failureText}</p>}
-      {pages.map((page, index) => (
-        <img
-          key={index}
-          src={page}
-          alt={`${title} ${index + 1}`}
-          loading="lazy"
-          style={{ display: 'block', width: '100%', borderBottom: '1px solid' }}
-        />
-      ))}
-    </div>
-  );
+  return { pages, failed };
 }

@@ -1,6 +1,9 @@
 /** Long work awaits this often. Most calls return at once; some wait, so that the screen can draw. */
 export type Pause = () => Promise<void>;
 
+/** What a pause throws when the work is no longer wanted. */
+export class Interrupted extends Error {}
+
 export type OnProgress = (fraction: number) => void;
 
 export const sleep = (ms: number) => new Promise<void>((wake) => setTimeout(wake, ms));

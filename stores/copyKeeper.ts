@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { saysDamaged } from '@/lib/db/damage';
 import { useProgress } from '@/lib/feedback/progress';
-import { oneAtATime, pacer, sleep } from '@/lib/pace';
+import { Interrupted, oneAtATime, pacer, sleep } from '@/lib/pace';
 import type { App } from '@/lib/services/app';
 import { keepCopies } from '@/lib/services/upkeep';
 import { useSession } from './session';
@@ -14,8 +14,6 @@ export const useCopiesVersion = create<number>(() => 0);
 
 export const copiesChanged = () => useCopiesVersion.setState((version) => version + 1, true);
 
-class Stopped extends Error {}
-
 const inTurn = oneAtATime();
 let keeper: { app: App; waiting: boolean } | null = null;
 
@@ -26,7 +24,7 @@ async function run(mine: NonNullable<typeof keeper>, atOnce: boolean) {
     await sleep(0);
     while (keeper === mine && (app.db.idleMs() < QUIET_MS || useProgress.getState().tasks.length > 0))
       await sleep(QUIET_MS / 10);
-    if (keeper !== mine) throw new Stopped();
+    if (keeper !== mine) throw new Interrupted();
   }
   try {
     await untilQuiet();

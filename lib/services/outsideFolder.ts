@@ -2,7 +2,7 @@ import { getAppState, updateAppState } from '@/lib/db/singletons';
 import { folderCopies } from '@/lib/db/tables';
 import type { OutsideFolder } from '@/lib/device/ports';
 import { datedName } from '@/lib/documents/fileNames';
-import type { Pause } from '@/lib/pace';
+import { Interrupted, type Pause } from '@/lib/pace';
 import { copiesToDrop } from '@/lib/rules/copies';
 import type { App } from './app';
 import { type Copy, listCopies } from './copies';
@@ -50,7 +50,8 @@ export async function updateFolder(app: App, pause: Pause): Promise<boolean> {
     failed = !(await outside.exists(folder));
     if (unsent && !failed)
       added = [{ id: await send(app, outside, folder, unsent, pause), at: unsent.at, size: unsent.size }];
-  } catch {
+  } catch (error) {
+    if (error instanceof Interrupted) throw error;
     failed = true;
   }
   if (added.length === 0 && failed === (state.folderFailedAt !== null)) return false;

@@ -9,7 +9,16 @@ export interface Slice extends DayRange {
 }
 
 export type GroupTitle =
-  'day' | 'week' | 'restOfWeek' | 'over30' | 'from8To30' | 'upTo7' | 'collected' | 'overdue' | 'toCome';
+  | 'day'
+  | 'week'
+  | 'restOfWeek'
+  | 'later'
+  | 'over30'
+  | 'from8To30'
+  | 'upTo7'
+  | 'collected'
+  | 'overdue'
+  | 'toCome';
 
 export interface Group extends Slice {
   title: GroupTitle;
@@ -24,6 +33,8 @@ export interface ClientFilter {
 
 const ALWAYS = { from: FIRST_DAY, to: LAST_DAY };
 const DAYS_ON_DASHBOARD = 7;
+/** Beyond this, Pending is one group: a file can hold a charge that is centuries away. */
+const DAYS_IN_WEEKS = 366;
 
 /** The one definition behind a card, its list and the reports. `day` picks the week or month. */
 export function slicesOf(kind: ListKind, day: Day): Slice[] {
@@ -56,7 +67,9 @@ function pendingGroups(today: Day, lastDue: Day): Group[] {
     { title: 'day', status, from: FIRST_DAY, to: today },
     { title: 'day', status, from: tomorrow, to: tomorrow },
   ];
+  const weeksEnd = addDays(today, DAYS_IN_WEEKS);
   for (let from = calendar(tomorrow).next; from <= lastDue;) {
+    if (from > weeksEnd) return [...groups, { title: 'later', status, from, to: LAST_DAY }];
     const { to } = calendar(from).week;
     groups.push({ title: to === calendar(today).week.to ? 'restOfWeek' : 'week', status, from, to });
     from = calendar(to).next;

@@ -7,6 +7,7 @@ import { collect } from '../collecting';
 import { makeReceipt } from '../documents';
 import { chooseFolder } from '../outsideFolder';
 import { readSession } from '../profile';
+import { readChargeList } from '../reads/chargeList';
 import { readFellDue } from '../reads/fellDue';
 import { readDataSummary } from '../reads/yourData';
 import { dismissFellDue, readUndo } from '../restoring';
@@ -145,6 +146,16 @@ test('what release 1.0.0 kept from before a restore becomes a copy, and Undo res
   await world.undoRestore();
   expect(await nameOf(world)).toBe('Earlier book');
   expect((await world.charges())[0]).toMatchObject({ status: 'collected', note: 'Paid cash' });
+});
+
+test('a restored charge that is centuries away joins one last group of Pending', async () => {
+  const world = await makeWorld();
+  await world.add();
+  const file = JSON.parse(await world.exportText());
+  file.charges.at(-1).dueDate = '2999-12-31';
+  await world.restoreText(JSON.stringify(file));
+  const list = await readChargeList(world.app, { kind: 'pending', day: world.today(), filter: {} }, 30);
+  expect([list.count, list.groups.at(-1)]).toMatchObject([8, { title: 'later', count: 1 }]);
 });
 
 describe('a database file', () => {

@@ -1,5 +1,4 @@
 import { ask } from '@/lib/feedback/sheets';
-import { phoneNumbersIn } from '@/lib/rules/phoneNumbers';
 import { Refusal } from '@/lib/rules/refusal';
 import { useSession } from '@/stores/session';
 
@@ -9,6 +8,8 @@ export async function withNumber(
   handOver: (digits: string) => Promise<unknown>,
 ): Promise<boolean> {
   const { t, region } = useSession.getState().locale;
+  // Loaded when needed: the library and its tables would slow every launch.
+  const { phoneNumbersIn } = await import('@/lib/rules/phoneNumbers');
   const answers = phoneNumbersIn(field, region).map(({ text, digits }) => ({ value: digits, label: text }));
   if (answers.length === 0) throw new Refusal('noPhoneNumber');
   const digits =

@@ -12,13 +12,15 @@ async function readPool(): Promise<Map<string, Blob>> {
   const pool = await (
     await navigator.storage.getDirectory()
   ).getDirectoryHandle('expo-sqlite', { create: true });
-  const databases = new Map<string, Blob>();
-  for await (const slot of pool.keys()) {
+  const slots: string[] = [];
+  for await (const slot of pool.keys()) slots.push(slot);
+  // Side by side, because every launch waits for this.
+  const named = slots.map(async (slot): Promise<[string, Blob][]> => {
     const file = await (await pool.getFileHandle(slot)).getFile();
     const [, name] = /^\/([^\0]+)\0/.exec(await file.slice(0, 512).text()) ?? [];
-    if (name) databases.set(name, file.slice(POOL_HEADER_BYTES));
-  }
-  return databases;
+    return name ? [[name, file.slice(POOL_HEADER_BYTES)]] : [];
+  });
+  return new Map((await Promise.all(named)).flat());
 }
 
 /** The database files that exist, in the order in which they were begun. */

@@ -38,7 +38,7 @@ test('after a week the dashboard counts the payments that are not exported, unti
   garden: phone,
 }) => {
   await phone.tap('charge-collect');
-  await expect(phone.id('toast')).toBeVisible();
+  await expect(phone.id('toast')).toContainText('from Marta');
   await expect(phone.id('export-nudge')).toBeHidden();
   await phone.reopenOn('2027-01-13');
   await expect(phone.id('export-nudge')).toContainText('1 payment is not yet exported');

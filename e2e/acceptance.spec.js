@@ -110,6 +110,7 @@ test('check 7: a receipt shows the logo, its number and the amounts, and Share p
   );
   await phone.tap('document-share');
   await expect.poll(() => phone.page.evaluate(() => window.printed)).toBe('Receipt no. 1');
+  expect((await phone.exported()).logo).toMatch(/^data:image\/png/);
 });
 
 test('check 8: Receipt PDF opens the Paywall for a free user', async ({ garden: phone }) => {

@@ -9,11 +9,11 @@ export const MANY_CHARGES = 20;
 const PINNED = ['restore', 'lastGood', 'oldFile'] as const;
 /** `restoreAgain` is the copy before a restore, of a book that was itself restored and never touched. */
 const BEFORE_A_CHANGE = ['restoreAgain', 'delete', 'bulk', 'clock', 'update'] as const;
-export const COPY_REASONS = ['daily', ...PINNED, ...BEFORE_A_CHANGE] as const;
+const COPY_REASONS = ['daily', ...PINNED, ...BEFORE_A_CHANGE] as const;
 export type CopyReason = (typeof COPY_REASONS)[number];
 
 /** `flawed` read back with a damaged record. `raw` is a database file, kept byte for byte. */
-export const COPY_STATES = ['unchecked', 'whole', 'flawed', 'raw'] as const;
+const COPY_STATES = ['unchecked', 'whole', 'flawed', 'raw'] as const;
 
 export interface CopyLabel {
   /** The order in which copies were taken, which a wrong clock cannot disturb. */

@@ -9,7 +9,8 @@ export const EVERY_WEEKDAY = [1, 2, 3, 4, 5, 6, 7];
 export const MAX_RECEIPT_NUMBER = 99_999_999;
 
 // SQLite ends text at a NUL, and turns half of a surrogate pair into three other characters.
-const storable = z.string().check(z.refine((value) => !/[\0\ud800-\udfff]/u.test(value)));
+const UNSTORABLE = /\0|[\ud800-\udbff](?![\udc00-\udfff])|(?:^|[^\ud800-\udbff])[\udc00-\udfff]/;
+const storable = z.string().check(z.refine((value) => !UNSTORABLE.test(value)));
 const inKnownYears = z.refine<string>((value) => value >= '1900' && value < '3000');
 const id = storable.check(z.minLength(1));
 const day = z.iso.date().check(inKnownYears);

@@ -5,7 +5,7 @@ import {
   parsePhoneNumberFromString,
 } from 'libphonenumber-js/min';
 
-export interface PhoneNumber {
+interface PhoneNumber {
   /** As the user typed it. */
   text: string;
   digits: string;

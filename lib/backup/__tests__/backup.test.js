@@ -74,6 +74,7 @@ const FLAWS = [
     (file) => (file.clients[0].serviceTypeId = 'nothing'),
   ],
   ['Client 8 (Marta Núñez) is there twice', (file) => file.clients.push(file.clients[0])],
+  ['Client 2 (Luis Ortega): the email is', (file) => (file.clients[1].email = '😀\ude00')],
   ['Client 8: one of its details is', (file) => file.clients.push(null)],
   [
     'Charge 1 (Marta Núñez, Aug 5, 2026): the receipt number is',
@@ -107,6 +108,14 @@ test.each(FLAWS)('is refused with “%s”, and salvaged into a book that restor
   await world.app.files.write({ folder: 'documents', name: 'salvage' }, bookText(salvage));
   await world.restoreText(world.files.get('documents/salvage'));
   expect(JSON.parse(await world.exportText()).charges).toEqual(salvage.book.charges);
+});
+
+test('emoji, line breaks and quotes go through restore, a copy and export unchanged', async () => {
+  const note = '👩‍🌾 Paid 😀😀\n"]}\u2028\\';
+  const world = await makeWorld({ setUp: false });
+  await world.restoreText(edited((file) => (file.charges[0].note = note)));
+  await world.restoreText(await world.exportText());
+  expect([(await world.charges())[0].note, (await world.copies())[0].state]).toEqual([note, 'whole']);
 });
 
 test('a salvaged client whose terms are damaged is billed no further, and keeps every payment', async () => {

@@ -4,7 +4,7 @@ import { charges, clients } from '../tables';
 
 // What a date that is turned back does to the book. These run once in a long while, so they may scan.
 
-export interface Horizons {
+interface Horizons {
   daily: Day;
   others: Day;
 }

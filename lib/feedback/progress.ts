@@ -10,8 +10,8 @@ export const showProgress: ShowProgress = async (task, run) => {
   const id = Symbol(task);
   let shown = 0;
   function onProgress(exact: number) {
-    // Whole percents, because the work reports far more often than is worth a redraw.
-    const fraction = Math.floor(100 * exact) / 100;
+    // In twentieths, because the work reports far more often than is worth a redraw.
+    const fraction = Math.floor(20 * exact) / 20;
     if (fraction === shown) return;
     shown = fraction;
     useProgress.setState(({ tasks }) => ({

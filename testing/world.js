@@ -11,7 +11,8 @@ import { confirmDate } from '@/lib/services/clock';
 import { listCopies } from '@/lib/services/copies';
 import { exportAll } from '@/lib/services/exporting';
 import { completeOnboarding } from '@/lib/services/profile';
-import { readUndo, restore } from '@/lib/services/restoring';
+import { readDataSummary } from '@/lib/services/reads/yourData';
+import { restore } from '@/lib/services/restoring';
 import { copyBeforeUpdate } from '@/lib/services/updating';
 import { fileOf, memoryFiles } from './files';
 import { connect } from './sqlite';
@@ -114,7 +115,7 @@ export async function makeWorld({
     copies: () => listCopies(world.app),
     restoreCopy: async (copy, step) => restore(world.app, await readCopy(world.app, copy), copy.reason, step),
     async undoRestore() {
-      const { copy, step } = await readUndo(world.app);
+      const { copy, step } = (await readDataSummary(world.app)).undo;
       await world.restoreCopy(copy, step);
     },
   };

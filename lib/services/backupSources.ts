@@ -6,6 +6,7 @@ import { saysDamaged } from '@/lib/db/damage';
 import type { Database } from '@/lib/db/database';
 import { DATABASE_VERSION } from '@/lib/db/open';
 import { columnsOf } from '@/lib/db/schema';
+import type { Content } from '@/lib/device/ports';
 import { datedName } from '@/lib/documents/fileNames';
 import type { OnProgress } from '@/lib/pace';
 import { fields } from '@/lib/rules/entities';
@@ -85,18 +86,18 @@ export function readCopy(phone: Phone, copy: Copy): Promise<Salvage> {
 
 export const deleteCopy = async (phone: Phone, copy: Copy) => phone.files.remove(await fileOf(phone, copy));
 
-/** Shares a book as a backup that Restore reads. */
-export async function shareSalvage(phone: Phone, salvage: Salvage): Promise<void> {
-  const file = { folder: 'documents', name: datedName(salvage.exportedAt, 'json') } as const;
-  await phone.showProgress('exporting', () => writeWhole(phone, file, bookText(salvage)));
+async function share(phone: Phone, name: string, content: Content): Promise<void> {
+  const file = { folder: 'documents', name } as const;
+  await phone.showProgress('exporting', () => writeWhole(phone, file, content));
   await phone.files.share(file);
 }
 
-export async function shareDatabaseFile(phone: Phone, source: Source, name: string): Promise<void> {
-  const file = { folder: 'documents', name } as const;
-  await phone.showProgress('exporting', () => writeWhole(phone, file, source.chunks()));
-  await phone.files.share(file);
-}
+/** Shares a book as a backup that Restore reads. */
+export const shareSalvage = (phone: Phone, salvage: Salvage) =>
+  share(phone, datedName(salvage.exportedAt, 'json'), bookText(salvage));
+
+export const shareDatabaseFile = (phone: Phone, source: Source, name: string) =>
+  share(phone, name, source.chunks());
 
 export async function shareCopy(phone: Phone, copy: Copy): Promise<void> {
   if (copy.state !== 'raw') return shareSalvage(phone, await readCopy(phone, copy));

@@ -10,7 +10,7 @@ import { type Book, countsOf, MAX_RECEIPT_NUMBER } from '@/lib/rules/entities';
 import { requireTrustedDate } from './action';
 import { type App, todayOf } from './app';
 import { catchUp } from './catchUp';
-import { type Copy, copyBefore, listCopies } from './copies';
+import { type Copy, copyBefore } from './copies';
 
 /** Where a book comes from: a file off the phone, one of the copies, or the damaged database itself. */
 export type Origin = 'file' | 'salvage' | CopyReason;
@@ -74,9 +74,11 @@ export function restore(
 }
 
 /** The copy that takes the last restore back, or that brings it again once it has been undone. */
-export async function readUndo(app: App): Promise<{ copy: Copy; step: 'restore' | 'undo' } | null> {
-  const { keptBefore, keptAt } = await app.db.read(getAppState);
-  const copy = (await listCopies(app)).find(({ at, reason }) => at === keptAt && isBeforeRestore(reason));
+export function undoAmong(
+  copies: readonly Copy[],
+  { keptBefore, keptAt }: AppState,
+): { copy: Copy; step: 'restore' | 'undo' } | null {
+  const copy = copies.find(({ at, reason }) => at === keptAt && isBeforeRestore(reason));
   return keptBefore && copy ? { copy, step: keptBefore === 'restore' ? 'undo' : 'restore' } : null;
 }
 

@@ -10,7 +10,7 @@ import { readSession } from '../profile';
 import { readChargeList } from '../reads/chargeList';
 import { readFellDue } from '../reads/fellDue';
 import { readDataSummary } from '../reads/yourData';
-import { dismissFellDue, readUndo } from '../restoring';
+import { dismissFellDue } from '../restoring';
 import { keepCopies } from '../upkeep';
 
 const fixture = (name) => readFileSync(`testing/fixtures/${name}`);
@@ -39,7 +39,7 @@ test('after one wrong file and then another, Undo brings my own book, a day late
   await world.undoRestore();
   expect(await world.charges()).toEqual(mine);
 
-  expect((await readUndo(world.app)).step).toBe('restore');
+  expect((await readDataSummary(world.app)).undo.step).toBe('restore');
   await world.undoRestore();
   expect(await nameOf(world)).toBe('Wrong again');
   await world.openOn('2027-01-07');

@@ -7,7 +7,7 @@ import { shouldSuggestExport } from '@/lib/rules/exportNudge';
 import type { App } from '../app';
 import { listCopies } from '../copies';
 import { lastExported } from '../exporting';
-import { readUndo } from '../restoring';
+import { undoAmong } from '../restoring';
 import { countFellDue } from './fellDue';
 
 export async function readDataSummary(app: App) {
@@ -20,10 +20,11 @@ export async function readDataSummary(app: App) {
       sentAt: (await folderCopies.list(sql))[0]?.at ?? null,
     };
   });
+  const copies = await listCopies(app);
   return {
     ...stored,
-    copies: await listCopies(app),
-    undo: await readUndo(app),
+    copies,
+    undo: undoAmong(copies, stored.state),
     exported: await lastExported(app),
   };
 }

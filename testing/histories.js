@@ -11,12 +11,6 @@ import { saveTaxRate } from '@/lib/services/taxRates';
 import { addType } from './books';
 import { makeWorld } from './world';
 
-/** A fixed seed, so that a failure repeats. SEED and RUNS search further. */
-export const runs = (count) => ({
-  seed: Number(process.env.SEED ?? 20270106),
-  numRuns: Number(process.env.RUNS ?? count),
-});
-
 const int = (min, max) => fc.noBias(fc.integer({ min, max }));
 const TERMS = {
   amount: int(1, 20000),

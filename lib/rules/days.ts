@@ -44,6 +44,7 @@ export const earlier = (a: Day, b: Day): Day => (a < b ? a : b);
 
 export interface CalendarDay {
   day: Day;
+  previous: Day;
   next: Day;
   /** 1 is Monday, 7 is Sunday. */
   weekday: number;
@@ -67,6 +68,7 @@ export function calendar(day: Day): CalendarDay {
   const month = day.slice(0, 8);
   const described: CalendarDay = {
     day,
+    previous: addDays(day, -1),
     next: addDays(day, 1),
     weekday,
     dayOfMonth: noon.getDate(),
@@ -76,6 +78,25 @@ export function calendar(day: Day): CalendarDay {
   };
   knownDays.set(day, described);
   return described;
+}
+
+const knownWeeks = new Map<number, Day[]>();
+
+/** Monday to Sunday of the week with this `weekNumber`. */
+export function daysOfWeek(weekNumber: number): Day[] {
+  const days =
+    knownWeeks.get(weekNumber) ??
+    Array.from({ length: 7 }, (_, index) => addDays(A_MONDAY, 7 * weekNumber + index));
+  knownWeeks.set(weekNumber, days);
+  return days;
+}
+
+export const monthNumberOf = (day: Day) => 12 * Number(day.slice(0, 4)) + Number(day.slice(5, 7)) - 1;
+
+/** A date past the end of the month falls on its last day. */
+export function dayInMonth(monthNumber: number, date: number): Day {
+  const [year, month] = [Math.floor(monthNumber / 12), monthNumber % 12];
+  return earlier(dayFrom(year, month, date), calendar(dayFrom(year, month, 1)).month.to);
 }
 
 /** The stored form of the instants that fall on these local days: `from` included, `before` not. */
@@ -91,3 +112,5 @@ export function daysInReach(today: Day): DayRange {
 }
 
 export const isWithin = (day: Day, range: DayRange) => day >= range.from && day <= range.to;
+
+export const byDay = (a: Day, b: Day) => (a < b ? -1 : Number(a > b));

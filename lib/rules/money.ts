@@ -25,7 +25,7 @@ export interface Price extends Amounts {
 const HUNDRED_PERCENT = 100_000;
 
 /** round(value × part ÷ whole), halves up. BigInt, because the product can pass 2^53. */
-function share(value: number, part: number, whole: number): number {
+export function share(value: number, part: number, whole: number): number {
   return Number((2n * BigInt(value) * BigInt(part) + BigInt(whole)) / (2n * BigInt(whole)));
 }
 

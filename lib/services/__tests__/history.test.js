@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
-import { histories, play, runs } from '@/testing/histories';
+import { histories, play } from '@/testing/histories';
+import { runs } from '@/testing/runs';
 import { makeWorld } from '@/testing/world';
 import { refresh } from '../action';
 

@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 import { isOpen } from '@/lib/rules/charges';
 import { addDays } from '@/lib/rules/days';
-import { histories, play, runs, steps } from '@/testing/histories';
+import { histories, play, steps } from '@/testing/histories';
+import { runs } from '@/testing/runs';
 import { dateThemToday, keepTheirDates } from '../misdated';
 
 const sum = (charges) => charges.reduce((total, charge) => total + charge.total, 0);

@@ -8,17 +8,23 @@ import { layout } from '@/components/ui/Layout';
 import type { Routes } from '@/hooks/navigation';
 import { useColors } from '@/hooks/useColors';
 import { dismissSheets } from '@/lib/feedback/sheets';
+import { readNotified } from '@/lib/services/reads/charges';
+import { attempt } from '@/stores/attempt';
 import { currentApp, useSession } from '@/stores/session';
 import { ChargeListScreen } from './charges/ChargeListScreen';
 import { ChargeScreen } from './charges/ChargeScreen';
+import { PaymentScreen } from './charges/PaymentScreen';
 import { ClientFormScreen } from './clients/ClientFormScreen';
 import { ClientScreen } from './clients/ClientScreen';
 import { CopiesScreen } from './data/CopiesScreen';
 import { FellDueScreen } from './data/FellDueScreen';
 import { YourDataScreen } from './data/YourDataScreen';
-import { DocumentScreen } from './documents/DocumentScreen';
+import { HistoryScreen } from './documents/HistoryScreen';
+import { ReceiptScreen } from './documents/ReceiptScreen';
+import { ReceiptsScreen } from './documents/ReceiptsScreen';
 import { OnboardingScreen } from './onboarding/OnboardingScreen';
 import { inScene } from './Scene';
+import { BusinessScreen } from './settings/BusinessScreen';
 import { PaywallScreen } from './settings/PaywallScreen';
 import { ServiceTypeScreen } from './settings/ServiceTypeScreen';
 import { ServiceTypesScreen } from './settings/ServiceTypesScreen';
@@ -41,7 +47,11 @@ export function Navigator() {
     if (!mounted || !setUp) return;
     return currentApp().notifier.onOpen((id) => {
       dismissSheets({ keepTyping: true });
-      container.navigate('Charge', { id });
+      void attempt(async (app) => {
+        const several = await readNotified(app, id);
+        if (several) container.navigate('Client', { id: several.clientId });
+        else container.navigate('Charge', { id });
+      }, 'read');
     });
   }, [container, mounted, setUp]);
 
@@ -70,7 +80,11 @@ export function Navigator() {
             <Stack.Screen name="Client" component={ClientScreen} getId={byId} />
             <Stack.Screen name="Charge" component={ChargeScreen} getId={byId} />
             <Stack.Screen name="Charges" component={ChargeListScreen} />
-            <Stack.Screen name="Document" component={DocumentScreen} />
+            <Stack.Screen name="Payment" component={PaymentScreen} getId={byId} />
+            <Stack.Screen name="Receipt" component={ReceiptScreen} />
+            <Stack.Screen name="Receipts" component={ReceiptsScreen} />
+            <Stack.Screen name="History" component={HistoryScreen} />
+            <Stack.Screen name="Business" component={BusinessScreen} />
             <Stack.Screen name="ServiceTypes" component={ServiceTypesScreen} />
             <Stack.Screen name="ServiceType" component={ServiceTypeScreen} />
             <Stack.Screen name="TaxRates" component={TaxRatesScreen} />

@@ -1,7 +1,9 @@
 import { readFileSync } from 'node:fs';
-import { collect, saveNote } from '@/lib/services/collecting';
-import { makeHistoryPdf, makeReceipt } from '@/lib/services/documents';
+import { saveNote } from '@/lib/services/adjusting';
+import { collect } from '@/lib/services/collecting';
+import { makeHistoryPdf } from '@/lib/services/documents';
 import { saveLogo } from '@/lib/services/profile';
+import { makeReceipt, saveReceiptMessage } from '@/lib/services/receipts';
 import { listTaxRates } from '@/lib/services/taxRates';
 import { makeWorld } from '@/testing/world';
 import { expect, test } from './fixtures';
@@ -60,12 +62,13 @@ for (const [language, region, receiptTitle, amounts, header, owed] of [
       { paidUpTo: '2026-12-30' },
     );
     const { id } = await world.on('2026-12-31');
-    await collect(app, [id]);
+    const [{ id: paymentId }] = (await collect(app, [id])).payments;
+    await saveReceiptMessage(app, (await makeReceipt(app, { paymentId })).receipt.id, NOTE);
     await saveNote(app, id, NOTE);
 
     const receipt = await printToPages(
       page,
-      (await makeReceipt(app, id)).html,
+      (await makeReceipt(app, { paymentId })).html,
       testInfo.outputPath('receipt.pdf'),
     );
     expect(receipt).toHaveLength(1);
@@ -74,7 +77,7 @@ for (const [language, region, receiptTitle, amounts, header, owed] of [
 
     const history = await printToPages(
       page,
-      (await makeHistoryPdf(app, client.id)).html,
+      (await makeHistoryPdf(app, client.id, { withNotes: true })).html,
       testInfo.outputPath('history.pdf'),
     );
     expect(history.length).toBeGreaterThan(20);

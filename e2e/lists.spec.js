@@ -108,7 +108,8 @@ test('far down a long list, a swipe collects that charge alone and the position 
   await phone.startWith(await world.exportText());
   await phone.tap('card-pending');
   const [target] = (await world.charges()).filter(
-    ({ dueDate, scheduledFrequency }) => dueDate >= '2027-01-26' && scheduledFrequency === 'monthly',
+    ({ dueDate, cadence, status }) =>
+      dueDate >= '2027-01-26' && cadence === 'month/1/1' && status === 'pending',
   );
   const { name } = await world.client({ id: target.clientId });
   const row = await phone.scrollTo(
@@ -127,7 +128,7 @@ test('far down a long list, a swipe collects that charge alone and the position 
   await phone.swipe(row);
   await expect(phone.id('toast')).toContainText(`${amount} from ${name}`);
   const paidToday = (await phone.exported()).charges.filter(
-    ({ collectedAt }) => collectedAt && new Date(collectedAt) > new Date(2027, 0, 6),
+    ({ collectedAt }) => collectedAt && new Date(collectedAt) > new Date(2027, 0, 6, 10),
   );
   expect(paidToday.map(({ id }) => id)).toEqual([target.id]);
 });

@@ -1,5 +1,6 @@
 import { readdirSync } from 'node:fs';
-import { makeHistoryPdf, makeReceipt } from '@/lib/services/documents';
+import { makeHistoryPdf } from '@/lib/services/documents';
+import { makeReceipt } from '@/lib/services/receipts';
 import { gardenRound } from '@/testing/books';
 import { expect, test } from './fixtures';
 import { serve } from './server';
@@ -21,7 +22,7 @@ async function documents(language) {
   const charge = await world.on('2026-09-14');
   const daily = await world.add({ frequency: 'daily', startDate: '2026-10-01' }, { paidUpTo: '2026-12-30' });
   return {
-    receipt: await makeReceipt(world.app, charge.id),
+    receipt: await makeReceipt(world.app, { paymentId: charge.paymentId }),
     history: await makeHistoryPdf(world.app, daily.id),
   };
 }

@@ -39,10 +39,10 @@ test('a type is made from the client form, and fills only what was left untouche
   await phone.open();
   await expect(phone.id('charge-row')).toContainText('Piano 30 min · Monthly');
   await phone.tap('client-add');
-  await phone.tap('frequency-biweekly');
+  await phone.fillClient({ amount: '30', frequency: 'biweekly' });
   await phone.tap('client-service');
   await phone.choose('Piano 30 min');
-  await expect(phone.id('client-preview')).toContainText(/\$20\.00.*Jan 6 · Jan 20/);
+  await expect(phone.id('client-preview')).toContainText(/\$30\.00.*Jan 6 · Jan 20/);
 });
 
 test('a rename shows everywhere', async ({ garden: phone }) => {
@@ -102,6 +102,8 @@ test('a new usual amount lists who is on the old one, then changes their future 
   await phone.tap('service-save');
   await expect(phone.text('Still on $45.00: Marta Núñez, Priya Shah.')).toBeVisible();
   await phone.tap('confirm');
+  await expect(phone.id('change-repriced')).toContainText('$45.00 → $50.00 each');
+  await phone.tap('confirm');
   await expectTypesAfterRestart(phone, ['Hedges', 'usually $50.00', 'Watering']);
   await phone.back();
   await phone.openClient('Marta');
@@ -128,4 +130,42 @@ test('with 50 types, the filters are searchable, before and after a restart', as
   await phone.tap('service-filter');
   await phone.tap('option-none');
   await expect(phone.id('client-row')).toHaveText([/Untyped/]);
+});
+
+test('a type has a visible Merge, and a double tap on Delete goes back one screen', async ({
+  garden: phone,
+}) => {
+  await openType(phone, 'Hedges');
+  await phone.tap('service-merge');
+  await expect(phone.id('confirm')).toBeDisabled();
+  await phone.tap('replacement');
+  await phone.choose('Watering');
+  await phone.tap('confirm');
+  await expect(phone.id('service-row')).toContainText(['Lawn care', 'Watering3 clients']);
+  await phone.press('Add Tutoring');
+  await phone.id('service-row').filter({ hasText: 'Tutoring' }).click();
+  await phone.id('service-delete').dblclick();
+  await expect(phone.id('toast')).toContainText('“Tutoring” deleted');
+  await expectTypesAfterRestart(phone, ['Lawn care', 'Watering']);
+});
+
+test('a new type with a name that exists keeps what was typed, and a usual frequency can be any', async ({
+  garden: phone,
+}) => {
+  await phone.buyPremium();
+  await phone.tap('client-add');
+  await phone.tap('client-service');
+  await phone.id('search').fill('hedges');
+  await phone.tap('service-add');
+  await phone.field('Usual amount (optional)').fill('60');
+  await phone.tap('usual-more');
+  await phone.id('rhythm-every').fill('6');
+  await phone.tap('confirm');
+  await phone.tap('service-save');
+  await expect(phone.text('“Hedges” already exists.')).toBeVisible();
+  await expect(phone.field('Usual amount (optional)')).toHaveValue('60');
+  await phone.id('service-name').fill('Windows');
+  await phone.tap('service-save');
+  await expect(phone.id('client-rhythm')).toContainText('Every 6 weeks on Wednesday');
+  await expect(phone.id('client-preview')).toContainText(/\$60\.00.*Jan 6 · Feb 17/);
 });

@@ -50,6 +50,10 @@ export async function tour(phone, backup, language, look) {
   await phone.scrollTo(phone.id('late-client'));
   await see('overdue-by-client', phone.id('late-client'));
   await phone.page.getByRole('switch').click();
+  await phone.tap('paid-as');
+  await phone.id('paid-on').fill('2027-01-04');
+  await see('paid-as', phone.id('confirm'));
+  await phone.tap('confirm');
   await phone.press(t('lists.select'));
   await (await phone.scrollTo(phone.button(t('lists.selectGroup')))).click();
   await see('selecting', phone.id('collect-selected'));
@@ -69,7 +73,13 @@ export async function tour(phone, backup, language, look) {
   await seeSheet('adjust');
   await phone.tap('charge-collect');
   await see('charge-collected', phone.id('toast'));
-  await phone.tap('charge-receipt');
+  await phone.tap('charge-payment');
+  await see('payment', phone.id('payment-summary'));
+  await phone.tap('payment-receipt');
+  await see('business-question', phone.id('confirm'));
+  await phone.field(t('business.taxNumber')).fill('B-1234567');
+  await phone.field(t('form.address')).fill('4 Mill Lane, Ashford');
+  await phone.tap('confirm');
   await see('receipt', phone.id('document-share'));
 
   await phone.open();
@@ -79,12 +89,47 @@ export async function tour(phone, backup, language, look) {
   await see('client', phone.id('client-summary'));
   await phone.tap('payment-record');
   await phone.id('payment-amount').fill('150');
-  await seeSheet('record-payment');
+  await see('record-payment', phone.id('payment-preview'));
+  await phone.id('payment-amount').fill('420');
+  await phone.tap('payment-save');
+  await see('client-ahead', phone.id('client-ahead'));
+  await phone.tap('client-add-service');
+  await phone.id('client-label').fill('Casa Lucía');
+  await phone.fillClient({ amount: '25', start: '2027-01-13' });
+  await phone.tap('frequency-more');
+  await phone.id('rhythm-every').fill('4');
+  await see('how-often', phone.id('rhythm-first'));
+  await phone.tap('confirm');
+  await see('service-form', phone.id('client-rhythm'));
+  await phone.tap('client-save');
+  await phone.tap('client-payments');
+  await phone.scrollTo(phone.id('payment-row'));
+  await see('client-payments', phone.id('payment-row'));
+  await phone.tap('client-service-row');
+  await see('service', phone.id('service-summary'));
+  await phone.tap('service-pause');
+  await seeSheet('pause');
+  await phone.tap('client-service-row');
+  await phone.tap('service-terms');
+  await phone.fillClient({ amount: '120', frequency: 'monthly', day: 31 });
+  await phone.tap('client-save');
+  await phone.id('terms-from').fill('2027-02-01');
+  await see('before-you-save', phone.id('offer-useMoney'));
+  await phone.tap('confirm');
   await phone.tap('client-edit');
   await phone.press(t('clients.delete'));
   await seeSheet('delete-client');
   await phone.back();
   await phone.back();
+  await (await phone.scrollTo(phone.button(t('clients.select')))).click();
+  await phone.press(t('lists.selectGroup'));
+  await see('selecting-clients', phone.id('bulk-raise'));
+  await phone.tap('bulk-raise');
+  await phone.id('rise-by').fill('5');
+  await see('raise-prices', phone.id('rise-continue'));
+  await phone.tap('rise-continue');
+  await see('new-prices', phone.id('new-prices'));
+  await phone.tap('confirm');
   await phone.tap('client-add');
   await phone.tap('client-service');
   await seeSheet('service-picker');
@@ -102,6 +147,14 @@ export async function tour(phone, backup, language, look) {
   await see('reports', phone.id('income-chart'));
   await phone.tap('tab-settings');
   await see('settings', phone.id('settings-service-types'));
+  for (const [name, shown] of [
+    ['business', 'business-footer'],
+    ['receipts', 'receipt-row'],
+  ]) {
+    await phone.tap(`settings-${name}`);
+    await see(name, phone.id(shown));
+    await phone.back();
+  }
   await phone.button(t('taxes.title')).click();
   await phone.press('8%');
   await seeSheet('tax-rate');

@@ -45,7 +45,7 @@ export async function confirmRestore(
 ): Promise<Chosen | null> {
   const { locale, today } = useSession.getState();
   const { t, date, time } = locale;
-  checkBacklog(backup.book.clients, today);
+  checkBacklog(backup.book, today);
   const made = new Date(backup.exportedAt);
   const counts = countsText(locale, countsOf(backup.book));
   const lines = [

@@ -1,18 +1,24 @@
 import { type NavigationProp, useNavigation } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ListKind } from '@/lib/rules/chargeLists';
+import type { FormTarget } from '@/lib/services/drafts';
 import { canAddClient } from '@/lib/services/premium';
+import type { ReceiptOf } from '@/lib/services/receipts';
 import { attempt } from '@/stores/attempt';
 import { useSession } from '@/stores/session';
 
 export type Routes = {
   Onboarding: undefined;
   Tabs: undefined;
-  ClientForm: { id: string | null };
+  ClientForm: FormTarget;
   Client: { id: string };
   Charge: { id: string };
   Charges: { kind: ListKind; serviceTypeId?: string };
-  Document: { kind: 'receipt' | 'history'; id: string };
+  Payment: { id: string };
+  Receipt: ReceiptOf;
+  Receipts: undefined;
+  History: { clientId: string; withNotes: boolean };
+  Business: undefined;
   ServiceTypes: undefined;
   ServiceType: { id: string };
   TaxRates: undefined;
@@ -38,7 +44,7 @@ export function useAddClient() {
     attempt(
       async (app) =>
         (await canAddClient(app))
-          ? navigator.navigate('ClientForm', { id: null })
+          ? navigator.navigate('ClientForm', { clientId: null })
           : navigator.navigate('Paywall'),
       'read',
     );

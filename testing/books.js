@@ -1,14 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from '@/lib/rules/days';
-import { collect, saveNote } from '@/lib/services/collecting';
+import { RHYTHMS } from '@/lib/rules/scheduling/rhythm';
+import { saveNote } from '@/lib/services/adjusting';
+import { collect } from '@/lib/services/collecting';
+import { recordPayment } from '@/lib/services/payments';
 import { saveServiceType } from '@/lib/services/serviceTypes';
 import { saveTaxRate } from '@/lib/services/taxRates';
 import { makeWorld } from './world';
 
 // Every person and business here is made up.
 
-export const addType = (world, name, usualAmount = null, usualFrequency = null) =>
-  saveServiceType(world.app, null, { name, usualAmount, usualFrequency });
+export const addType = (world, name, usualAmount = null, frequency) =>
+  saveServiceType(world.app, null, { name, usualAmount, usualRhythm: RHYTHMS[frequency] ?? null });
 
 /** A small gardening round on Wednesday 6 January 2027: four charges overdue, $315.00 in all. */
 export async function gardenRound(language = 'en') {
@@ -53,12 +56,7 @@ export async function gardenRound(language = 'en') {
     });
     for (const charge of await world.charges(client)) {
       if (charge.status !== 'overdue' || unpaid.includes(charge.dueDate)) continue;
-      // Straight into the row: moving the clock back for each payment would take a refresh each time.
-      await collect(world.app, [charge.id]);
-      world.connection.all('UPDATE charges SET collectedAt = ? WHERE id = ?', [
-        new Date(`${charge.dueDate}T12:00`).toISOString(),
-        charge.id,
-      ]);
+      await collect(world.app, [charge.id], { day: charge.dueDate });
     }
   }
   await saveNote(
@@ -120,7 +118,7 @@ const MIX = [
 ];
 const DAYS_BETWEEN = { daily: 1, weekly: 7, biweekly: 14, monthly: 30.4 };
 
-/** About `chargeCount` charges. A tenth of the clients are daily, and a fifth are behind. */
+/** About `chargeCount` charges. A tenth of the clients are daily, a fifth are behind, and a tenth have paid ahead. */
 export async function seededBook({ seed, clientCount, chargeCount, today = '2027-01-06' }) {
   const random = randomFrom(seed);
   const world = await makeWorld({ today, name: 'Seeded book', newId: randomUUID });
@@ -135,9 +133,11 @@ export async function seededBook({ seed, clientCount, chargeCount, today = '2027
   const history = Math.max(0, Math.round(chargeCount / clientCount / perDay) - 32);
   for (let index = 0; index < clientCount; index += 1) {
     const frequency = MIX[index % MIX.length];
-    await world.add(
+    const isBehind = random.next() < 0.2;
+    const client = await world.add(
       {
         name: `${random.of(FIRST_NAMES)} ${random.of(LAST_NAMES)} ${index + 1}`,
+        method: random.of(['', 'Cash', 'Transfer']),
         serviceTypeId: random.of(types),
         taxRateId: random.of(rates),
         amount: random.between(15, 200) * 100,
@@ -145,8 +145,16 @@ export async function seededBook({ seed, clientCount, chargeCount, today = '2027
         collectionDay: random.between(1, frequency === 'monthly' ? 31 : 7),
         startDate: addDays(today, -history - random.between(-10, 10)),
       },
-      { paidUpTo: addDays(today, random.next() < 0.2 ? -random.between(5, 60) : -1) },
+      { paidUpTo: addDays(today, isBehind ? -random.between(5, 60) : -1) },
     );
+    // Some of these reach past the charges that exist, and leave credit.
+    if (!isBehind && random.next() < 0.125)
+      await recordPayment(world.app, client.id, {
+        amount: client.amount * random.between(2, 16),
+        day: today,
+        method: client.method,
+        note: '',
+      });
   }
   return world;
 }

@@ -2,127 +2,218 @@ import * as fc from 'fast-check';
 import { isOpen } from '@/lib/rules/charges';
 import { addDays } from '@/lib/rules/days';
 import { keepRefusal, Refusal } from '@/lib/rules/refusal';
-import { addOneOff, adjustCharge, moveCharges } from '@/lib/services/adjusting';
-import { undo } from '@/lib/services/chargeAction';
-import { collect, saveNote, skip, undoCollection, undoSkip } from '@/lib/services/collecting';
-import { makeReceipt } from '@/lib/services/documents';
-import { correctDatePaid, payPart, recordPayment } from '@/lib/services/payments';
+import { addOneOff, adjustCharge, moveCharges, saveNote } from '@/lib/services/adjusting';
+import { reopen, skip, writeOff } from '@/lib/services/callingOff';
+import { collect, collectFromClient } from '@/lib/services/collecting';
+import { deleteRefund, payFromCredit, refundCredit } from '@/lib/services/credit';
+import { bringBackPayment, deletePayment, takeBackPayments } from '@/lib/services/deletingPayments';
+import {
+  endEdit,
+  moveLaterVisitsEdit,
+  pauseEdit,
+  priceRiseEdit,
+  resumeEdit,
+  withdrawEdit,
+} from '@/lib/services/edits';
+import { editPayment, recordPayment } from '@/lib/services/payments';
+import { makeReceipt, shareReceipt } from '@/lib/services/receipts';
+import { previewEdit, saveEdit } from '@/lib/services/revising';
 import { saveTaxRate } from '@/lib/services/taxRates';
+import { undo } from '@/lib/services/undo';
 import { addType } from './books';
+import { rhythms } from './calendar';
 import { makeWorld } from './world';
 
 const int = (min, max) => fc.noBias(fc.integer({ min, max }));
+const rarely = int(0, 4).map((roll) => roll === 0);
+
 const TERMS = {
   amount: int(1, 20000),
   tax: int(0, 2),
-  frequency: fc.constantFrom('daily', 'weekly', 'biweekly', 'monthly'),
-  day: int(0, 216),
-  workDays: fc.subarray([1, 2, 3, 4, 5, 6, 7], { minLength: 1 }),
+  rhythm: rhythms,
+  due: fc.constantFrom(0, 0, 0, 10, 'week', 'month'),
   start: int(-70, 30),
 };
-const CHOICES = fc.record({ keepAtRisk: fc.boolean(), addPastCharges: fc.boolean() });
-const ON_A_CHARGE = [
-  'collect',
-  'uncollect',
-  'skip',
-  'unskip',
-  'note',
-  'receipt',
-  'adjust',
-  'move',
-  'part',
-  'redate',
-  'oneOff',
-  'pay',
-];
-const oneTerm = fc.oneof(...Object.entries(TERMS).map(([name, value]) => fc.record({ [name]: value })));
+const oneTerm = fc.oneof(
+  ...Object.entries({ ...TERMS, turn: int(1, 6) }).map(([name, value]) => fc.record({ [name]: value })),
+);
+const ANSWERS = fc.record(
+  {
+    ...Object.fromEntries(
+      ['addPast', 'removeEarlier', 'useMoney', 'keepCurrent', 'remake'].map((offer) => [offer, rarely]),
+    ),
+    cut: fc.constantFrom('days', 'full', 'nothing'),
+    from: int(1, 50),
+  },
+  { requiredKeys: [] },
+);
+const NUMBERS = {
+  who: int(0, 5),
+  which: int(0, 999),
+  amount: int(1, 60000),
+  days: int(-20, 20),
+  undone: rarely,
+};
+
+const isLiveCharge = ({ status, kind }) =>
+  status !== 'cancelled' && (kind === 'scheduled' || kind === 'oneOff');
+const isCollected = ({ status }) => status === 'collected';
+const anyOf = (list, which) => list[which % list.length];
+const rowsOf = (world, table) => world.connection.all(`SELECT * FROM ${table} ORDER BY rowid`);
+const paidDay = (world, days) => addDays(world.today(), -Math.abs(days));
+const entry = (world, { amount, days }) => ({ amount, day: paidDay(world, days), method: 'Cash', note: '' });
+const voiding = { mayVoid: true };
+
+/** Each is which charge it wants, and the service call that it makes on it. */
+const ACTIONS = {
+  collect: [isOpen, (world, { id }) => collect(world.app, [id])],
+  collectAll: [
+    isOpen,
+    (world, { clientId }, { days }) =>
+      collectFromClient(world.app, clientId, 'owed', { day: paidDay(world, days) }),
+  ],
+  part: [
+    isOpen,
+    (world, { id, clientId, total }, step) =>
+      recordPayment(world.app, clientId, {
+        ...entry(world, step),
+        amount: 1 + (step.amount % (total + 100)),
+        chargeId: id,
+      }),
+  ],
+  pay: [
+    Boolean,
+    (world, { clientId }, step) =>
+      recordPayment(world.app, clientId, {
+        ...entry(world, step),
+        amount: step.amount * (1 + (step.which % 4)),
+        asTip: step.days > 15,
+      }),
+  ],
+  redate: [
+    isCollected,
+    (world, { paymentId }, { days }) =>
+      editPayment(world.app, paymentId, { day: paidDay(world, days) }, voiding),
+  ],
+  reamount: [
+    isCollected,
+    (world, { paymentId }, { amount }) => editPayment(world.app, paymentId, { amount }, voiding),
+  ],
+  delete: [isCollected, (world, { paymentId }) => deletePayment(world.app, paymentId, voiding)],
+  uncollect: [
+    (charge) => isCollected(charge) && charge.scheduleId,
+    (world, { id, splitFromId, paymentId }) =>
+      deletePayment(world.app, paymentId, { ...voiding, chargeId: splitFromId ?? id }),
+  ],
+  bringBack: [
+    Boolean,
+    (world, _, { which }) =>
+      bringBackPayment(world.app, anyOf(rowsOf(world, 'deleted_payments'), which)?.id ?? '', voiding),
+  ],
+  refund: [
+    ({ kind }) => kind === 'credit',
+    (world, { clientId, total }, step) =>
+      refundCredit(world.app, clientId, { ...entry(world, step), amount: 1 + (step.amount % total) }),
+  ],
+  unrefund: [({ refundId }) => refundId, (world, { refundId }) => deleteRefund(world.app, refundId)],
+  useCredit: [isOpen, (world, { id }) => payFromCredit(world.app, id)],
+  skip: [isLiveCharge, (world, { id }) => skip(world.app, [id])],
+  writeOff: [isOpen, (world, { id }) => writeOff(world.app, [id])],
+  reopen: [({ status }) => status === 'cancelled', (world, { id }) => reopen(world.app, id)],
+  note: [isLiveCharge, (world, { id }, { amount }) => saveNote(world.app, id, `Note ${amount}`)],
+  receipt: [
+    isCollected,
+    async (world, { paymentId }, { days }) =>
+      makeReceipt(world.app, { paymentId }).then((made) => days > 0 && shareReceipt(world.app, made)),
+  ],
+  adjust: [
+    isLiveCharge,
+    (world, { id, dueDate }, { amount }) => adjustCharge(world.app, id, { amount, dueDate }),
+  ],
+  move: [isOpen, (world, { id }, { days }) => moveCharges(world.app, [id], addDays(world.today(), days))],
+  oneOff: [
+    Boolean,
+    (world, { clientId }, { amount, days }) =>
+      addOneOff(world.app, clientId, { amount, day: addDays(world.today(), days), note: '' }),
+  ],
+};
+
+/** Each gives an edit of one of the client's services. */
+const EDITS = {
+  pause: (day, { id }, { days, which }) =>
+    pauseEdit(
+      { scheduleIds: [id] },
+      { from: day(days), through: which % 4 ? day(days + (which % 50)) : null, ends: false },
+    ),
+  resume: (day, { id }, { days }) => resumeEdit(id, day(days)),
+  end: (day, { id }, { days }) => endEdit({ scheduleIds: [id] }, day(2 * days)),
+  rise: (day, { clientId }, { days }) =>
+    priceRiseEdit({ clientIds: [clientId] }, { by: { percent: 5 }, step: 50 }, day(1 + Math.abs(days))),
+  withdraw(_, schedule, { which }) {
+    const list = which % 2 ? 'changes' : 'pauses';
+    return withdrawEdit(schedule.id, list, schedule[list].at(-1)?.from ?? '');
+  },
+  lead: (day, _, { days }, charge) => moveLaterVisitsEdit(charge?.id ?? '', day(Math.abs(days))),
+};
+
+const step = (weight, kinds, fields) => ({
+  weight,
+  arbitrary: fc.record({ do: fc.constantFrom(...kinds), ...fields }),
+});
 
 export const steps = fc.oneof(
-  {
-    weight: 3,
-    arbitrary: fc.record({
-      do: fc.constant('edit'),
-      who: int(0, 5),
-      terms: fc.oneof(oneTerm, fc.record(TERMS, { requiredKeys: [] })),
-      choices: CHOICES,
-    }),
-  },
-  { weight: 1, arbitrary: fc.record({ do: fc.constant('toggle'), who: int(0, 5), choices: CHOICES }) },
-  { weight: 2, arbitrary: fc.record({ do: fc.constant('wait'), days: fc.oneof(int(1, 9), int(10, 100)) }) },
-  {
-    weight: 1,
-    arbitrary: fc.record({
-      do: fc.constant('wrongClock'),
-      days: fc.oneof(int(-300, -3), int(1, 400)),
-      who: int(0, 5),
-    }),
-  },
-  {
-    weight: 7,
-    arbitrary: fc.record({
-      do: fc.constantFrom(...ON_A_CHARGE),
-      who: int(0, 5),
-      which: int(0, 999),
-      amount: int(1, 60000),
-      days: int(-20, 20),
-      undone: int(0, 4).map((roll) => roll === 0),
-    }),
-  },
+  step(6, ['edit'], {
+    ...NUMBERS,
+    terms: fc.oneof(oneTerm, oneTerm, fc.record(TERMS, { requiredKeys: [] })),
+    answers: fc.oneof(fc.constant({}), ANSWERS),
+  }),
+  step(6, ['toggle', 'toggle', ...Object.keys(EDITS)], {
+    ...NUMBERS,
+    answers: fc.oneof(fc.constant({}), ANSWERS),
+  }),
+  step(1, ['addService'], { ...NUMBERS, terms: fc.record(TERMS) }),
+  step(5, ['wait'], { days: fc.oneof(int(1, 9), int(10, 100)) }),
+  step(1, ['wrongClock'], { days: fc.oneof(int(-300, -3), int(1, 400)), who: int(0, 5) }),
+  step(18, [...Object.keys(ACTIONS), 'pay', 'pay', 'part'], NUMBERS),
 );
 
 export const histories = fc.record({
   firstDay: int(0, 730).map((offset) => addDays('2027-01-01', offset)),
-  clients: fc.array(fc.record(TERMS), { minLength: 1, maxLength: 3 }),
-  steps: fc.array(steps, { minLength: 5, maxLength: 30, size: 'max' }),
+  clients: fc.array(fc.record(TERMS), { minLength: 1, maxLength: 2 }),
+  steps: fc.array(steps, { minLength: 5, maxLength: 40, size: 'max' }),
 });
 
-const WANTS = { uncollect: 'collected', receipt: 'collected', redate: 'collected', unskip: 'cancelled' };
-
-function actOnCharge(world, client, charge, { do: action, amount, days }) {
-  const { app } = world;
-  const day = addDays(world.today(), days);
-  const paidDay = addDays(world.today(), -Math.abs(days));
-  const part = 1 + (amount % Math.max(1, charge.total));
-  const { id } = charge;
-  // Each gives its service call, and the money that the user says came in with it.
-  return {
-    collect: () => [collect(app, [id]), charge.total],
-    uncollect: () => [undoCollection(app, id), -charge.total],
-    skip: () => [skip(app, [id])],
-    unskip: () => [undoSkip(app, id)],
-    note: () => [saveNote(app, id, `Note ${amount}`)],
-    receipt: () => [makeReceipt(app, id)],
-    adjust: () => [adjustCharge(app, id, { amount, dueDate: charge.dueDate })],
-    move: () => [moveCharges(app, [id], day)],
-    part: () => [payPart(app, id, { amount: part, day: paidDay }), part],
-    redate: () => [correctDatePaid(app, id, paidDay)],
-    oneOff: () => [addOneOff(app, client.id, { amount, day, note: '' })],
-    pay: () => [recordPayment(app, client.id, { amount, day: paidDay, note: '' }), amount],
-  }[action]();
+/** The same rhythm on other days. */
+function turned(rhythm, by) {
+  const size = rhythm.unit === 'month' && rhythm.nth === null ? 27 : 7;
+  const days = [...new Set(rhythm.days.map((day) => 1 + ((day + by * (size === 7 ? 1 : 5) - 1) % size)))];
+  return { ...rhythm, days };
 }
 
-/** Plays a history. `afterStep` gets each step, the charges before it, and the money recorded so far. */
+/**
+ * Plays a history. `afterStep` gets each step with the charges from before it, the charge that it was aimed at, what
+ * its service gave, and for an edit the preview. A step that was refused, or undone from its toast, is "nothing".
+ */
 export async function play({ firstDay, clients: firstTerms, steps: planned }, afterStep) {
   const world = await makeWorld({ today: firstDay });
+  const { app } = world;
   const rates = [null];
-  for (const [percent, inclusive] of [
-    [21, false],
-    [9.975, true],
+  for (const tax of [
+    { percent: 21, inclusive: false },
+    { percent: 9.975, inclusive: true },
   ])
-    rates.push((await saveTaxRate(world.app, null, { name: `Tax ${percent}`, percent, inclusive })).id);
+    rates.push((await saveTaxRate(app, null, { name: `Tax ${tax.percent}`, ...tax })).id);
   world.serviceTypeId = (await addType(world, 'Hedges', 4000, 'weekly')).id;
+  const day = (offset) => addDays(world.today(), offset);
 
-  function fieldsOf({ tax, day, start, ...terms }, current) {
-    const frequency = terms.frequency ?? current.frequency;
-    return {
-      ...terms,
-      collectionDay: 1 + ((day ?? current.collectionDay - 1) % (frequency === 'monthly' ? 31 : 7)),
-      ...(tax !== undefined && { taxRateId: rates[tax] }),
-      ...(start !== undefined && { startDate: addDays(world.today(), start) }),
-    };
-  }
+  const fieldsOf = ({ tax, turn, start, ...terms }, current) => ({
+    ...terms,
+    ...(turn && { rhythm: turned(current.rhythm, turn) }),
+    ...(tax !== undefined && { taxRateId: rates[tax] }),
+    ...(start !== undefined && { startDate: day(start) }),
+  });
   world.clients = [];
-  for (const [index, terms] of firstTerms.entries()) {
+  for (const [index, terms] of firstTerms.entries())
     world.clients.push(
       await world.add({
         name: `Client ${index}`,
@@ -130,48 +221,77 @@ export async function play({ firstDay, clients: firstTerms, steps: planned }, af
         ...fieldsOf(terms),
       }),
     );
+
+  async function revise(next, client, own) {
+    const schedule = anyOf(await world.schedules(client), next.which);
+    const answers = { ...next.answers, from: next.answers.from && day(next.answers.from) };
+    const future = own.filter(
+      (charge) => isOpen(charge) && charge.scheduleId === schedule.id && charge.dueDate >= world.today(),
+    );
+    const edit =
+      next.do === 'toggle'
+        ? await world.editing(client, { active: !client.active })
+        : next.do === 'edit'
+          ? await world.editing(client, {
+              scheduleId: schedule.id,
+              ...fieldsOf(next.terms, await world.client(client, schedule.id)),
+            })
+          : EDITS[next.do](day, schedule, next, anyOf(future.slice(0, 3), next.amount));
+    const preview = await previewEdit(app, edit, answers);
+    return { schedule, answers, preview, result: await saveEdit(app, edit, answers, preview.fingerprint) };
   }
 
-  let recorded = 0;
+  async function passWrongDate(days, client) {
+    const today = world.today();
+    world.setClock(day(days));
+    // An edit is refused while the date is in doubt. A date that is ahead is then confirmed, and put right.
+    if (days < 0 || days > 180) {
+      const refusal = await world.edit(client, { active: !client.active }).catch(keepRefusal);
+      if (refusal.code !== 'dateInDoubt') throw new Error('An edit went through under a date in doubt');
+    }
+    if (days > 0) await world.openOn(world.today());
+    await world.openOn(today);
+  }
+
+  async function perform(next, client, own) {
+    if (next.do === 'wait') return world.openOn(day(next.days));
+    if (next.do === 'wrongClock') return passWrongDate(next.days, client);
+    if (next.do === 'addService') return void (await world.addService(client, fieldsOf(next.terms)));
+    if (!ACTIONS[next.do]) return revise(next, client, own);
+    const [isWanted, call] = ACTIONS[next.do];
+    const target = anyOf(own.filter(isWanted), next.which);
+    if (!target) throw new Refusal('gone');
+    return { target, result: await call(world, target, next) };
+  }
+
+  /** Says whether the step had an Undo. */
+  async function takeBack({ result }) {
+    if (result?.after) await undo(app, result);
+    else if (result?.payments)
+      await takeBackPayments(
+        app,
+        result.payments.map(({ id }) => id),
+      );
+    else return false;
+    return true;
+  }
+
   world.playOn = async (more, after) => {
     for (const next of more) {
       const before = await world.charges();
-      const today = world.today();
-      const client = await world.client(world.clients[(next.who ?? 0) % world.clients.length]);
-      let target = null;
-      if (next.do === 'edit') await world.edit(client, fieldsOf(next.terms, client), next.choices);
-      else if (next.do === 'toggle') await world.edit(client, { active: !client.active }, next.choices);
-      else if (next.do === 'wait') await world.openOn(addDays(today, next.days));
-      else if (next.do === 'wrongClock') {
-        world.setClock(addDays(today, next.days));
-        // An edit is refused while the date is in doubt. A date that is ahead is then confirmed, and put right.
-        if (next.days < 0 || next.days > 180) {
-          const refusal = await world.edit(client, { active: !client.active }).catch(keepRefusal);
-          if (refusal.code !== 'dateInDoubt') throw new Error('An edit went through under a date in doubt');
-        }
-        if (next.days > 0) await world.openOn(world.today());
-        await world.openOn(today);
-      } else {
-        const candidates = before.filter(
-          (charge) =>
-            charge.clientId === client.id &&
-            (WANTS[next.do] ? charge.status === WANTS[next.do] : isOpen(charge)),
-        );
-        target = candidates[next.which % candidates.length];
-        if (!target) continue;
-        const [call, money = 0] = actOnCharge(world, client, target, next);
-        const result = await call.catch(keepRefusal);
-        const takenBack = next.undone && result?.after;
-        if (takenBack) await undo(world.app, result);
-        if (takenBack || result instanceof Refusal) {
-          await after?.({ world, step: { do: 'nothing' }, before, recorded });
-          continue;
-        }
-        recorded += money;
-      }
-      await after?.({ world, step: next, client, target, before, recorded });
+      const client = await world.client(anyOf(world.clients, next.who ?? 0));
+      const own = before.filter(({ clientId }) => clientId === client.id);
+      const done = (await perform(next, client, own).catch(keepRefusal)) ?? {};
+      const isNothing = done instanceof Refusal || (next.undone && (await takeBack(done)));
+      await after?.({
+        world,
+        before,
+        client,
+        ...(isNothing ? { step: { do: 'nothing' } } : { step: next, ...done }),
+      });
     }
   };
+  await afterStep?.({ world, before: [], step: { do: 'begin' } });
   await world.playOn(planned, afterStep);
   return world;
 }

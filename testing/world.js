@@ -1,18 +1,24 @@
 import { queued } from '@/lib/db/database';
 import { openDatabase } from '@/lib/db/open';
 import { setEntitlement } from '@/lib/db/singletons';
-import { charges, clients } from '@/lib/db/tables';
+import { schedulesOf } from '@/lib/db/queries/scheduling';
+import { charges, clients, payments } from '@/lib/db/tables';
 import { localBilling } from '@/lib/device/localBilling';
+import { NO_CONTACT } from '@/lib/rules/clientForm';
+import { serviceInputOf } from '@/lib/rules/clientInput';
 import { dayOf } from '@/lib/rules/days';
+import { EVERY_WEEKDAY, nearestFrequency, RHYTHMS } from '@/lib/rules/scheduling/rhythm';
+import { isActive } from '@/lib/rules/scheduling/terms';
 import { refresh } from '@/lib/services/action';
 import { readCopy, readPickedFile } from '@/lib/services/backupSources';
-import { saveClient } from '@/lib/services/clients';
+import { clientEdit } from '@/lib/services/clients';
 import { confirmDate } from '@/lib/services/clock';
 import { listCopies } from '@/lib/services/copies';
 import { exportAll } from '@/lib/services/exporting';
 import { completeOnboarding } from '@/lib/services/profile';
 import { readDataSummary } from '@/lib/services/reads/yourData';
 import { restore } from '@/lib/services/restoring';
+import { saveEdit } from '@/lib/services/revising';
 import { copyBeforeUpdate } from '@/lib/services/updating';
 import { fileOf, memoryFiles } from './files';
 import { connect } from './sqlite';
@@ -27,7 +33,7 @@ function memoryDevices(world) {
       return work(queued(connection)).finally(() => connection.raw.close());
     },
     showProgress: (_, run) => run(() => undefined),
-    printer: { print: async (name, html) => ({ name, html, pdf: null }) },
+    printer: { print: async (name, html) => ({ name, html, pdf: null }), share: async () => undefined },
     notifier: {
       permission: async () => world.permission,
       nameChannels: async () => undefined,
@@ -43,6 +49,33 @@ function memoryDevices(world) {
 }
 
 const localTime = (when) => new Date(when.includes('T') ? when : `${when}T10:00`);
+
+/** A test may give one of the four frequencies, and its day or days worked, in place of a rhythm. */
+function rhythmFrom({ rhythm, frequency, collectionDay, workDays }, current) {
+  if (rhythm || !(frequency ?? collectionDay ?? workDays)) return rhythm ?? current;
+  const base = RHYTHMS[frequency ?? nearestFrequency(current)];
+  const daily = workDays ?? (current.unit === 'day' ? current.days : EVERY_WEEKDAY);
+  return { ...base, days: base.unit === 'day' ? daily : [collectionDay ?? current.days[0]] };
+}
+
+const BLANK_SERVICE = {
+  serviceTypeId: null,
+  label: '',
+  amount: 4000,
+  taxRateId: null,
+  due: 0,
+  rhythm: { ...RHYTHMS.weekly, days: [1] },
+};
+
+function formEdit(target, current, fields) {
+  const values = { ...current, ...fields, rhythm: rhythmFrom(fields, current.rhythm) };
+  return clientEdit(
+    target,
+    'scheduleId' in target
+      ? { service: values }
+      : { contact: values, service: values, active: values.active },
+  );
+}
 
 let worldCount = 0;
 
@@ -78,31 +111,55 @@ export async function makeWorld({
         return confirmDate(world.app, world.today());
       });
     },
-    add(fields = {}, choices) {
-      const blank = {
-        name: 'Ana Ruiz',
-        address: '',
-        phone: '',
-        email: '',
-        serviceTypeId: null,
-        taxRateId: null,
-        active: true,
-      };
-      const terms = {
-        amount: 4000,
-        frequency: 'weekly',
-        collectionDay: 1,
-        workDays: [1, 2, 3, 4, 5, 6, 7],
-        startDate: world.today(),
-      };
-      return saveClient(world.app, null, { ...blank, ...terms, ...fields }, choices);
+    /** 40.00 each Monday from today, unless the fields say otherwise. */
+    adding: (fields = {}) =>
+      formEdit(
+        { clientId: null },
+        { ...NO_CONTACT, ...BLANK_SERVICE, name: 'Ana Ruiz', startDate: world.today(), active: true },
+        fields,
+      ),
+    async add(fields, answers) {
+      const { schedules } = await saveEdit(world.app, world.adding(fields), answers);
+      return world.client({ id: schedules[0].clientId });
     },
-    client: ({ id }) => db.read((sql) => clients.get(sql, id)),
-    edit: async (client, fields, choices) =>
-      saveClient(world.app, client.id, { ...(await world.client(client)), ...fields }, choices),
+    async addService(client, fields, answers) {
+      const edit = formEdit(
+        { clientId: client.id, scheduleId: null },
+        { ...BLANK_SERVICE, startDate: world.today() },
+        fields,
+      );
+      return (await saveEdit(world.app, edit, answers)).schedules[0];
+    },
+    schedules: ({ id }) => db.read((sql) => schedulesOf(sql, [id])),
+    /** As its form would hold it, with the terms of its first service or of the one given. */
+    async client({ id }, scheduleId) {
+      const all = await world.schedules({ id });
+      const schedule = all.find((own) => own.id === (scheduleId ?? own.id));
+      return (
+        schedule && {
+          ...(await db.read((sql) => clients.get(sql, id))),
+          ...serviceInputOf(schedule, world.today()),
+          scheduleId: schedule.id,
+          active: all.some((own) => isActive(own, world.today())),
+        }
+      );
+    },
+    editing: async ({ id }, { scheduleId, ...fields }) =>
+      formEdit(
+        { clientId: id, ...(scheduleId && { scheduleId }) },
+        await world.client({ id }, scheduleId),
+        fields,
+      ),
+    async edit(client, fields, answers) {
+      await saveEdit(world.app, await world.editing(client, fields), answers);
+      return world.client(client);
+    },
+    payments: () => db.read(payments.list),
     charges: (client) =>
       db.read((sql) =>
-        charges.where(sql, '?1 IS NULL OR clientId = ?1 ORDER BY dueDate, rowid', [client?.id ?? null]),
+        charges.where(sql, '?1 IS NULL OR clientId = ?1 ORDER BY dueDate, visitDate, rowid', [
+          client?.id ?? null,
+        ]),
       ),
     on: async (dueDate, client) => (await world.charges(client)).find((charge) => charge.dueDate === dueDate),
     dates: async (status) =>

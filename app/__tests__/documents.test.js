@@ -18,8 +18,9 @@ async function launchWithPayment(fields) {
 async function openReceipt() {
   await tap('tab-dashboard');
   await tap('card-week');
-  await tapText('Ana Ruiz');
-  await tap('charge-receipt');
+  await tap('payment-row');
+  await tap('payment-receipt');
+  await tap('confirm');
 }
 
 test.each([
@@ -88,7 +89,7 @@ test('call, email and the reminder hand safe links to the phone', async () => {
   });
   await tap('tab-clients');
   await tap('client-row');
-  for (const text of ['Call', 'Email', 'Send a reminder', 'Open in messages']) await tapText(text);
+  for (const text of ['Call', 'Email', 'Remind', 'Open in messages']) await tapText(text);
   const [call, email, sms] = device.opened;
   expect([call, email]).toEqual(['tel:+442079460000', 'mailto:a%26b%3Fc@example.com']);
   const [start, body, ...more] = sms.split(Platform.OS === 'ios' ? '&body=' : '?body=');
@@ -111,7 +112,7 @@ test.each([
   await launchWithPayment({ phone, startDate: '2026-12-28' });
   await tap('tab-clients');
   await tap('client-row');
-  for (const text of ['Call', 'Send a reminder', 'Open in messages']) await tapText(text);
+  for (const text of ['Call', 'Remind', 'Open in messages']) await tapText(text);
   expect(device.opened).toEqual([`tel:${digits}`, expect.stringMatching(`^sms:${digits}[&?]body=`)]);
 });
 
@@ -119,7 +120,6 @@ test('two numbers in one field are offered as a choice', async () => {
   await launchWithPayment({ phone: '555 0100 555 0199', startDate: '2026-12-28' });
   await tap('tab-clients');
   await tap('client-row');
-  for (const text of ['Call', '555 0199', 'Send a reminder', 'Open in messages', '555 0100'])
-    await tapText(text);
+  for (const text of ['Call', '555 0199', 'Remind', 'Open in messages', '555 0100']) await tapText(text);
   expect(device.opened).toEqual(['tel:5550199', expect.stringMatching(/^sms:5550100[&?]/)]);
 });

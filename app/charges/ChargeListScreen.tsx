@@ -5,6 +5,7 @@ import { SelectButton } from '@/components/charges/SelectButton';
 import { SelectionBar } from '@/components/charges/SelectionBar';
 import { shownGroups } from '@/components/charges/shownGroups';
 import { useSelection } from '@/components/charges/useSelection';
+import { PaidAsBanner, PaidAsButton, usePaidAs } from '@/components/payments/PaidAs';
 import { Select } from '@/components/sheets/Picker';
 import { Chips } from '@/components/ui/Chips';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -17,13 +18,13 @@ import { useLocale, useToday } from '@/hooks/useLocale';
 import { usePagedRead } from '@/hooks/useRead';
 import { useServiceFilter } from '@/hooks/useServiceFilter';
 import { LIST_KINDS, type ListKind } from '@/lib/rules/chargeLists';
-import type { Day } from '@/lib/rules/days';
+import { calendar, type Day, isWithin } from '@/lib/rules/days';
 import { readChargeList } from '@/lib/services/reads/chargeList';
 import { useSession } from '@/stores/session';
 
 export function ChargeListScreen({ route: { params }, navigation }: ScreenProps<'Charges'>) {
   const locale = useLocale();
-  const { t } = locale;
+  const { t, date, nearDate } = locale;
   const today = useToday();
   const premium = useSession((session) => session.premium);
   const [view, setView] = useState<{ kind: ListKind; day?: Day }>({ kind: params.kind });
@@ -42,13 +43,24 @@ export function ChargeListScreen({ route: { params }, navigation }: ScreenProps<
   const { data, loadMore } = usePagedRead(
     useCallback((app, limit) => readChargeList(app, query, limit), [query]),
   );
-  const selection = useSelection(query);
-  const title = t(`cards.${kind}`);
+  // Not the search: a statement is ticked off one name at a time.
+  const selection = useSelection([kind, day, byClient, serviceTypeId === undefined, serviceTypeId].join());
+  const paidAs = usePaidAs();
+  const periodOf = (of: Day) => calendar(of)[kind === 'week' ? 'week' : 'month'];
+  const { from, to } = periodOf(day);
+  const isCurrent = isWithin(today, { from, to });
+  const otherTitle =
+    kind === 'week' ? `${nearDate(from, today)} – ${nearDate(to, today)}` : date(from, 'month');
+  const title = isCurrent ? t(`cards.${kind}`) : otherTitle;
   if (!data) return <Screen title={title} />;
 
   const header = (
     <>
-      <ListSummary data={data} onStep={(stepped) => setView({ kind, day: stepped })} />
+      {/* Stepping back to the present follows it again, past midnight too. */}
+      <ListSummary
+        data={data}
+        onStep={(stepped) => setView({ kind, day: isWithin(today, periodOf(stepped)) ? undefined : stepped })}
+      />
       <Chips
         label={t('lists.show')}
         testIDPrefix="list"
@@ -78,6 +90,7 @@ export function ChargeListScreen({ route: { params }, navigation }: ScreenProps<
       {kind === 'overdue' && (
         <SwitchRow label={t('lists.byClient')} value={byClient} onChange={setByClient} />
       )}
+      {kind !== 'week' && data.count > 0 && <PaidAsButton {...paidAs} />}
     </>
   );
   const groups = shownGroups(data.groups, { locale, today, selection, filter: data.query.filter });
@@ -85,7 +98,11 @@ export function ChargeListScreen({ route: { params }, navigation }: ScreenProps<
   const empty = narrowed ? (
     <EmptyState icon="search" title={t('common.noMatch')} hint={t('lists.noMatchHint')} />
   ) : (
-    <EmptyState icon="inbox" title={t(`empty.${data.query.kind}`)} hint={t(`empty.${data.query.kind}Hint`)} />
+    <EmptyState
+      icon="inbox"
+      title={t(isCurrent ? `empty.${data.query.kind}` : 'empty.otherPeriod')}
+      hint={t(`empty.${data.query.kind}Hint`)}
+    />
   );
   const selectable = !byClient && groups.some((group) => group.onSelectAll);
 
@@ -94,7 +111,16 @@ export function ChargeListScreen({ route: { params }, navigation }: ScreenProps<
       holdsList
       title={title}
       action={<SelectButton selection={selection} selectable={selectable} />}
-      footer={selection.chosen && <SelectionBar chosen={selection.chosen} onDone={selection.stop} />}
+      footer={
+        (paidAs.value || selection.chosen) && (
+          <>
+            <PaidAsBanner {...paidAs} />
+            {selection.chosen && (
+              <SelectionBar chosen={selection.chosen} paidAs={paidAs.value} onDone={selection.stop} />
+            )}
+          </>
+        )
+      }
     >
       <ChargeGroups
         header={header}
@@ -103,6 +129,8 @@ export function ChargeListScreen({ route: { params }, navigation }: ScreenProps<
         empty={empty}
         loadMore={loadMore}
         selection={selection}
+        paidAs={paidAs.value}
+        serviceTypeId={serviceTypeId}
       />
     </Screen>
   );

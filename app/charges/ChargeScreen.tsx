@@ -1,29 +1,63 @@
 import { useCallback } from 'react';
-import { runCollect } from '@/components/charges/chargeActions';
 import { ChargeOptions } from '@/components/charges/ChargeOptions';
-import { PriceLines } from '@/components/charges/PriceLines';
+import { ChargePayments } from '@/components/charges/ChargePayments';
 import { lateText } from '@/components/charges/rowText';
+import { runCollect } from '@/components/payments/announcing';
 import { Amount } from '@/components/ui/Amount';
 import { AutosavedField } from '@/components/ui/AutosavedField';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Block } from '@/components/ui/Card';
 import { GoneScreen } from '@/components/ui/GoneScreen';
-import { Spread } from '@/components/ui/Layout';
+import { layout, Spread } from '@/components/ui/Layout';
+import { PriceLines } from '@/components/ui/PriceLines';
 import { LinkRow } from '@/components/ui/Rows';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { runReopen } from '@/flows/callingOff';
+import { undoCollection } from '@/flows/deletingPayments';
 import type { ScreenProps } from '@/hooks/navigation';
 import { useLocale, useToday } from '@/hooks/useLocale';
 import { useRead } from '@/hooks/useRead';
-import { notices } from '@/lib/feedback/notices';
-import { statusText } from '@/lib/i18n/chargeText';
+import { partPaidText, statusText } from '@/lib/i18n/chargeText';
 import { joined } from '@/lib/i18n/phrases';
 import { isOpen } from '@/lib/rules/charges';
 import { readNote } from '@/lib/rules/inputs';
-import { collect, saveNote, undoCollection, undoSkip } from '@/lib/services/collecting';
-import { readCharge } from '@/lib/services/reads/clients';
-import { attempt } from '@/stores/attempt';
+import { hasMoney, isPaid } from '@/lib/rules/ledger/bills';
+import { totalOf } from '@/lib/rules/money';
+import { saveNote } from '@/lib/services/adjusting';
+import { collect } from '@/lib/services/collecting';
+import { type ChargeDetail, readCharge } from '@/lib/services/reads/charges';
+
+function MainButton(detail: ChargeDetail) {
+  const { t } = useLocale();
+  const { charge } = detail;
+  if (isOpen(charge))
+    return (
+      <Button
+        testID="charge-collect"
+        icon="check"
+        label={t('charges.markCollected')}
+        onPress={() => runCollect((app) => collect(app, [charge.id]))}
+      />
+    );
+  const isCollected = charge.status === 'collected';
+  const label = t(
+    isCollected
+      ? 'charges.undoCollection'
+      : charge.cancelReason === 'skipped'
+        ? 'charges.undoSkip'
+        : 'charges.reopen',
+  );
+  return (
+    <Button
+      kind="second"
+      icon="rotate-ccw"
+      label={label}
+      onPress={() => (isCollected ? undoCollection : runReopen)(detail)}
+    />
+  );
+}
 
 export function ChargeScreen({ route, navigation }: ScreenProps<'Charge'>) {
   const { id } = route.params;
@@ -32,36 +66,10 @@ export function ChargeScreen({ route, navigation }: ScreenProps<'Charge'>) {
   const today = useToday();
   const detail = useRead(useCallback((app) => readCharge(app, id), [id]));
   if (!detail) return <GoneScreen title={t('charges.title')} record={detail} />;
-  const { charge, client, serviceType } = detail;
-
-  const takeBack = () =>
-    attempt(async (app) => {
-      const openId = await undoCollection(app, id);
-      notices.done(t('charges.reopened'));
-      if (openId !== id) navigation.replace('Charge', { id: openId });
-    });
-  const footer = isOpen(charge) ? (
-    <Button
-      testID="charge-collect"
-      icon="check"
-      label={t('charges.markCollected')}
-      onPress={() => runCollect((app) => collect(app, [id]), client.name)}
-    />
-  ) : charge.status === 'collected' ? (
-    <Button kind="second" icon="rotate-ccw" label={t('charges.undoCollection')} onPress={takeBack} />
-  ) : (
-    charge.cancelReason === 'skipped' && (
-      <Button
-        kind="second"
-        icon="rotate-ccw"
-        label={t('charges.undoSkip')}
-        onPress={() => attempt((app) => undoSkip(app, id))}
-      />
-    )
-  );
+  const { bill, charge, client, serviceName } = detail;
 
   return (
-    <Screen title={t('charges.title')} footer={footer}>
+    <Screen title={t('charges.title')} footer={<MainButton {...detail} />}>
       <Block testID="charge-summary">
         <Spread>
           <Text variant="caption">{t('charges.dueOn', { date: date(charge.dueDate, 'full') })}</Text>
@@ -71,30 +79,40 @@ export function ChargeScreen({ route, navigation }: ScreenProps<'Charge'>) {
           />
         </Spread>
         <Spread>
-          <Amount value={charge.total} size={48} />
+          <Amount value={isPaid(bill) ? bill.total : charge.total} size={48} />
           {charge.status === 'overdue' && (
             <Text variant="tag" tone="overdue">
               {lateText(locale, charge.dueDate, today)}
             </Text>
           )}
         </Spread>
+        {hasMoney(bill) && !isPaid(bill) && (
+          <Text variant="small" tone="pending">
+            {partPaidText(locale, totalOf(bill.paid), bill.total)}
+          </Text>
+        )}
         <LinkRow
-          title={joined(client.name, serviceType?.name)}
-          detail={charge.kind === 'scheduled' ? undefined : t(`charges.${charge.kind}`)}
-          style={{ paddingVertical: 0, marginVertical: -8 }}
+          title={joined(client.name, serviceName)}
+          detail={joined(
+            bill.kind === 'oneOff' && t('kinds.oneOff'),
+            bill.visitDate !== bill.dueDate &&
+              t('charges.visitOn', { date: date(bill.visitDate, 'withWeekday') }),
+          )}
+          style={layout.flush}
           onPress={() => navigation.navigate('Client', { id: client.id }, { pop: true })}
         />
       </Block>
-      <PriceLines price={charge} />
+      <PriceLines price={bill} />
       <AutosavedField
         testID="charge-note"
         multiline
         label={t('columns.note')}
         placeholder={t('charges.notePlaceholder')}
-        stored={charge.note}
+        stored={bill.note}
         rule={readNote}
-        save={(app, note) => saveNote(app, id, note)}
+        save={(app, note) => saveNote(app, bill.id, note)}
       />
+      <ChargePayments {...detail} />
       <ChargeOptions {...detail} />
     </Screen>
   );

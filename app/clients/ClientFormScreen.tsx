@@ -1,26 +1,43 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
-import { askToDelete } from '@/components/clients/form/askToDelete';
-import { ClientFields } from '@/components/clients/form/ClientFields';
-import { AtRiskNotice } from '@/components/clients/form/SavePreview';
+import { ContactFields } from '@/components/clients/form/ContactFields';
+import { FormField } from '@/components/clients/form/FormField';
+import { ServiceFields } from '@/components/clients/form/ServiceFields';
 import { type FormStart, useClientForm } from '@/components/clients/form/useClientForm';
+import { saveAfterReview } from '@/components/terms/ChangesSheet';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { askToDelete } from '@/flows/deletingClient';
 import type { ScreenProps } from '@/hooks/navigation';
 import { useLocale, useToday } from '@/hooks/useLocale';
 import { useRead } from '@/hooks/useRead';
 import { notices } from '@/lib/feedback/notices';
 import { confirm } from '@/lib/feedback/sheets';
-import { blankForm, formOf, usableDraft } from '@/lib/rules/clientForm';
-import { saveClient } from '@/lib/services/clients';
-import { type ClientDraft, saveDraft } from '@/lib/services/drafts';
+import { joined } from '@/lib/i18n/phrases';
+import {
+  blankForm,
+  type ClientDraft,
+  type ClientFormValues,
+  formOf,
+  readForm,
+  usableDraft,
+} from '@/lib/rules/clientForm';
+import type { App } from '@/lib/services/app';
+import { clientEdit, findTwin } from '@/lib/services/clients';
+import { type FormTarget, saveDraft } from '@/lib/services/drafts';
 import { canAddClient } from '@/lib/services/premium';
 import { type ClientFormData, readClientForm } from '@/lib/services/reads/clients';
+import { saveEdit } from '@/lib/services/revising';
 import { attempt } from '@/stores/attempt';
 import { offerReminders } from '@/stores/reminderSync';
 import { useSession } from '@/stores/session';
+
+function titleOf({ clientId, scheduleId }: FormTarget) {
+  if (scheduleId !== undefined) return scheduleId === null ? 'terms.add' : 'terms.edit';
+  return clientId === null ? 'form.newClient' : 'clients.edit';
+}
 
 interface EditorProps extends Pick<ScreenProps<'ClientForm'>, 'navigation'> {
   data: ClientFormData;
@@ -30,25 +47,29 @@ interface EditorProps extends Pick<ScreenProps<'ClientForm'>, 'navigation'> {
 }
 
 function Editor({ data, kept, onRestart, navigation }: EditorProps) {
-  const { t, typedAmount } = useLocale();
+  const { t, typedAmount, decimals } = useLocale();
   const today = useToday();
   const defaultTaxId = useSession((session) => session.profile?.defaultTaxId ?? null);
   const [start] = useState<FormStart>(() => ({
-    saved: data.client,
-    initial: data.client
-      ? formOf(data.client, typedAmount(data.client.amount))
-      : { ...blankForm(today, defaultTaxId), ...kept },
-    draft: kept ? {} : usableDraft(data.draft, data),
-    settled: ['frequency', 'collectionDay'].filter((field) => kept && field in kept),
+    target: data.target,
+    schedule: data.schedule,
+    parts: {
+      contact: data.target.scheduleId === undefined,
+      service: data.target.scheduleId !== undefined || data.schedules.length <= 1,
+    },
+    initial: { ...formOf(data, blankForm(today, defaultTaxId), typedAmount), ...kept },
+    keepsDay: kept?.rhythm !== undefined,
+    draft: kept ? {} : usableDraft(data.draft, data, today),
   }));
   const state = useClientForm(start);
-  const id = start.saved?.id ?? null;
+  const { target, parts, schedule, initial } = start;
+  const id = target.clientId;
   const [leave, setLeave] = useState<(() => void) | null>(null);
   useEffect(() => leave?.(), [leave]);
 
   async function dropDraft() {
     await state.saver.cancel();
-    return attempt((app) => saveDraft(app, id, {}));
+    return attempt((app) => saveDraft(app, target, {}));
   }
 
   // A new client's draft waits to be picked up. Abandoned edits must not come back and be saved unnoticed.
@@ -62,42 +83,55 @@ function Editor({ data, kept, onRestart, navigation }: EditorProps) {
     },
   );
 
+  async function isMeant(app: App, name: string) {
+    const twin = name !== initial.name && (await findTwin(app, name, id));
+    if (!twin) return true;
+    const message = t('form.twinHint', { client: joined(twin.name, twin.address, twin.phone) });
+    return confirm({ title: t('form.twinTitle'), message, label: t('form.saveAnyway') });
+  }
+
+  async function save(app: App, values: ClientFormValues, next: 'close' | 'another') {
+    const { input, answers } = readForm(values, parts, decimals, today, schedule);
+    const name = input.contact?.name ?? initial.name;
+    if (!(await isMeant(app, name))) return;
+    const edit = clientEdit(target, input);
+    // A new service has only the charges that the form has shown.
+    const isNew = parts.service && !schedule;
+    if (!(await (isNew ? saveEdit(app, edit, answers) : saveAfterReview(app, edit, { answers })))) return;
+    await state.saver.cancel();
+    notices.done(t('form.saved', { name }));
+    if (id === null && data.clientCount === 0) void offerReminders(app);
+    if (next === 'close') return setLeave(() => navigation.goBack);
+    if (!(await canAddClient(app))) return navigation.replace('Paywall');
+    const { serviceTypeId, rhythm, due } = values;
+    const usual = data.serviceTypes.find((type) => type.id === serviceTypeId)?.usualAmount;
+    onRestart({ serviceTypeId, rhythm, due, amount: usual ? typedAmount(usual) : '' });
+  }
+
   const submit = (next: 'close' | 'another') =>
-    state.form.handleSubmit(async () => {
+    state.form.handleSubmit(async (values) => {
       await state.saver.flush();
-      await attempt(async (app) => {
-        const client = await saveClient(app, id, state.reading.client, state.reading.choices);
-        await state.saver.cancel();
-        notices.done(t('form.saved', { name: client.name }));
-        if (id === null && data.clientCount === 0) void offerReminders(app);
-        if (next === 'close') return setLeave(() => navigation.goBack);
-        if (!(await canAddClient(app))) return navigation.replace('Paywall');
-        const { serviceTypeId, frequency, collectionDay, workDays } = client;
-        const usual = data.serviceTypes.find((type) => type.id === serviceTypeId)?.usualAmount;
-        onRestart({
-          serviceTypeId,
-          frequency,
-          collectionDay,
-          workDays,
-          amount: usual ? typedAmount(usual) : '',
-        });
-      });
+      await attempt((app) => save(app, values, next));
     })();
 
   const remove = (clientId: string) =>
     attempt(async (app) => {
       const outcome = await askToDelete(app, clientId);
-      if (outcome) setLeave(() => (outcome === 'deleted' ? navigation.popToTop : navigation.goBack));
+      if (outcome === 'deleted') setLeave(() => navigation.popToTop);
+      if (outcome !== 'deactivate') return;
+      state.choose({ active: false });
+      await submit('close');
     });
 
   const footer = (
-    <>
-      <AtRiskNotice state={state} />
-      <Button testID="client-save" label={t('form.save')} onPress={() => submit('close')} />
-    </>
+    <Button
+      testID="client-save"
+      label={t(parts.contact ? 'form.save' : 'common.save')}
+      onPress={() => submit('close')}
+    />
   );
   return (
-    <Screen title={t(id ? 'clients.edit' : 'form.newClient')} footer={footer}>
+    <Screen title={t(titleOf(target))} footer={footer}>
       {Object.keys(start.draft).length > 0 && (
         <Card testID="draft-notice">
           <Text variant="small" tone="ink">
@@ -111,30 +145,48 @@ function Editor({ data, kept, onRestart, navigation }: EditorProps) {
           />
         </Card>
       )}
-      <ClientFields state={state} data={data} />
-      {id ? (
-        <Button kind="second" icon="trash-2" label={t('clients.delete')} onPress={() => remove(id)} />
+      {parts.contact ? (
+        <FormField
+          state={state}
+          name="name"
+          label={t('form.name')}
+          autoCapitalize="words"
+          autoCorrect={false}
+        />
       ) : (
+        <Text variant="strong">{initial.name}</Text>
+      )}
+      {parts.service ? (
+        <ServiceFields state={state} data={data} />
+      ) : (
+        <Text variant="small">{t('form.severalServices', { count: data.schedules.length })}</Text>
+      )}
+      {parts.contact && <ContactFields state={state} />}
+      {id === null ? (
         <Button
           kind="second"
           icon="user-plus"
           label={t('form.saveAndAdd')}
           onPress={() => submit('another')}
         />
+      ) : (
+        parts.contact && (
+          <Button kind="second" icon="trash-2" label={t('clients.delete')} onPress={() => remove(id)} />
+        )
       )}
     </Screen>
   );
 }
 
-export function ClientFormScreen({ route, navigation }: ScreenProps<'ClientForm'>) {
-  const { id } = route.params;
+/** A client with their only service, a client with several, or one service. */
+export function ClientFormScreen({ route: { params: target }, navigation }: ScreenProps<'ClientForm'>) {
   const { t } = useLocale();
-  const data = useRead(useCallback((app) => readClientForm(app, id), [id]));
+  const data = useRead(useCallback((app) => readClientForm(app, target), [target]));
   const [{ round, kept }, setRound] = useState<{ round: number; kept: ClientDraft | null }>({
     round: 0,
     kept: null,
   });
-  if (!data) return <Screen title={t(id ? 'clients.edit' : 'form.newClient')} />;
+  if (!data) return <Screen title={t(titleOf(target))} />;
   return (
     <Editor
       key={round}

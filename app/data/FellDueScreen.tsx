@@ -3,6 +3,7 @@ import { SelectButton } from '@/components/charges/SelectButton';
 import { SelectionBar } from '@/components/charges/SelectionBar';
 import { shownGroups } from '@/components/charges/shownGroups';
 import { useSelection } from '@/components/charges/useSelection';
+import { PaidAsBanner, PaidAsButton, usePaidAs } from '@/components/payments/PaidAs';
 import { Amount } from '@/components/ui/Amount';
 import { Button } from '@/components/ui/Button';
 import { Block } from '@/components/ui/Card';
@@ -23,16 +24,20 @@ export function FellDueScreen({ navigation }: ScreenProps<'FellDue'>) {
   const today = useToday();
   const { data, loadMore } = usePagedRead(readFellDue);
   const selection = useSelection(null);
+  const paidAs = usePaidAs();
   const title = t('fellDue.title');
   if (!data) return <Screen title={title} />;
 
   const finish = async () => (await attempt(dismissFellDue)) && navigation.goBack();
   const header = (
-    <Block testID="list-summary">
-      <Text variant="caption">{t('counts.charges', { count: data.count })}</Text>
-      <Amount testID="list-total" value={data.total} size={48} />
-      <Text variant="small">{t('fellDue.hint')}</Text>
-    </Block>
+    <>
+      <Block testID="list-summary">
+        <Text variant="caption">{t('counts.charges', { count: data.count })}</Text>
+        <Amount testID="list-total" value={data.total} size={48} />
+        <Text variant="small">{t('fellDue.hint')}</Text>
+      </Block>
+      {data.count > 0 && <PaidAsButton {...paidAs} />}
+    </>
   );
   return (
     <Screen
@@ -40,11 +45,14 @@ export function FellDueScreen({ navigation }: ScreenProps<'FellDue'>) {
       title={title}
       action={<SelectButton selection={selection} selectable={data.count > 0} />}
       footer={
-        selection.chosen ? (
-          <SelectionBar chosen={selection.chosen} onDone={selection.stop} />
-        ) : (
-          <Button testID="fell-due-done" label={t('common.done')} onPress={finish} />
-        )
+        <>
+          <PaidAsBanner {...paidAs} />
+          {selection.chosen ? (
+            <SelectionBar chosen={selection.chosen} paidAs={paidAs.value} onDone={selection.stop} />
+          ) : (
+            <Button testID="fell-due-done" label={t('common.done')} onPress={finish} />
+          )}
+        </>
       }
     >
       <ChargeGroups
@@ -53,6 +61,7 @@ export function FellDueScreen({ navigation }: ScreenProps<'FellDue'>) {
         empty={<EmptyState icon="check-circle" title={t('fellDue.empty')} />}
         loadMore={loadMore}
         selection={selection}
+        paidAs={paidAs.value}
       />
     </Screen>
   );

@@ -24,6 +24,7 @@ const COUNTED = ['clients', 'charges', 'payments'] as const;
 const EXPORTED = [
   { which: 'backup', testID: 'data-share-json', icon: 'archive' },
   { which: 'spreadsheet', testID: 'data-share-csv', icon: 'grid' },
+  { which: 'payments', testID: 'data-share-payments', icon: 'grid' },
 ] as const;
 
 export function YourDataScreen({ navigation }: ScreenProps<'YourData'>) {
@@ -63,7 +64,7 @@ export function YourDataScreen({ navigation }: ScreenProps<'YourData'>) {
               <LinkRow
                 key={which}
                 {...row}
-                title={t(`data.${which}`)}
+                title={t(which === 'payments' ? 'data.paymentsCsv' : `data.${which}`)}
                 detail={t(`data.${which}Hint`)}
                 endIcon="share"
                 onPress={() => shareExported(which)}

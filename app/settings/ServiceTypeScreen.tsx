@@ -1,8 +1,10 @@
 import { useCallback } from 'react';
 import { renderClient } from '@/components/clients/ClientCard';
-import { removeServiceType } from '@/components/services/removeServiceType';
+import { mergeServiceType, removeServiceType } from '@/components/services/removeServiceType';
 import { serviceDetail } from '@/components/services/serviceDetail';
 import { editServiceType } from '@/components/services/ServiceTypeSheet';
+import { askToPause } from '@/components/terms/PauseSheet';
+import { askToRaisePrices } from '@/components/terms/PriceRiseSheet';
 import { Block } from '@/components/ui/Card';
 import { GoneScreen } from '@/components/ui/GoneScreen';
 import { List } from '@/components/ui/List';
@@ -12,8 +14,9 @@ import { Text } from '@/components/ui/Text';
 import type { ScreenProps } from '@/hooks/navigation';
 import { useLocale } from '@/hooks/useLocale';
 import { usePagedRead, useRead } from '@/hooks/useRead';
-import { readClients } from '@/lib/services/reads/clients';
+import { readClientIds, readClients } from '@/lib/services/reads/clients';
 import { readServiceTypeRows } from '@/lib/services/serviceTypes';
+import { attempt } from '@/stores/attempt';
 
 export function ServiceTypeScreen({ route, navigation }: ScreenProps<'ServiceType'>) {
   const { id } = route.params;
@@ -28,7 +31,13 @@ export function ServiceTypeScreen({ route, navigation }: ScreenProps<'ServiceTyp
   if (!types || !type) return <GoneScreen title={title} record={types && null} />;
 
   const edit = async () => (await editServiceType({ saved: type })) && navigation.goBack();
-  const remove = async () => (await removeServiceType(type, types)) && navigation.goBack();
+  const leaveAfter = (step: typeof removeServiceType) => () =>
+    attempt(async (app) => (await step(app, type, types)) && navigation.goBack());
+  const forClients = (ask: typeof askToPause) => () =>
+    attempt(
+      async (app) => ask({ clientIds: await readClientIds(app, { serviceTypeId: id }), serviceTypeId: id }),
+      'read',
+    );
   const openCharges = (kind: 'overdue' | 'pending') =>
     navigation.navigate('Charges', { kind, serviceTypeId: id });
   const header = (
@@ -47,8 +56,37 @@ export function ServiceTypeScreen({ route, navigation }: ScreenProps<'ServiceTyp
           onPress={() => openCharges('overdue')}
         />
         <LinkRow icon="clock" title={t('services.pendingCharges')} onPress={() => openCharges('pending')} />
+        {type.clientCount > 0 && (
+          <LinkRow
+            testID="bulk-raise"
+            icon="trending-up"
+            title={t('rises.title')}
+            onPress={forClients(askToRaisePrices)}
+          />
+        )}
+        {type.clientCount > 0 && (
+          <LinkRow
+            testID="bulk-pause"
+            icon="pause"
+            title={t('pauses.pauseAll')}
+            onPress={forClients(askToPause)}
+          />
+        )}
         <LinkRow testID="service-edit" icon="edit-2" title={t('services.rename')} onPress={edit} />
-        <LinkRow testID="service-delete" icon="trash-2" title={t('common.delete')} onPress={remove} />
+        {types.length > 1 && (
+          <LinkRow
+            testID="service-merge"
+            icon="git-merge"
+            title={t('services.mergeWith')}
+            onPress={leaveAfter(mergeServiceType)}
+          />
+        )}
+        <LinkRow
+          testID="service-delete"
+          icon="trash-2"
+          title={t('common.delete')}
+          onPress={leaveAfter(removeServiceType)}
+        />
       </RowGroup>
       {type.clientCount > 0 && <Caption text={t('tabs.clients')} />}
     </>

@@ -1,8 +1,9 @@
-import { ChargeGroups } from '@/components/charges/ChargeGroups';
+import { ChargeGroups, type ShownGroup } from '@/components/charges/ChargeGroups';
 import { groupTitle } from '@/components/charges/rowText';
 import { FirstClientPrompt } from '@/components/clients/FirstClientPrompt';
 import { DateBanner } from '@/components/clock/DateBanner';
 import { FigureCards } from '@/components/dashboard/FigureCards';
+import { RunningOutBanner } from '@/components/dashboard/RunningOutBanner';
 import { DataBanners } from '@/components/data/DataBanners';
 import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/Button';
@@ -11,6 +12,7 @@ import { Frame, PageTitle } from '@/components/ui/Screen';
 import { useAddClient } from '@/hooks/navigation';
 import { useLocale } from '@/hooks/useLocale';
 import { usePagedRead } from '@/hooks/useRead';
+import { totalOf } from '@/lib/rules/money';
 import { readDashboard } from '@/lib/services/reads/dashboard';
 import { useSession } from '@/stores/session';
 
@@ -34,9 +36,23 @@ export function DashboardScreen() {
       <DateBanner misdated={data.notices?.misdated ?? false} />
       {data.hasDraft && <Banner icon="edit-3" text={t('dashboard.draft')} onPress={addClient} />}
       <FigureCards {...data} />
+      <RunningOutBanner clients={data.runningOut} />
       {data.notices && <DataBanners {...data.notices} />}
     </>
   );
+  const groups = data.upcoming.map((group): ShownGroup => ({
+    ...group,
+    title: groupTitle(group, locale, data.today),
+    context: 'byDay',
+  }));
+  const { dueLater: rows } = data;
+  // Under today's charges, and apart from them, so that each total goes by the due date.
+  groups.splice(Number(data.upcoming[0]?.to === data.today), 0, {
+    title: t('groups.dueLater'),
+    rows,
+    total: totalOf(rows),
+    context: 'dueLater',
+  });
   const nextHint = data.nextDue
     ? t('dashboard.nextDue', { date: date(data.nextDue, 'heading') })
     : t('dashboard.nothingAhead');
@@ -44,11 +60,7 @@ export function DashboardScreen() {
     <Frame holdsList aboveTabs>
       <ChargeGroups
         header={header}
-        groups={data.upcoming.map((group) => ({
-          ...group,
-          title: groupTitle(group, locale, data.today),
-          context: 'byDay',
-        }))}
+        groups={groups}
         empty={
           data.hasClients ? (
             <EmptyState icon="coffee" title={t('dashboard.quietWeek')} hint={nextHint} />

@@ -1,4 +1,4 @@
-import { Line } from '@/components/charges/PriceLines';
+import { Line } from '@/components/ui/PriceLines';
 import { LateClientCard } from '@/components/clients/LateClientCard';
 import { FigureCard, LockedCard, MonthProgress } from '@/components/dashboard/FigureCards';
 import { IncomeChart } from '@/components/reports/IncomeChart';
@@ -14,7 +14,15 @@ import { readReports, type Reports } from '@/lib/services/reads/reports';
 
 const LOCKED = ['expected', 'taxes', 'income', 'late'] as const;
 
-function PremiumReports({ month, projection, taxes, income, lateClients }: NonNullable<Reports['premium']>) {
+function PremiumReports({
+  month,
+  projection,
+  taxes,
+  income,
+  lateClients,
+  refunded,
+  writtenOff,
+}: NonNullable<Reports['premium']>) {
   const { t, money } = useLocale();
   return (
     <>
@@ -22,6 +30,15 @@ function PremiumReports({ month, projection, taxes, income, lateClients }: NonNu
         <Text variant="caption">{t('reports.expected')}</Text>
         <MonthProgress month={month} projection={projection} />
       </Block>
+      {refunded + writtenOff > 0 && (
+        <Card testID="report-losses">
+          {refunded > 0 && <Line label={t('reports.refunded')} value={money(refunded)} />}
+          {refunded > 0 && (
+            <Line label={t('reports.afterRefunds')} value={money(month.collected - refunded)} />
+          )}
+          {writtenOff > 0 && <Line label={t('reports.writtenOff')} value={money(writtenOff)} />}
+        </Card>
+      )}
       <Caption text={t('reports.taxes')} />
       <Card testID="report-taxes">
         {taxes.map(({ name, total }) => (

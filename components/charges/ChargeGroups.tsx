@@ -1,25 +1,29 @@
 import { type ReactElement, type ReactNode, useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 import { LateClientCard } from '@/components/clients/LateClientCard';
+import { runCollect } from '@/components/payments/announcing';
+import { PaymentCard } from '@/components/payments/PaymentCard';
 import { Button } from '@/components/ui/Button';
 import { layout, Spread } from '@/components/ui/Layout';
 import { List } from '@/components/ui/List';
 import { Caption } from '@/components/ui/Rows';
 import { useNavigator } from '@/hooks/navigation';
 import { useLocale } from '@/hooks/useLocale';
-import type { ChargeRow } from '@/lib/db/queries/chargeRows';
+import { type ChargeRow, membersOf } from '@/lib/db/queries/chargeRows';
 import type { LateClient } from '@/lib/db/queries/clientRows';
-import { isOpen } from '@/lib/rules/charges';
+import type { ListRow } from '@/lib/db/queries/slices';
+import { isOpen, isSpare } from '@/lib/rules/charges';
+import { collectFromClient, type PaidAs } from '@/lib/services/collecting';
 import { ChargeRowCard } from './ChargeRowCard';
-import type { RowContext } from './rowText';
+import type { ChargeContext } from './rowText';
 import { useCollectRow } from './useCollectRow';
 import type { Selection } from './useSelection';
 
 export interface ShownGroup {
   title: string;
   total: number;
-  rows: ChargeRow[];
-  context: RowContext;
+  rows: ListRow[];
+  context: ChargeContext;
   onSelectAll?: () => unknown;
 }
 
@@ -31,33 +35,65 @@ interface ChargeGroupsProps {
   empty?: ReactElement | null;
   loadMore: (rowsShown: number) => void;
   selection?: Selection;
+  paidAs?: PaidAs;
+  /** What the list is narrowed to, so that a client's card collects only what it shows. */
+  serviceTypeId?: string | null;
 }
 
-type Item = { id: string; group: ShownGroup; row?: ChargeRow } | LateClient;
+type Item = { id: string; group: ShownGroup; row?: ListRow } | LateClient;
 
-const typeOf = (item: Item) => ('group' in item ? (item.row ? 'row' : 'caption') : 'client');
+function typeOf(item: Item) {
+  if (!('group' in item)) return 'client';
+  return item.row ? ('paidAt' in item.row ? 'payment' : 'charge') : 'caption';
+}
 
 function itemsOf(group: ShownGroup): Item[] {
-  const rows = group.rows.map((row) => ({ id: row.id, group, row }));
+  const rows = group.rows.map((row) => ({
+    id: ('paidAt' in row ? 'payment' : group.context) + row.id,
+    group,
+    row,
+  }));
   return rows.length === 0 ? [] : [{ id: `group:${group.title}`, group }, ...rows];
 }
 
-export function ChargeGroups({ groups, clients, header, empty, loadMore, selection }: ChargeGroupsProps) {
+export function ChargeGroups({
+  groups,
+  clients,
+  header,
+  empty,
+  loadMore,
+  selection,
+  paidAs,
+  serviceTypeId,
+}: ChargeGroupsProps) {
   const { t, money } = useLocale();
   const navigator = useNavigator();
   const items = useMemo(() => [...groups.flatMap(itemsOf), ...(clients ?? [])], [groups, clients]);
-  const { shown, leavingIds, onCollect } = useCollectRow(items);
-  const open = useCallback(({ id }: ChargeRow) => navigator.navigate('Charge', { id }), [navigator]);
-
-  const { chosen, toggle } = selection ?? {};
+  const { shown, leavingIds, onCollect } = useCollectRow(items, paidAs);
+  const open = useCallback(
+    (row: ChargeRow) => {
+      if (isSpare(row) && row.paymentId) navigator.navigate('Payment', { id: row.paymentId });
+      else if (row.count > 1) navigator.navigate('Client', { id: row.clientId });
+      else navigator.navigate('Charge', { id: row.splitFromId ?? row.id });
+    },
+    [navigator],
+  );
+  const { chosen, toggleAll } = selection ?? {};
+  const toggle = useCallback((row: ChargeRow) => toggleAll?.(membersOf(row)), [toggleAll]);
+  const collectLate = useCallback(
+    (id: string) => runCollect((app) => collectFromClient(app, id, { overdueOf: serviceTypeId }, paidAs)),
+    [serviceTypeId, paidAs],
+  );
   // Stable, so that new figures in the header redraw no cell.
   const renderItem = useCallback(
     ({ item }: { item: Item }) => {
-      if (!('group' in item)) return <LateClientCard collectable {...item} />;
+      if (!('group' in item)) return <LateClientCard onCollect={collectLate} {...item} />;
       const { group, row } = item;
+      if (row && 'paidAt' in row)
+        return <PaymentCard {...row} context={group.context === 'dueLater' ? 'dated' : group.context} />;
       if (row) {
-        const selected = chosen && isOpen(row) ? chosen.has(row.id) : undefined;
-        const onPress = toggle && selected !== undefined ? toggle : open;
+        const selected = chosen && isOpen(row) ? membersOf(row).every(({ id }) => chosen.has(id)) : undefined;
+        const onPress = selected !== undefined ? toggle : open;
         return (
           <ChargeRowCard
             row={row}
@@ -84,7 +120,7 @@ export function ChargeGroups({ groups, clients, header, empty, loadMore, selecti
         </Spread>
       );
     },
-    [chosen, toggle, leavingIds, open, onCollect, t, money],
+    [chosen, toggle, leavingIds, open, onCollect, collectLate, t, money],
   );
 
   return (

@@ -13,12 +13,12 @@ import { useLocale, useToday } from '@/hooks/useLocale';
 import { useRoom } from '@/hooks/useRoom';
 import type { ChargeRow } from '@/lib/db/queries/chargeRows';
 import { isOpen } from '@/lib/rules/charges';
-import { type RowContext, rowText } from './rowText';
+import { type ChargeContext, rowText } from './rowText';
 import { SwipeToCollect } from './SwipeToCollect';
 
 interface ChargeRowCardProps {
   row: ChargeRow;
-  context: RowContext;
+  context: ChargeContext;
   /** Undefined unless the list is selecting. */
   selected: boolean | undefined;
   leaving: boolean;

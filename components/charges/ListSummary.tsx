@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { useLocale, useToday } from '@/hooks/useLocale';
 import { capitalised, joined } from '@/lib/i18n/phrases';
 import { addDays, addMonths, calendar, type Day } from '@/lib/rules/days';
+import { sumTallies } from '@/lib/rules/money';
 import type { ChargeListData } from '@/lib/services/reads/chargeList';
 
 interface ListSummaryProps {
@@ -47,10 +48,16 @@ export function ListSummary({ data, onStep }: ListSummaryProps) {
   const { t, money } = useLocale();
   const { month } = calendar(useToday());
   const { kind, day } = data.query;
+  const payments = sumTallies(data.groups.filter(({ status }) => status === 'collected')).count;
+  const charges = data.count - payments;
   return (
     <Block testID="list-summary">
       <Text variant="caption">
-        {joined(t('counts.charges', { count: data.count }), t('counts.clients', { count: data.clientCount }))}
+        {joined(
+          kind !== 'week' && t('counts.charges', { count: charges }),
+          (payments > 0 || kind === 'week') && t('counts.payments', { count: payments }),
+          t('counts.clients', { count: data.clientCount }),
+        )}
       </Text>
       <Amount testID="list-total" value={data.total} size={48} />
       {kind === 'pending' && <Text variant="small">{t('lists.looksAhead')}</Text>}

@@ -1,16 +1,20 @@
+import { runCollect } from '@/components/payments/announcing';
+import { askForDay } from '@/components/sheets/DaySheet';
 import { Button } from '@/components/ui/Button';
 import { Column, Columns } from '@/components/ui/Layout';
+import { runSkip, runWriteOff } from '@/flows/callingOff';
+import { offerUndo } from '@/flows/undoing';
 import { useLocale, useToday } from '@/hooks/useLocale';
 import { moveCharges } from '@/lib/services/adjusting';
-import { collect } from '@/lib/services/collecting';
-import { offerUndo, runCollect, runSkip } from './chargeActions';
-import { askForDay } from './DaySheet';
+import { collect, type PaidAs } from '@/lib/services/collecting';
 
 export function SelectionBar({
   chosen,
+  paidAs,
   onDone,
 }: {
   chosen: ReadonlyMap<string, number>;
+  paidAs: PaidAs | undefined;
   onDone: () => void;
 }) {
   const { t, money, date } = useLocale();
@@ -27,7 +31,7 @@ export function SelectionBar({
       initial: today,
       async save(app, day) {
         const done = await moveCharges(app, ids, day);
-        offerUndo(done, t('charges.moved', { count: done.after.length, date: date(day) }));
+        offerUndo(done, t('charges.moved', { count: done.count, date: date(day) }));
       },
     });
 
@@ -37,7 +41,7 @@ export function SelectionBar({
         <Button
           compact
           kind="second"
-          icon="skip-forward"
+
           label={t('lists.skip')}
           disabled={disabled}
           onPress={finish(() => runSkip(ids))}
@@ -45,10 +49,17 @@ export function SelectionBar({
         <Button
           compact
           kind="second"
-          icon="calendar"
+
           label={t('lists.move')}
           disabled={disabled}
           onPress={finish(move)}
+        />
+        <Button
+          compact
+          kind="second"
+          label={t('charges.writeOff')}
+          disabled={disabled}
+          onPress={finish(() => runWriteOff(ids))}
         />
       </Columns>
       <Button
@@ -60,7 +71,7 @@ export function SelectionBar({
             : t('lists.collectSelected', { count: ids.length, amount: money(total) })
         }
         disabled={disabled}
-        onPress={finish(() => runCollect((app) => collect(app, ids)))}
+        onPress={finish(() => runCollect((app) => collect(app, ids, paidAs)))}
       />
     </Column>
   );

@@ -1,13 +1,16 @@
+import type { RowContext } from '@/components/payments/PaymentCard';
 import type { Tone } from '@/constants/theme';
 import type { ChargeRow } from '@/lib/db/queries/chargeRows';
-import { statusText } from '@/lib/i18n/chargeText';
-import { type Locale } from '@/lib/i18n/locale';
+import { kindText, partPaidText, statusText } from '@/lib/i18n/chargeText';
+import type { Locale } from '@/lib/i18n/locale';
 import { capitalised, joined } from '@/lib/i18n/phrases';
+import { cadenceText } from '@/lib/i18n/termsText';
 import type { Group } from '@/lib/rules/chargeLists';
+import { isSpare } from '@/lib/rules/charges';
 import { calendar, type Day, dayOf, daysBetween } from '@/lib/rules/days';
 
-/** `byDay`: the group's caption gives the date. `ofClient`: the screen gives the client. */
-export type RowContext = 'byDay' | 'dated' | 'ofClient';
+/** `dueLater`: the group's caption gives the day of the visit. */
+export type ChargeContext = RowContext | 'dueLater';
 
 export const lateText = ({ t }: Locale, dueDate: Day, today: Day) =>
   t('charges.daysLate', { count: daysBetween(dueDate, today) });
@@ -16,46 +19,58 @@ function standing(
   row: ChargeRow,
   locale: Locale,
   today: Day,
-  context: RowContext,
+  context: ChargeContext,
 ): { text: string; tone: Tone } {
   const { t, nearDate } = locale;
-  const due = context !== 'ofClient' && nearDate(row.dueDate, today);
-  if (row.collectedAt) {
-    const paid =
-      context === 'byDay'
-        ? joined(t('status.collected'), t('charges.wasDue', { date: due || '' }))
-        : t('charges.paidOn', { date: nearDate(dayOf(new Date(row.collectedAt)), today) });
-    return { text: paid, tone: 'collected' };
-  }
+  const isApart = row.visitDate !== row.dueDate;
+  const due = nearDate(row.dueDate, today);
+  if (row.collectedAt)
+    return {
+      text: t('charges.paidOn', { date: nearDate(dayOf(new Date(row.collectedAt)), today) }),
+      tone: 'collected',
+    };
+  if (row.status === 'cancelled') return { text: statusText(locale, row), tone: 'muted' };
   if (row.status === 'overdue')
     return {
-      text: joined(due && locale.date(row.dueDate, 'short'), lateText(locale, row.dueDate, today)),
+      text: joined(
+        context !== 'ofClient' && locale.date(row.dueDate, 'short'),
+        lateText(locale, row.dueDate, today),
+      ),
       tone: 'overdue',
     };
   if (context === 'ofClient')
-    return { text: statusText(locale, row), tone: row.status === 'pending' ? 'pending' : 'muted' };
+    return { text: isApart ? t('charges.dueOn', { date: due }) : t('status.pending'), tone: 'pending' };
   return {
-    text: joined(context === 'dated' && due, row.clientIsLate === 1 && t('charges.alsoLate')),
+    text: joined(
+      context === 'dated' && due,
+      context === 'dueLater' && t('charges.dueOn', { date: due }),
+      row.clientIsLate === 1 && t('charges.alsoLate'),
+    ),
     tone: row.clientIsLate ? 'overdue' : 'muted',
   };
 }
 
-export function rowText(row: ChargeRow, locale: Locale, today: Day, context: RowContext) {
-  const kind = locale.t(
-    row.scheduledFrequency
-      ? `frequency.${row.scheduledFrequency}`
-      : row.kind === 'part'
-        ? 'charges.part'
-        : 'charges.oneOff',
-  );
-  const ofClient = context === 'ofClient';
-  return {
-    title: ofClient ? capitalised(locale.date(row.dueDate, 'full')) : row.clientName,
-    detail: ofClient
-      ? joined(row.kind !== 'scheduled' && kind, row.note.split('\n')[0])
-      : joined(row.serviceName, kind),
-    standing: standing(row, locale, today, context),
-  };
+export function rowText(row: ChargeRow, locale: Locale, today: Day, context: ChargeContext) {
+  const { t } = locale;
+  const { total, whole, count, cadence, serviceName } = row;
+  const partPaid = total < whole && partPaidText(locale, row.collectedAt ? total : whole - total, whole);
+  const kind = row.kind === 'oneOff' && kindText(locale, row);
+  const day = capitalised(locale.date(row.visitDate, 'full'));
+  const text =
+    context !== 'ofClient'
+      ? {
+          title: row.clientName,
+          detail: joined(
+            serviceName,
+            count > 1 ? t('counts.visits', { count }) : kind || (cadence && cadenceText(locale, cadence)),
+            partPaid,
+          ),
+        }
+      : {
+          title: isSpare(row) ? kindText(locale, row) : day,
+          detail: joined(serviceName, kind, partPaid, row.note.split('\n')[0]),
+        };
+  return { ...text, standing: standing(row, locale, today, context) };
 }
 
 export function groupTitle({ title, from, to }: Group, { t, date }: Locale, today: Day): string {

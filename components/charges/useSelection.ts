@@ -27,7 +27,6 @@ export function useSelection(scope: unknown) {
     chosen: state && state.scope === scope ? state.chosen : null,
     start: () => setState({ scope, chosen: new Map() }),
     stop: () => setState(null),
-    toggle: useCallback((charge: Selectable) => toggleAll([charge]), [toggleAll]),
     toggleAll,
   };
 }

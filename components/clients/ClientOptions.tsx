@@ -1,100 +1,112 @@
-import { announceCollected, offerUndo } from '@/components/charges/chargeActions';
-import { askForEntry } from '@/components/charges/EntrySheet';
-import { PriceLines } from '@/components/charges/PriceLines';
+import { useState } from 'react';
+import { askForOneOff } from '@/components/charges/ChargeSheets';
+import { askToRecord } from '@/components/payments/recording';
+import { useOpenReceipt } from '@/components/receipts/BusinessDetails';
+import { SheetBody } from '@/components/sheets/SheetBody';
 import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Layout';
-import { LinkRow, RowGroup } from '@/components/ui/Rows';
+import { SwitchRow } from '@/components/ui/Rows';
+import { Tile, Tiles } from '@/components/ui/Tiles';
 import { withNumber } from '@/flows/dialling';
 import { useNavigator, usePremiumGate } from '@/hooks/navigation';
 import { useLocale } from '@/hooks/useLocale';
 import { call, writeEmail } from '@/lib/device/contact';
-import { ask } from '@/lib/feedback/sheets';
-import { MAX_PAYMENT, priceOf } from '@/lib/rules/money';
-import { addOneOff } from '@/lib/services/adjusting';
+import { type Close, showSheet } from '@/lib/feedback/sheets';
 import { makeHistoryCsv } from '@/lib/services/documents';
-import { recordPayment } from '@/lib/services/payments';
 import type { ClientDetail } from '@/lib/services/reads/clients';
 import { attempt } from '@/stores/attempt';
 import { useSession } from '@/stores/session';
-import { PaymentPreview } from './PaymentPreview';
 import { showReminder } from './ReminderSheet';
 
-export function ClientOptions({ client, tax, owed }: ClientDetail) {
+interface HistoryChoice {
+  format: 'pdf' | 'csv';
+  withNotes: boolean;
+}
+
+/** Notes are off each time, because the document may go to the client. */
+function HistorySheet({ close }: { close: Close<HistoryChoice> }) {
+  const { t } = useLocale();
+  const [withNotes, setWithNotes] = useState(false);
+  return (
+    <SheetBody title={t('clients.exportHistory')} onCancel={close}>
+      <SwitchRow
+        testID="history-notes"
+        label={t('documents.withNotes')}
+        value={withNotes}
+        onChange={setWithNotes}
+      />
+      <Button
+        testID="confirm"
+        label={t('documents.asPdf')}
+        onPress={() => close({ format: 'pdf', withNotes })}
+      />
+      <Button
+        kind="second"
+        label={t('documents.asCsv')}
+        onPress={() => close({ format: 'csv', withNotes })}
+      />
+    </SheetBody>
+  );
+}
+
+export function ClientOptions(detail: ClientDetail) {
   const { t, money } = useLocale();
   const navigator = useNavigator();
   const gate = usePremiumGate();
+  const openReceipt = useOpenReceipt();
   const premium = useSession((session) => session.premium);
-  const { id, name, phone, email } = client;
+  const { client, tallies } = detail;
+  const { id, phone, email } = client;
 
-  const record = () =>
-    askForEntry({
-      title: t('payments.record'),
-      message: t('payments.recordHint', { amount: money(owed.total) }),
-      kind: 'payment',
-      maxAmount: MAX_PAYMENT,
-      withNote: true,
-      preview: (entry) => <PaymentPreview clientId={id} {...entry} />,
-      save: async (app, entry) => announceCollected(await recordPayment(app, id, entry), name),
-    });
-  const addCharge = () =>
-    askForEntry({
-      title: t('charges.add'),
-      kind: 'charge',
-      withNote: true,
-      preview: ({ amount }) => <PriceLines price={priceOf(amount, tax)} />,
-      save: async (app, entry) => offerUndo(await addOneOff(app, id, entry), t('charges.added')),
-    });
+  const message = t('payments.recordHint', { amount: money(tallies.owed.total + tallies.made.total) });
+  const record = () => askToRecord({ title: t('payments.record'), message, client, openReceipt });
+
   async function exportHistory() {
-    const format = await ask({
-      title: t('clients.exportHistory'),
-      answers: [
-        { value: 'pdf', label: t('documents.asPdf') },
-        { value: 'csv', label: t('documents.asCsv') },
-      ],
-    });
-    if (format === 'pdf') navigator.navigate('Document', { kind: 'history', id });
-    if (format === 'csv')
-      await attempt(async (app) => app.files.share(await makeHistoryCsv(app, id)), 'file');
+    const choice = await showSheet<HistoryChoice>((close) => <HistorySheet close={close} />);
+    if (choice?.format === 'pdf')
+      navigator.navigate('History', { clientId: id, withNotes: choice.withNotes });
+    if (choice?.format === 'csv')
+      await attempt(async (app) => app.files.share(await makeHistoryCsv(app, id, choice)), 'file');
   }
 
   return (
     <>
       <Columns>
         <Button testID="payment-record" compact kind="second" label={t('payments.record')} onPress={record} />
-        <Button compact kind="second" label={t('charges.add')} onPress={addCharge} />
+        <Button compact kind="second" label={t('charges.add')} onPress={() => askForOneOff(detail)} />
       </Columns>
-      <RowGroup>
+      <Tiles>
         {phone !== '' && (
-          <LinkRow
+          <Tile
             icon="phone"
-            title={phone}
-            detail={t('clients.call')}
+            label={t('clients.call')}
+            spokenLabel={`${t('clients.call')} ${phone}`}
             onPress={() => attempt(() => withNumber(phone, call), 'link')}
           />
         )}
-        {email !== '' && (
-          <LinkRow
-            icon="mail"
-            title={email}
-            detail={t('clients.write')}
-            onPress={() => attempt(() => writeEmail(email), 'link')}
-          />
-        )}
-        {owed.count > 0 && (
-          <LinkRow
+        {tallies.owed.count > 0 && (
+          <Tile
             icon="message-circle"
-            title={t('remind.title')}
+            label={t('remind.short')}
+            spokenLabel={t('remind.title')}
             onPress={() => showReminder(client, null)}
           />
         )}
-        <LinkRow
-          icon="file-text"
-          title={t('clients.exportHistory')}
-          detail={premium ? undefined : t('paywall.title')}
-          endIcon={premium ? 'chevron-right' : 'lock'}
+        {email !== '' && (
+          <Tile
+            icon="mail"
+            label={t('form.email')}
+            spokenLabel={`${t('clients.write')} ${email}`}
+            onPress={() => attempt(() => writeEmail(email), 'link')}
+          />
+        )}
+        <Tile
+          icon={premium ? 'file-text' : 'lock'}
+          label={t('documents.history')}
+          spokenLabel={t('clients.exportHistory')}
           onPress={() => gate(exportHistory)}
         />
-      </RowGroup>
+      </Tiles>
     </>
   );
 }

@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { runCollect } from '@/components/charges/chargeActions';
 import { lateText } from '@/components/charges/rowText';
 import { Amount } from '@/components/ui/Amount';
 import { Button } from '@/components/ui/Button';
@@ -11,7 +10,6 @@ import { useNavigator } from '@/hooks/navigation';
 import { useLocale, useToday } from '@/hooks/useLocale';
 import type { LateClient } from '@/lib/db/queries/clientRows';
 import { joined } from '@/lib/i18n/phrases';
-import { collectFromClient } from '@/lib/services/collecting';
 
 export const LateClientCard = memo(function LateClientCard({
   id,
@@ -19,8 +17,8 @@ export const LateClientCard = memo(function LateClientCard({
   count,
   total,
   since,
-  collectable,
-}: LateClient & { collectable?: boolean }) {
+  onCollect,
+}: LateClient & { onCollect?: (id: string) => unknown }) {
   const locale = useLocale();
   const { t } = locale;
   const navigator = useNavigator();
@@ -33,7 +31,7 @@ export const LateClientCard = memo(function LateClientCard({
         badge={<Amount value={total} size={22} share={0.45} tone="overdue" />}
         onPress={() => navigator.navigate('Client', { id })}
       />
-      {collectable && (
+      {onCollect && (
         <View style={layout.spaced}>
           <Button
             compact
@@ -41,7 +39,7 @@ export const LateClientCard = memo(function LateClientCard({
             icon="check"
             label={t('clients.collectAll')}
             spokenLabel={`${t('clients.collectAll')}: ${name}`}
-            onPress={() => runCollect((app) => collectFromClient(app, id, 'overdue'), name)}
+            onPress={() => onCollect(id)}
           />
         </View>
       )}

@@ -10,7 +10,7 @@ import { shareText, writeSms } from '@/lib/device/contact';
 import { showSheet } from '@/lib/feedback/sheets';
 import { reminderMessage } from '@/lib/i18n/chargeText';
 import type { Client } from '@/lib/rules/entities';
-import { readChargesToRemind } from '@/lib/services/reads/clients';
+import { readChargesToRemind } from '@/lib/services/reads/charges';
 import { attempt } from '@/stores/attempt';
 import { useSession } from '@/stores/session';
 

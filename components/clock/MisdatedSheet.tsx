@@ -7,6 +7,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { showSheet } from '@/lib/feedback/sheets';
 import { joined } from '@/lib/i18n/phrases';
 import { dayOf } from '@/lib/rules/days';
+import { groupedBy } from '@/lib/rules/lists';
 import { totalOf } from '@/lib/rules/money';
 import type { App } from '@/lib/services/app';
 import { dateThemToday, keepTheirDates, type Misdated, readMisdated } from '@/lib/services/misdated';
@@ -36,19 +37,19 @@ function Lines({ caption, aside, lines }: { caption: string; aside?: string; lin
 
 function MisdatedSheet({ payments, terms, close }: Misdated & { close: () => void }) {
   const { t, date, money } = useLocale();
-  const dayText = (instant: string | null) => instant && date(dayOf(new Date(instant)));
+  const dayText = (instant: string) => date(dayOf(new Date(instant)));
   const answer = (save: (app: App) => Promise<void>) => async () => (await attempt(save)) && close();
-  const termsLines = terms.map(({ client, plan: { change } }) =>
+  const termsLines = terms.map(({ clientName, setOn, lines }) =>
     joined(
-      client.name,
-      dayText(client.updatedAt),
-      ...(['added', 'updated', 'removed'] as const).map(
-        (kind) =>
-          change[kind].length > 0 &&
-          t(`clock.${kind}`, { count: change[kind].length, amount: money(totalOf(change[kind])) }),
+      clientName,
+      setOn && date(setOn),
+      ...[...groupedBy(lines, ({ kind }) => kind)].map(
+        ([kind, same]) =>
+          kind !== 'stays' && t(`clock.${kind}`, { count: same.length, amount: money(totalOf(same)) }),
       ),
     ),
   );
+
   return (
     <SheetBody
       title={t('clock.misdatedTitle')}
@@ -58,9 +59,9 @@ function MisdatedSheet({ payments, terms, close }: Misdated & { close: () => voi
     >
       <Lines
         caption={t('data.payments')}
-        aside={money(totalOf(payments))}
-        lines={payments.map(({ clientName, total, collectedAt }) =>
-          joined(clientName, dayText(collectedAt), money(total)),
+        aside={money(payments.reduce((sum, { amount }) => sum + amount, 0))}
+        lines={payments.map(({ clientName, amount, paidAt }) =>
+          joined(clientName, dayText(paidAt), money(amount)),
         )}
       />
       <Lines caption={t('clock.terms')} lines={termsLines} />

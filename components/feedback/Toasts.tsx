@@ -10,37 +10,55 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SIZE, SPACE } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 import { useLocale } from '@/hooks/useLocale';
-import { type NoticeProps, useFooterHeight } from '@/lib/feedback/notices';
+import { useRoom } from '@/hooks/useRoom';
+import { type NoticeAction, type NoticeProps, useFooterHeight } from '@/lib/feedback/notices';
 import { useOpenSheets } from '@/lib/feedback/sheets';
 import { shieldTap } from '@/lib/feedback/tapShield';
 
-function Notice({ type, text1 = '', props: { onUndo }, hide }: ToastConfigParams<NoticeProps>) {
+function Notice({ type, text1 = '', props: { onUndo, action }, hide }: ToastConfigParams<NoticeProps>) {
   const { t } = useLocale();
   const colors = useColors();
+  const { cramped } = useRoom();
   const failed = type === 'error';
   useEffect(() => AccessibilityInfo.announceForAccessibility(text1), [text1, onUndo]);
   const edge = {
     borderLeftColor: failed ? colors.destroy : colors.go,
     boxShadow: `0 4px 14px ${colors.shadow}`,
   };
+  const button = ({ label, onPress }: NoticeAction, testID: string) => (
+    <Touchable
+      testID={testID}
+      style={[layout.center, styles.button]}
+      onPress={(event) => {
+        shieldTap(event);
+        hide();
+        onPress();
+      }}
+    >
+      <Text variant="strong" numberOfLines={2}>
+        {label}
+      </Text>
+    </Touchable>
+  );
   return (
-    <View style={styles.frame}>
-      <View testID="toast" role="alert" style={[useCardStyle(), layout.row, styles.notice, edge]}>
+    <View
+      testID="toast"
+      role="alert"
+      style={[useCardStyle(), layout.row, styles.notice, cramped && styles.stacked, edge]}
+    >
+      {onUndo ? (
+        button({ label: t('common.undo'), onPress: onUndo }, 'toast-undo')
+      ) : (
         <Icon name={failed ? 'alert-circle' : 'check-circle'} tone={failed ? 'overdue' : 'collected'} />
-        <Text style={[layout.fill, styles.text]}>{text1}</Text>
-        {onUndo && (
-          <Touchable
-            style={layout.center}
-            onPress={(event) => {
-              shieldTap(event);
-              hide();
-              onUndo();
-            }}
-          >
-            <Text variant="strong">{t('common.undo')}</Text>
-          </Touchable>
-        )}
-      </View>
+      )}
+      <Text
+        variant={onUndo ? 'small' : 'body'}
+        tone="ink"
+        style={[layout.fill, styles.text, cramped && action && styles.ownLine]}
+      >
+        {text1}
+      </Text>
+      {action && button(action, 'toast-action')}
     </View>
   );
 }
@@ -55,14 +73,33 @@ export function Toasts() {
   const overSheet = useOpenSheets(({ sheets }) => sheets.length > 0);
   return (
     <View style={[styles.area, { bottom: bottom + (overSheet ? 0 : Math.max(footer, SIZE.tabBar)) }]}>
-      <Toast config={KINDS} position="bottom" bottomOffset={6} swipeable={false} />
+      <View style={styles.clearOfTicks}>
+        <Toast config={KINDS} position="bottom" bottomOffset={10} swipeable={false} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  area: { position: 'absolute', top: 0, left: 0, right: 0, overflow: 'hidden', pointerEvents: 'box-none' },
-  frame: { width: '100%', maxWidth: SIZE.page, paddingHorizontal: SPACE.margin, paddingBottom: 4 },
-  notice: { minHeight: 52, gap: SPACE.gap, paddingHorizontal: 14, borderLeftWidth: 4 },
-  text: { paddingVertical: 10 },
+  area: {
+    position: 'absolute',
+    top: 0,
+    width: '100%',
+    maxWidth: SIZE.page,
+    alignSelf: 'center',
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
+  // No part of a toast stands over the column of ticks, so the next tap there is always a collection.
+  clearOfTicks: {
+    flex: 1,
+    marginLeft: SPACE.margin,
+    marginRight: SPACE.margin + SIZE.touch + 2 * SPACE.gap,
+    pointerEvents: 'box-none',
+  },
+  notice: { width: '100%', minHeight: 52, columnGap: 8, paddingHorizontal: 12, borderLeftWidth: 4 },
+  stacked: { flexWrap: 'wrap' },
+  text: { paddingVertical: 8 },
+  ownLine: { minWidth: '55%' },
+  button: { maxWidth: 120 },
 });

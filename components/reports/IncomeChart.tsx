@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { Line } from '@/components/charges/PriceLines';
+import { Line } from '@/components/ui/PriceLines';
 import { Card } from '@/components/ui/Card';
 import { useColors } from '@/hooks/useColors';
 import { useLocale } from '@/hooks/useLocale';
@@ -23,7 +23,7 @@ export function IncomeChart({ months }: { months: readonly { from: Day; total: n
             <Rect y={2} width="100%" height={BAR_HEIGHT} rx={4} fill={colors.well} />
             <Rect
               y={2}
-              width={`${(100 * total) / best}%`}
+              width={`${(100 * Math.max(0, total)) / best}%`}
               height={BAR_HEIGHT}
               rx={4}
               fill={index === months.length - 1 ? colors.go : colors.ink}

@@ -1,14 +1,18 @@
 import { useState } from 'react';
 import { SheetBody } from '@/components/sheets/SheetBody';
+import { saveAfterReview } from '@/components/terms/ChangesSheet';
+import { FrequencyChips } from '@/components/terms/RhythmFields';
+import { askForRhythm } from '@/components/terms/RhythmSheet';
 import { useShortForm } from '@/hooks/useShortForm';
 import { Button } from '@/components/ui/Button';
-import { Chips } from '@/components/ui/Chips';
-import { Field, Labelled } from '@/components/ui/Field';
+import { Field, FieldButton } from '@/components/ui/Field';
 import { useLocale } from '@/hooks/useLocale';
 import { notices } from '@/lib/feedback/notices';
 import { ask, type Close, confirm, showSheet } from '@/lib/feedback/sheets';
-import { FREQUENCIES, type ServiceType } from '@/lib/rules/entities';
+import { rhythmText } from '@/lib/i18n/termsText';
+import type { ServiceType } from '@/lib/rules/entities';
 import { readName } from '@/lib/rules/inputs';
+import { frequencyOf, RHYTHMS } from '@/lib/rules/scheduling/rhythm';
 import { TEXT_LIMITS } from '@/lib/rules/text';
 import { readAmount } from '@/lib/rules/typedNumbers';
 import type { App } from '@/lib/services/app';
@@ -17,12 +21,13 @@ import {
   reviewServiceType,
   saveServiceType,
   type ServiceTypeInput,
+  usualAmountEdit,
 } from '@/lib/services/serviceTypes';
 
 interface EditRequest {
   saved?: ServiceType;
   name?: string;
-  /** Offered when the name exists. Without it, as in a picker, that type is simply the result. */
+  /** Offered when the name exists. Without it, as in a picker, the offer is to use that type. */
   onOpenExisting?: (type: ServiceType) => void;
 }
 
@@ -32,15 +37,16 @@ function ServiceTypeSheet({
   onOpenExisting,
   close,
 }: EditRequest & { close: Close<ServiceType> }) {
-  const { t, decimals, typedAmount, money, currency } = useLocale();
+  const locale = useLocale();
+  const { t, decimals, typedAmount, money, currency } = locale;
   const [name, setName] = useState(saved?.name ?? typedName);
   const [amount, setAmount] = useState(saved?.usualAmount ? typedAmount(saved.usualAmount) : '');
-  const [frequency, setFrequency] = useState(saved?.usualFrequency ?? null);
+  const [rhythm, setRhythm] = useState(saved?.usualRhythm ?? null);
   const [existing, setExisting] = useState<ServiceType | null>(null);
   const { values, errors, submit } = useShortForm<ServiceTypeInput>({
     name: () => readName(name, TEXT_LIMITS.label),
     usualAmount: () => (amount.trim() === '' ? null : readAmount(amount, decimals)),
-    usualFrequency: () => frequency,
+    usualRhythm: () => rhythm,
   });
 
   async function merge(app: App, from: ServiceType, into: ServiceType) {
@@ -62,7 +68,9 @@ function ServiceTypeSheet({
     const id = saved?.id ?? null;
     const { namesake, onOldAmount } = await reviewServiceType(app, id, input);
     if (namesake && saved) return merge(app, saved, namesake);
-    if (namesake) return onOpenExisting ? setExisting(namesake) : close(namesake);
+    // In a picker, a name alone loses nothing by being the type that exists.
+    const isOnlyName = input.usualAmount === null && input.usualRhythm === null;
+    if (namesake) return onOpenExisting || !isOnlyName ? setExisting(namesake) : close(namesake);
     const answer =
       onOldAmount.length === 0
         ? 'keep'
@@ -78,7 +86,14 @@ function ServiceTypeSheet({
               { value: 'keep', label: t('services.onlyNewClients') },
             ],
           });
-    if (answer) close(await saveServiceType(app, id, input, { applyAmount: answer === 'apply' }));
+    if (answer === 'keep') close(await saveServiceType(app, id, input));
+    if (answer === 'apply' && saved && (await saveAfterReview(app, usualAmountEdit(saved.id, input))))
+      close(saved);
+  }
+
+  async function openMore() {
+    const timing = await askForRhythm({ initial: { rhythm: rhythm ?? RHYTHMS.weekly, due: 0 } });
+    if (timing) setRhythm(timing.rhythm);
   }
 
   return (
@@ -97,9 +112,9 @@ function ServiceTypeSheet({
         <Button
           compact
           kind="second"
-          label={t('services.open', { name: existing.name })}
+          label={t(onOpenExisting ? 'services.open' : 'services.useExisting', { name: existing.name })}
           onPress={() => {
-            close();
+            close(existing);
             onOpenExisting?.(existing);
           }}
         />
@@ -112,17 +127,21 @@ function ServiceTypeSheet({
         onChangeText={setAmount}
         error={errors.usualAmount}
       />
-      <Labelled label={t('services.usualFrequency')}>
-        <Chips
-          label={t('services.usualFrequency')}
-          options={[
-            { value: null, label: t('services.noFrequency') },
-            ...FREQUENCIES.map((value) => ({ value, label: t(`frequency.${value}`) })),
-          ]}
-          value={frequency}
-          onChange={setFrequency}
+      <FrequencyChips
+        label={t('services.usualFrequency')}
+        rhythm={rhythm}
+        onFrequency={(frequency) => setRhythm(RHYTHMS[frequency])}
+        onNone={() => setRhythm(null)}
+        onMore={openMore}
+      />
+      {rhythm && (!frequencyOf(rhythm) || rhythm.days.length > 0) && (
+        <FieldButton
+          label={t('rhythm.title')}
+          text={rhythmText(locale, rhythm)}
+          icon="edit-2"
+          onPress={openMore}
         />
-      </Labelled>
+      )}
       <Button testID="service-save" label={t('common.save')} onPress={submit(save)} />
     </SheetBody>
   );

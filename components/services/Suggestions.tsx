@@ -38,7 +38,7 @@ export function Suggestions({ existing }: { existing: readonly ServiceType[] }) 
             onPress={(tap) => {
               shieldTap(tap);
               void attempt((app) =>
-                saveServiceType(app, null, { name, usualAmount: null, usualFrequency: null }),
+                saveServiceType(app, null, { name, usualAmount: null, usualRhythm: null }),
               );
             }}
           />

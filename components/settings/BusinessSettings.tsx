@@ -11,9 +11,7 @@ import { useRead } from '@/hooks/useRead';
 import { pickLogo } from '@/lib/device/logoPicker';
 import { confirm } from '@/lib/feedback/sheets';
 import type { Profile } from '@/lib/rules/entities';
-import { readLine } from '@/lib/rules/inputs';
-import { TEXT_LIMITS } from '@/lib/rules/text';
-import { changeCurrency, readLogo, saveLogo, updateProfile } from '@/lib/services/profile';
+import { BUSINESS_RULES, changeCurrency, readLogo, saveLogo, updateProfile } from '@/lib/services/profile';
 import { listTaxRates } from '@/lib/services/taxRates';
 import { attempt } from '@/stores/attempt';
 import { currencyChoice } from './choices';
@@ -51,7 +49,7 @@ export function BusinessSettings({ profile }: { profile: Profile }) {
       <AutosavedField
         label={t('settings.businessName')}
         stored={profile.name}
-        rule={(typed) => readLine(typed, TEXT_LIMITS.name)}
+        rule={BUSINESS_RULES.name}
         save={(app, name) => updateProfile(app, { name })}
       />
       <RowGroup>
@@ -80,6 +78,19 @@ export function BusinessSettings({ profile }: { profile: Profile }) {
             onPress={() => attempt((app) => saveLogo(app, null))}
           />
         )}
+        <LinkRow
+          testID="settings-business"
+          icon="briefcase"
+          title={t('business.title')}
+          detail={t('settings.logoHint')}
+          onPress={() => navigator.navigate('Business')}
+        />
+        <LinkRow
+          testID="settings-receipts"
+          icon="file-text"
+          title={t('receipts.title')}
+          onPress={() => navigator.navigate('Receipts')}
+        />
         <LinkRow
           icon="dollar-sign"
           title={t('settings.currency')}

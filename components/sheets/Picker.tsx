@@ -17,6 +17,7 @@ interface Choice<Value> {
   /** Short labels side by side, for days and hours. */
   grid?: boolean;
   searchable?: boolean;
+  searchLabel?: string;
   /** Stands above the options, given what was searched for and a way to choose. */
   extra?: (search: string, choose: (value: Value) => void) => ReactNode;
 }
@@ -29,6 +30,7 @@ function PickerSheet<Value>({
   value,
   grid,
   searchable,
+  searchLabel,
   extra,
   close,
 }: Choice<Value> & { close: Close<{ value: Value }> }) {
@@ -40,7 +42,7 @@ function PickerSheet<Value>({
   return (
     <SheetBody title={title} onCancel={close}>
       {(searchable ?? (!grid && options.length > MOST_WITHOUT_SEARCH)) && (
-        <SearchField label={t('common.search')} value={search} onChangeText={setSearch} />
+        <SearchField label={searchLabel ?? t('common.search')} value={search} onChangeText={setSearch} />
       )}
       {extra?.(search, choose)}
       {shown.length === 0 && <Text variant="small">{t('common.noMatch')}</Text>}
@@ -80,11 +82,13 @@ interface SelectProps<Value> extends Choice<Value> {
   onChange: (value: Value) => void;
   /** With no caption above it. */
   bare?: boolean;
+  error?: string;
   testID?: string;
 }
 
-export function Select<Value>({ onChange, bare, testID, ...choice }: SelectProps<Value>) {
-  const text = choice.options.find((option) => option.value === choice.value)?.label ?? '';
+export function Select<Value>({ onChange, bare, error, testID, ...choice }: SelectProps<Value>) {
+  const { t } = useLocale();
+  const text = choice.options.find((option) => option.value === choice.value)?.label ?? t('common.choose');
   const button = (
     <FieldButton
       testID={testID}
@@ -94,5 +98,11 @@ export function Select<Value>({ onChange, bare, testID, ...choice }: SelectProps
       onPress={() => pick(choice, onChange)}
     />
   );
-  return bare ? button : <Labelled label={choice.title}>{button}</Labelled>;
+  return bare ? (
+    button
+  ) : (
+    <Labelled label={choice.title} error={error}>
+      {button}
+    </Labelled>
+  );
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { ReplaceSheet } from '@/components/sheets/ReplaceSheet';
 import { SheetBody } from '@/components/sheets/SheetBody';
+import { saveAfterReview } from '@/components/terms/ChangesSheet';
 import { useShortForm } from '@/hooks/useShortForm';
 import { Button } from '@/components/ui/Button';
 import { useLocale } from '@/hooks/useLocale';
@@ -8,7 +9,13 @@ import { ask, type Close, confirm, showSheet } from '@/lib/feedback/sheets';
 import type { TaxRate } from '@/lib/rules/entities';
 import { sameTax, type Tax } from '@/lib/rules/money';
 import type { App } from '@/lib/services/app';
-import { countTaxRateUsers, deleteTaxRate, listTaxRates, saveTaxRate } from '@/lib/services/taxRates';
+import {
+  countTaxRateUsers,
+  deleteTaxRateEdit,
+  listTaxRates,
+  saveTaxRate,
+  taxRateEdit,
+} from '@/lib/services/taxRates';
 import { attempt } from '@/stores/attempt';
 import { useSession } from '@/stores/session';
 import { TaxFields, taxRules, typedTax } from './TaxFields';
@@ -25,7 +32,7 @@ async function removeRate(app: App, rate: TaxRate): Promise<boolean | undefined>
       label: t('common.delete'),
       destructive: true,
     });
-    if (sure) await deleteTaxRate(app, rate.id, null);
+    if (sure) await saveAfterReview(app, deleteTaxRateEdit(rate.id, null));
     return sure;
   }
   const others = (await listTaxRates(app)).filter(({ id }) => id !== rate.id);
@@ -35,7 +42,7 @@ async function removeRate(app: App, rate: TaxRate): Promise<boolean | undefined>
       message={count > 0 ? t('taxes.inUse', { count }) : t('taxes.isDefault')}
       label={t('taxes.replaceWith')}
       options={taxOptions(locale, others)}
-      remove={(current, replacementId) => deleteTaxRate(current, rate.id, replacementId)}
+      remove={(current, replacementId) => saveAfterReview(current, deleteTaxRateEdit(rate.id, replacementId))}
       close={close}
     />
   ));
@@ -60,8 +67,9 @@ function TaxRateSheet({ saved, close }: { saved?: TaxRate; close: Close<TaxRate>
               { value: 'keep', label: t('taxes.onlyNewCharges') },
             ],
           });
-    if (answer)
-      close(await saveTaxRate(app, saved?.id ?? null, tax, { applyToUpcoming: answer === 'apply' }));
+    if (answer === 'keep') close(await saveTaxRate(app, saved?.id ?? null, tax));
+    if (answer === 'apply' && saved && (await saveAfterReview(app, taxRateEdit(saved.id, tax))))
+      close({ ...saved, ...tax });
   }
 
   return (

@@ -45,5 +45,7 @@ export const layout = StyleSheet.create({
   across: { flexDirection: 'row' },
   center: { alignItems: 'center', justifyContent: 'center' },
   centerText: { textAlign: 'center' },
+  /** For a row inside a block, which has padding of its own. */
+  flush: { paddingVertical: 0, marginVertical: -8 },
   spaced: { marginBottom: SPACE.gap },
 });

@@ -1,43 +1,17 @@
 import * as z from 'zod/mini';
 import { CURRENCIES } from '@/lib/rules/currencies';
-import {
-  type Book,
-  chargeSchema,
-  clientSchema,
-  fields,
-  MAX_RECEIPT_NUMBER,
-  profileSchema,
-  serviceTypeSchema,
-  type TaxRate,
-} from '@/lib/rules/entities';
+import { type Book, MAX_RECEIPT_NUMBER } from '@/lib/rules/entities';
+import { id, instant, whole } from '@/lib/rules/fields';
+import { profileSchema } from '@/lib/rules/schemas';
 
 export const BACKUP_FORMAT = 'client-payment-manager';
-export const BACKUP_VERSION = 1;
+export const BACKUP_VERSION = 2;
+
+/** The lists that grow with every visit, in the order in which they are written and checked. */
+export const LONG_LISTS = ['payments', 'receipts', 'charges'] as const;
+export type LongList = (typeof LONG_LISTS)[number];
 
 export const fileProfile = z.extend(profileSchema, { currency: z.enum(CURRENCIES) });
-
-// What a backup may leave out: everything that the app stores beyond the basic fields of each entity.
-
-export const fileServiceType = z.partial(serviceTypeSchema, { usualAmount: true, usualFrequency: true });
-
-export const fileClient = z.partial(clientSchema, {
-  workDays: true,
-  billFrom: true,
-  anchorWeek: true,
-  filledThrough: true,
-});
-
-export const fileCharge = z.partial(chargeSchema, {
-  kind: true,
-  scheduledFor: true,
-  scheduledFrequency: true,
-  cancelReason: true,
-  fixed: true,
-  splitFromId: true,
-  taxPercent: true,
-  taxInclusive: true,
-  receipt: true,
-});
 
 const PNG_START = 'data:image/png;base64,iVBORw0KGg';
 const LONGEST_LOGO = 4_000_000;
@@ -50,24 +24,15 @@ function isWholePng(uri: string): boolean {
   return isBase64 && atob(base64.slice(-20)).includes('IEND');
 }
 
+const png = z.string().check(z.refine(isWholePng));
+
+export const fileLogo = z.object({ id, dataUri: png });
+
 export const fileHead = z.object({
-  exportedAt: fields.instant,
-  logo: z.nullish(z.string().check(z.refine(isWholePng))),
-  nextReceiptNumber: z.optional(fields.whole(1, MAX_RECEIPT_NUMBER + 1)),
+  exportedAt: instant,
+  logo: z.nullish(png),
+  nextReceiptNumber: z.optional(whole(1, MAX_RECEIPT_NUMBER + 1)),
 });
-
-export type FileClient = z.infer<typeof fileClient>;
-export type FileCharge = z.infer<typeof fileCharge>;
-
-type FileHead = z.infer<typeof fileHead>;
-
-export interface BackupFile extends FileHead {
-  businessProfile: z.infer<typeof fileProfile>;
-  serviceTypes: z.infer<typeof fileServiceType>[];
-  taxRates: TaxRate[];
-  clients: FileClient[];
-  charges: FileCharge[];
-}
 
 export interface Backup {
   exportedAt: string;

@@ -3,9 +3,11 @@ import * as z from 'zod/mini';
 import { type OnProgress, pacer, type Pause } from '@/lib/pace';
 import type { Flaw } from '@/lib/rules/flaws';
 import { Refusal } from '@/lib/rules/refusal';
-import { completeBook } from './defaults';
+import { checkerFor, type Checking } from './checking';
 import { type Backup, BACKUP_FORMAT, BACKUP_VERSION, type Source } from './format';
-import { type Checking, checkRecords } from './records';
+import { reconciled } from './reconciling';
+import { checkRecords } from './records';
+import { readVersion1 } from './version1/reader';
 
 const MAX_MEGABYTES = 500;
 
@@ -54,16 +56,21 @@ async function parse(text: AsyncIterable<string>, pause: Pause) {
   const { data } = label.safeParse(json);
   if (!data) throw new Refusal('backupForeign');
   if (typeof data.version === 'number' && data.version > BACKUP_VERSION) throw new Refusal('backupNewer');
-  if (data.version !== BACKUP_VERSION) throw new Refusal('backupIncomplete');
+  if (data.version !== BACKUP_VERSION && data.version !== 1) throw new Refusal('backupIncomplete');
   return data;
 }
 
 async function read(text: AsyncIterable<string>, checking: Checking): Promise<Backup> {
   const json = await parse(text, checking.pause);
-  const { readCharges, rest } = await checkRecords(json, checking);
-  const charges = await readCharges(json.charges);
-  const file = { ...rest(), charges };
-  return { exportedAt: file.exportedAt, book: await completeBook(file, checking) };
+  const checker = checkerFor(checking);
+  if (json.version === 1) return readVersion1(json, checker);
+  const { exportedAt, short, readers } = await checkRecords(json, checker);
+  const long = {
+    payments: await readers.payments(json.payments),
+    receipts: await readers.receipts(json.receipts),
+    charges: await readers.charges(json.charges),
+  };
+  return { exportedAt, book: await reconciled({ ...short, ...long }, checker) };
 }
 
 /** Checks all of a backup and turns it into a book, or refuses it with the cause and the record. */

@@ -1,151 +1,113 @@
 import * as z from 'zod/mini';
-import { eachPaced, type Pause } from '@/lib/pace';
-import { chargeSchema, taxRateSchema } from '@/lib/rules/entities';
-import type { Flaw, FlawedRecord, RecordKind } from '@/lib/rules/flaws';
-import { isCollectionDay } from '@/lib/rules/inputs';
-import { found, Refusal } from '@/lib/rules/refusal';
-import { TEXT_LIMITS, tidyLine } from '@/lib/rules/text';
+import type { Book, Charge, Client, Payment, Receipt, Schedule } from '@/lib/rules/entities';
+import { isSpare } from '@/lib/rules/charges';
 import {
-  type BackupFile,
-  type FileCharge,
-  fileCharge,
-  type FileClient,
-  fileClient,
-  fileHead,
-  fileProfile,
-  fileServiceType,
-} from './format';
-import { BILLING_FIELDS, STAND_IN_CLIENT, STAND_INS } from './standIns';
+  chargeSchema,
+  clientSchema,
+  deletedPaymentSchema,
+  paymentSchema,
+  receiptSchema,
+  scheduleSchema,
+  serviceTypeSchema,
+} from '@/lib/rules/schemas';
+import { type Checker, idsOrNone, isRepeat, type Loose, type Report } from './checking';
+import { fileLogo, type LongList } from './format';
+import { ENDED, STAND_IN_CLIENT } from './standIns';
 
-export interface Checking {
-  /** Throwing refuses the file. Otherwise the record is mended, or left out where it cannot be. */
-  onFlaw: (flaw: Flaw) => void;
-  pause: Pause;
-}
+const HARMLESS_TO_MEND = ['label', 'createdAt', 'serviceTypeId'];
 
-type Loose = Record<string, unknown>;
-type Report = (problem: Flaw['problem'], field?: string) => void;
-
-const loosely = (value: unknown): Loose => (typeof value === 'object' ? { ...value } : {});
-
-export function isRepeat<Value>(seen: Set<Value>, value: Value): boolean {
-  const { size } = seen;
-  return seen.add(value).size === size;
-}
-
-function readRecord<Item>(kind: RecordKind, schema: z.ZodMiniType<Item>, raw: unknown, report: Report) {
-  const parsed = schema.safeParse(raw);
-  if (parsed.success) return parsed.data;
-  const mended = loosely(raw);
-  const { issues } = schema.safeParse(mended).error ?? parsed.error;
-  const bad = issues.map(({ path }) => String(path[0]));
-  report('badField', bad[0]);
-  for (const field of bad) mended[field] = STAND_INS[kind][field];
-  if (kind === 'client' && bad.some((field) => BILLING_FIELDS.includes(field))) mended.active = false;
-  return schema.safeParse(mended).data;
-}
-
-const shortName = (name: unknown) =>
-  typeof name === 'string'
-    ? [...tidyLine(name.slice(0, 200))].slice(0, TEXT_LIMITS.label).join('')
-    : undefined;
-
-const idsOrNone = (items: readonly { id: string }[]) => new Set([null, ...items.map(({ id }) => id)]);
-
-/** Checks all of a parsed file but its charges, and gives a way to check those. It empties each list as it goes. */
-export async function checkRecords(json: Loose, { onFlaw, pause }: Checking) {
-  const clients = new Map<unknown, FileClient>();
-  const describe = (kind: RecordKind, { name, clientId, dueDate }: Loose): FlawedRecord => ({
-    kind,
-    name: shortName(kind === 'charge' ? clients.get(clientId)?.name : name),
-    day: chargeSchema.shape.dueDate.safeParse(dueDate).data,
-  });
-  const reportOn =
-    (kind: RecordKind, raw?: unknown, number?: number): Report =>
-    (problem, field) =>
-      onFlaw({ problem, field, record: { ...describe(kind, loosely(raw)), number } });
-
-  /** Gives a function that reads a list, or the next part of it. */
-  function listReader<Item extends { id: string }>(
-    kind: RecordKind,
-    schema: z.ZodMiniType<Item>,
-    fits: (item: Item, report: Report) => boolean = () => true,
-  ) {
-    const ids = new Set<string>();
-    let number = 0;
-    return async (list: unknown): Promise<Item[]> => {
-      if (!Array.isArray(list)) throw new Refusal('backupIncomplete');
-      const items: Item[] = [];
-      await eachPaced<unknown>(list, pause, (raw, index) => {
-        // So that a large book is not in memory twice.
-        list[index] = null;
-        const report = reportOn(kind, raw, (number += 1));
-        const item = readRecord(kind, schema, raw, report);
-        if (item && isRepeat(ids, item.id)) report('twice');
-        else if (item && fits(item, report)) items.push(item);
-      });
-      return items;
-    };
-  }
-
-  if (json.unreadable) reportOn('file')('unreadable');
-  const head = found(readRecord('file', fileHead, json, reportOn('file')));
-  const profile = found(readRecord('business', fileProfile, json.businessProfile, reportOn('business')));
-  const serviceTypes = await listReader('serviceType', fileServiceType)(json.serviceTypes);
-  const taxRates = await listReader('taxRate', taxRateSchema)(json.taxRates);
-  const [serviceTypeIds, taxRateIds] = [idsOrNone(serviceTypes), idsOrNone(taxRates)];
-  if (!taxRateIds.has(profile.defaultTaxId)) {
-    reportOn('business')('missingLink', 'defaultTaxId');
-    profile.defaultTaxId = null;
-  }
-
-  await listReader('client', fileClient, (client, report) => {
-    if (!serviceTypeIds.has(client.serviceTypeId)) {
-      report('missingLink', 'serviceTypeId');
-      client.serviceTypeId = null;
-    }
-    if (!taxRateIds.has(client.taxRateId)) {
-      report('missingLink', 'taxRateId');
-      Object.assign(client, { taxRateId: null, active: false });
-    }
-    if (!isCollectionDay(client)) {
-      report('badField', 'collectionDay');
-      Object.assign(client, { collectionDay: 1, active: false });
-    }
-    clients.set(client.id, client);
-    return true;
-  })(json.clients);
-
-  const receiptNumbers = new Set<number>();
-  function chargeFits(charge: FileCharge, report: Report): boolean {
-    if (charge.subtotal + charge.taxAmount !== charge.total) {
-      report('badTotal');
-      return false;
-    }
-    if ((charge.status === 'collected') !== (charge.collectedAt !== null)) {
-      report('badField', 'collectedAt');
-      return false;
-    }
-    if (!clients.has(charge.clientId)) {
-      report('missingLink', 'clientId');
-      clients.set(charge.clientId, { ...STAND_IN_CLIENT, id: charge.clientId });
-    }
-    if (charge.receiptNumber !== null && isRepeat(receiptNumbers, charge.receiptNumber)) {
-      report('receiptTwice');
-      Object.assign(charge, { receiptNumber: null, receipt: null });
-    }
-    return true;
-  }
-
-  return {
-    readCharges: listReader('charge', z.compile(fileCharge), chargeFits),
-    /** Ask once the charges are read, as one of them can call for a stand-in client. */
-    rest: (): Omit<BackupFile, 'charges'> => ({
-      ...head,
-      businessProfile: profile,
-      serviceTypes,
-      taxRates,
-      clients: [...clients.values()],
-    }),
+function isWellFormed(charge: Charge, report: Report): boolean {
+  const isCollected = charge.status === 'collected';
+  const checks = {
+    collectedAt: isCollected === (charge.collectedAt !== null),
+    paymentId: isCollected === (charge.paymentId !== null),
+    status:
+      (charge.status === 'cancelled') === (charge.cancelReason !== null) &&
+      (isCollected || !(isSpare(charge) || charge.kind === 'part')),
+    kind:
+      (charge.kind === 'part') === (charge.splitFromId !== null) &&
+      (charge.kind === 'refunded') === (charge.refundId !== null),
   };
+  if (charge.subtotal + charge.taxAmount !== charge.total) report('badTotal');
+  else if (checks.collectedAt && checks.paymentId && checks.status && checks.kind) return true;
+  else report('badField', Object.entries(checks).find(([, holds]) => !holds)?.[0]);
+  return false;
+}
+
+/** Checks all of a parsed file but its long lists, and gives a way to check each of those. */
+export async function checkRecords(json: Loose, { clientNames, listReader, readSettings }: Checker) {
+  const { exportedAt, settings } = await readSettings(json);
+  const serviceTypes = await listReader('serviceType', serviceTypeSchema)(json.serviceTypes);
+  const [serviceTypeIds, taxRateIds] = [idsOrNone(serviceTypes), idsOrNone(settings.taxRates)];
+  const clients: Client[] = await listReader('client', clientSchema)(json.clients);
+  for (const { id, name } of clients) clientNames.set(id, name);
+
+  function hasClient({ clientId }: { clientId: string }, report: Report): true {
+    if (clientNames.has(clientId)) return true;
+    report('missingLink', 'clientId');
+    clients.push({ ...STAND_IN_CLIENT, id: clientId });
+    clientNames.set(clientId, STAND_IN_CLIENT.name);
+    return true;
+  }
+
+  function checkService(record: { serviceTypeId: string | null }, report: Report): void {
+    if (serviceTypeIds.has(record.serviceTypeId)) return;
+    report('missingLink', 'serviceTypeId');
+    record.serviceTypeId = null;
+  }
+
+  function scheduleFits(schedule: Schedule, report: Report, mended: string[] = []): boolean {
+    checkService(schedule, report);
+    const untaxed = [schedule.opening, ...schedule.changes].filter(
+      ({ taxRateId }) => !taxRateIds.has(taxRateId ?? null),
+    );
+    if (untaxed.length > 0) report('missingLink', 'taxRateId');
+    for (const terms of untaxed) terms.taxRateId = null;
+    if (untaxed.length > 0 || mended.some((field) => !HARMLESS_TO_MEND.includes(field)))
+      schedule.pauses = [ENDED];
+    return hasClient(schedule, report);
+  }
+
+  const schedules: Schedule[] = await listReader('schedule', scheduleSchema, scheduleFits)(json.schedules);
+  const scheduleIds = idsOrNone(schedules);
+  const receiptNumbers = new Set<number>();
+
+  function receiptFits({ number }: Receipt, report: Report): boolean {
+    if (!isRepeat(receiptNumbers, number)) return true;
+    report('receiptTwice');
+    return false;
+  }
+
+  function chargeFits(charge: Charge, report: Report): boolean {
+    if (!isWellFormed(charge, report)) return false;
+    hasClient(charge, report);
+    checkService(charge, report);
+    if (!scheduleIds.has(charge.scheduleId)) {
+      report('missingLink', 'scheduleId');
+      Object.assign(charge, { scheduleId: null, cadence: null });
+    }
+    return true;
+  }
+
+  const short = {
+    ...settings,
+    serviceTypes,
+    clients,
+    schedules,
+    refunds: await listReader<Payment>('refund', paymentSchema, hasClient)(json.refunds),
+    deletedPayments: await listReader(
+      'deletedPayment',
+      deletedPaymentSchema,
+      hasClient,
+    )(json.deletedPayments),
+    pastLogos: await listReader('logo', fileLogo)(json.pastLogos),
+  } satisfies Omit<Book, LongList>;
+
+  const readers = {
+    payments: listReader<Payment>('payment', z.compile(paymentSchema), hasClient),
+    receipts: listReader<Receipt>('receipt', receiptSchema, receiptFits),
+    charges: listReader<Charge>('charge', z.compile(chargeSchema), chargeFits),
+  };
+  /** Reading a long list can add a stand-in to `short.clients`. */
+  return { exportedAt, short, readers };
 }

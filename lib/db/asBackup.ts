@@ -1,4 +1,5 @@
-import { backupText, ROWS_PER_PIECE } from '@/lib/backup/writer';
+import { BACKUP_VERSION } from '@/lib/backup/format';
+import { backupText, LISTS, ROWS_PER_PIECE } from '@/lib/backup/writer';
 import type { OnProgress } from '@/lib/pace';
 import { saysDamaged } from './damage';
 import type { Sql, SqlValue } from './database';
@@ -13,7 +14,21 @@ export const within =
     work(sql);
 
 const FLAGS = ['active', 'inclusive', 'fixed', 'taxInclusive', 'isPremium'];
-const JSON_COLUMNS = ['workDays', 'receipt'];
+const JSON_COLUMNS = [
+  'usualRhythm',
+  'opening',
+  'changes',
+  'pauses',
+  'cuts',
+  'payment',
+  'shares',
+  'facts',
+  'price',
+  'passedOn',
+  'workDays',
+  'receipt',
+];
+const VERSION_1_LISTS = ['serviceTypes', 'taxRates', 'clients', 'charges'];
 const LAST_ROWID = 2 ** 31;
 
 function jsonOf(column: string): string {
@@ -95,7 +110,13 @@ export async function* storedBookText(turn: Turn, options: Options): AsyncGenera
   }
 
   const plan = await firstOf<object>(extra('entitlement'));
+  const isCurrent = (await turn((sql) => columnsOf(sql, `${prefix}charges`))).includes('paymentId');
+  const lists = (isCurrent ? LISTS : VERSION_1_LISTS).map((name) => [
+    name,
+    list(name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`)),
+  ]);
   yield* backupText({
+    version: isCurrent ? BACKUP_VERSION : 1,
     exportedAt,
     profile: (await firstOf<object>(list('business_profile'))) ?? {},
     logo: (await firstOf<{ dataUri: string }>(list('logo')))?.dataUri ?? null,
@@ -103,10 +124,7 @@ export async function* storedBookText(turn: Turn, options: Options): AsyncGenera
     entitlement: plan ? { ...plan, id: undefined } : null,
     lists: {
       notificationRecords: extra('notification_records'),
-      serviceTypes: list('service_types'),
-      taxRates: list('tax_rates'),
-      clients: list('clients'),
-      charges: list('charges'),
+      ...Object.fromEntries(lists),
     },
     missedRows: () => missed,
   });

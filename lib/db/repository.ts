@@ -1,3 +1,5 @@
+import { batchesOf } from '@/lib/pace';
+import { groupedBy, isSame } from '@/lib/rules/lists';
 import type { Sql, SqlValue } from './database';
 
 type ColumnKind = 'plain' | 'flag' | 'json';
@@ -40,6 +42,11 @@ export function repository<Entity extends object>({
     SELECT ${stored.map((_, index) => `value ->> ${index}`).join(', ')} FROM batch WHERE true
     ON CONFLICT (${keyColumn}) DO UPDATE SET ${changeable.map((field) => `${field} = excluded.${field}`).join(', ')}`;
 
+  const updateOf = (changed: readonly string[]) => `
+    WITH batch AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
+    UPDATE ${name} SET ${changed.map((field, index) => `${field} = value ->> ${index + 1}`).join(', ')}
+    FROM batch WHERE ${name}.${keyColumn} = value ->> 0`;
+
   function encode(entity: Entity): unknown[] {
     const values: unknown[] = fields.map((field) => entity[field]);
     if (searchKey) values.push(searchKey(entity));
@@ -79,6 +86,20 @@ export function repository<Entity extends object>({
       }
     },
 
+    /** Writes only the columns that differ, which spares the indexes on the others. */
+    async update(sql: Sql, pairs: readonly (readonly [was: Entity, next: Entity])[]) {
+      const changedIn = ([was, next]: (typeof pairs)[number]) =>
+        was === next ? '' : fields.filter((field) => !isSame(was[field], next[field])).join();
+      for (const [changed, group] of groupedBy(pairs, changedIn)) {
+        if (changed === '') continue;
+        const written = [keyColumn, ...changed.split(',')] as (keyof Entity)[];
+        for (const batch of batchesOf(group, BATCH_SIZE))
+          await sql.run(updateOf(changed.split(',')), [
+            JSON.stringify(batch.map(([, next]) => written.map((field) => next[field]))),
+          ]);
+      }
+    },
+
     async remove(sql: Sql, ids: readonly string[]) {
       if (ids.length > 0)
         await sql.run(`DELETE FROM ${name} WHERE ${keyColumn} ${IN_JSON_LIST}`, [JSON.stringify(ids)]);
@@ -87,3 +108,5 @@ export function repository<Entity extends object>({
     clear: (sql: Sql) => sql.run(`DELETE FROM ${name}`),
   };
 }
+
+export type Repository<Entity extends object> = ReturnType<typeof repository<Entity>>;

@@ -1,5 +1,5 @@
 import type { Day } from '@/lib/rules/days';
-import type { Entitlement, Profile } from '@/lib/rules/entities';
+import { CURRENT_LOGO, type Entitlement, type Profile } from '@/lib/rules/entities';
 import type { ExportHistory } from '@/lib/rules/exportNudge';
 import type { Sql } from './database';
 import { entitlements, logos, profiles, type ReceiptMark } from './tables';
@@ -31,6 +31,8 @@ export interface AppState extends ExportHistory {
   leaps: string;
   /** The day that a leap was undone, until the user has said what to do with the records dated after it. */
   misdatedOn: Day | null;
+  /** When the app asked for the business details that receipts show. It asks once. */
+  detailsAskedOn: Day | null;
 }
 
 /** What every write needs to know. */
@@ -58,10 +60,22 @@ export const raiseReceiptMark = (sql: Sql, { id, next }: ReceiptMark) =>
 
 export const getProfile = async (sql: Sql): Promise<Profile | null> => (await profiles.list(sql))[0] ?? null;
 
-export const getLogo = async (sql: Sql) => (await logos.get(sql, 'logo'))?.dataUri ?? null;
+export const getLogo = async (sql: Sql) => (await logos.get(sql, CURRENT_LOGO))?.dataUri ?? null;
 
 export function setLogo(sql: Sql, dataUri: string | null): Promise<void> {
-  return dataUri === null ? logos.remove(sql, ['logo']) : logos.save(sql, [{ id: 'logo', dataUri }]);
+  return dataUri === null
+    ? logos.remove(sql, [CURRENT_LOGO])
+    : logos.save(sql, [{ id: CURRENT_LOGO, dataUri }]);
+}
+
+/** Before the logo changes, the receipts that are frozen with it get a copy of their own. */
+export async function keepLogoForReceipts(sql: Sql, id: string): Promise<void> {
+  const frozen = 'logoId = ?2 AND coalesce(sharedAt, voidedAt) IS NOT NULL';
+  await sql.run(
+    `INSERT INTO past_logos SELECT ?1, dataUri FROM logo WHERE EXISTS (SELECT 1 FROM receipts WHERE ${frozen})`,
+    [id, CURRENT_LOGO],
+  );
+  await sql.run(`UPDATE receipts SET logoId = ?1 WHERE ${frozen}`, [id, CURRENT_LOGO]);
 }
 
 export async function getEntitlement(sql: Sql): Promise<Entitlement | null> {

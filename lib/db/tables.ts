@@ -1,6 +1,11 @@
 import type {
   Charge,
   Client,
+  DeletedPayment,
+  Logo,
+  Payment,
+  Receipt,
+  Schedule,
   Entitlement,
   NotificationRecord,
   Profile,
@@ -17,13 +22,15 @@ const byName = { searchKey: ({ name }: { name: string }) => searchKey(name), ord
 
 export const profiles = repository<Profile>({
   name: 'business_profile',
-  columns: plain('id', 'name', 'currency', 'defaultTaxId', 'language', 'reminderHour', 'reminderDaysBefore'),
+  columns: {
+    ...plain('id', 'name', 'currency', 'defaultTaxId', 'language', 'reminderHour', 'reminderDaysBefore'),
+    ...plain('taxNumber', 'address', 'phone', 'footer'),
+  },
 });
 
-export const logos = repository<{ id: 'logo'; dataUri: string }>({
-  name: 'logo',
-  columns: plain('id', 'dataUri'),
-});
+export const logos = repository<Logo>({ name: 'logo', columns: plain('id', 'dataUri') });
+
+export const pastLogos = repository<Logo>({ name: 'past_logos', columns: plain('id', 'dataUri') });
 
 export const taxRates = repository<TaxRate>({
   name: 'tax_rates',
@@ -32,48 +39,66 @@ export const taxRates = repository<TaxRate>({
 
 export const serviceTypes = repository<ServiceType>({
   name: 'service_types',
-  columns: plain('id', 'name', 'createdAt', 'usualAmount', 'usualFrequency'),
+  columns: { ...plain('id', 'name', 'createdAt', 'usualAmount'), usualRhythm: 'json' },
   ...byName,
 });
 
 export const clients = repository<Client>({
   name: 'clients',
-  columns: {
-    ...plain('id', 'name', 'address', 'phone', 'email', 'serviceTypeId', 'amount', 'taxRateId', 'frequency'),
-    ...plain(
-      'collectionDay',
-      'startDate',
-      'createdAt',
-      'updatedAt',
-      'billFrom',
-      'anchorWeek',
-      'filledThrough',
-    ),
-    active: 'flag',
-    workDays: 'json',
-  },
+  columns: plain(
+    'id',
+    'name',
+    'address',
+    'phone',
+    'email',
+    'createdAt',
+    'updatedAt',
+    'notes',
+    'taxNumber',
+    'method',
+  ),
   ...byName,
+});
+
+export const schedules = repository<Schedule>({
+  name: 'schedules',
+  columns: {
+    ...plain('id', 'clientId', 'serviceTypeId', 'label', 'createdAt', 'startDate', 'filledThrough'),
+    opening: 'json',
+    changes: 'json',
+    pauses: 'json',
+    cuts: 'json',
+  },
+});
+
+const moneyColumns = plain('id', 'clientId', 'paidAt', 'amount', 'method', 'note');
+export const payments = repository<Payment>({ name: 'payments', columns: moneyColumns });
+export const refunds = repository<Payment>({ name: 'refunds', columns: moneyColumns });
+
+export const deletedPayments = repository<DeletedPayment>({
+  name: 'deleted_payments',
+  columns: { ...plain('id', 'clientId', 'deletedAt', 'receiptId'), payment: 'json', shares: 'json' },
+});
+
+export const receipts = repository<Receipt>({
+  name: 'receipts',
+  columns: {
+    ...plain('id', 'number', 'clientId', 'paymentId', 'sharedAt', 'voidedAt', 'logoId'),
+    facts: 'json',
+  },
 });
 
 export const charges = repository<Charge>({
   name: 'charges',
   columns: {
-    ...plain(
-      'id',
-      'clientId',
-      'dueDate',
-      'subtotal',
-      'taxAmount',
-      'total',
-      'taxName',
-      'status',
-      'collectedAt',
-    ),
-    ...plain('note', 'receiptNumber', 'kind', 'scheduledFor', 'scheduledFrequency', 'cancelReason'),
-    ...plain('splitFromId', 'taxPercent'),
+    ...plain('id', 'clientId', 'dueDate', 'subtotal', 'taxAmount', 'total', 'taxName', 'taxPercent'),
+    ...plain('status', 'collectedAt', 'note', 'receiptNumber', 'paymentId', 'kind', 'splitFromId'),
+    ...plain('scheduleId', 'serviceTypeId', 'visitDate', 'scheduledFor', 'cadence'),
+    ...plain('cancelReason', 'writtenOffOn', 'refundId'),
     taxInclusive: 'flag',
     fixed: 'flag',
-    receipt: 'json',
+    price: 'json',
+    passedOn: 'json',
   },
 });
 

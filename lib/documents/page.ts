@@ -1,5 +1,6 @@
 import type { PriceLine } from '@/lib/i18n/chargeText';
 import type { Locale } from '@/lib/i18n/locale';
+import type { ReceiptFacts } from '@/lib/rules/entities';
 import { Html, markup } from './html';
 
 export const PAGE_MARGIN_POINTS = 42;
@@ -8,28 +9,41 @@ export const PAGE_MARGIN_POINTS = 42;
 const STYLES = new Html(`
   @page { margin: ${PAGE_MARGIN_POINTS}pt; }
   body { margin: 0; font: 13px/1.45 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: #1a1a18; overflow-wrap: anywhere; }
-  header { display: flex; align-items: center; gap: 16px; padding-bottom: 16px; border-bottom: 2px solid #1a1a18; }
-  header img { max-width: 96px; max-height: 72px; }
-  h1 { margin: 0; font-size: 24px; line-height: 1.2; }
-  header p { margin: 2px 0 0; font-size: 15px; }
-  dl { margin: 20px 0; }
-  dt, th { font-size: 0.85em; font-weight: normal; color: #66645d; }
-  dd { margin: 0 0 10px; font-size: 15px; white-space: pre-wrap; }
+  p, h1, dl, dd { margin: 0; }
+  header { display: flex; flex-wrap: wrap; justify-content: space-between; gap: 16px 32px; padding-bottom: 20px; border-bottom: 2px solid #1a1a18; }
+  header img { display: block; max-width: 120px; max-height: 72px; margin-bottom: 10px; }
+  h1 { font-size: 24px; line-height: 1.2; letter-spacing: -0.3px; }
+  .name { font-size: 16px; font-weight: bold; color: #1a1a18; }
+  .quiet, dt, th { color: #66645d; }
+  dt, th { font-size: 10px; font-weight: normal; letter-spacing: 0.6px; text-transform: uppercase; overflow-wrap: normal; }
+  dl { display: flex; flex-wrap: wrap; gap: 14px 40px; margin: 22px 0; }
+  dl > div:first-child { flex: 1 1 40%; }
+  dd { font-size: 14px; white-space: pre-wrap; }
+  .void { margin-top: 16px; padding: 10px; border: 2px solid #b91c1c; color: #b91c1c; font-size: 18px; font-weight: bold; text-align: center; }
   table { width: 100%; border-collapse: collapse; }
   thead { display: table-header-group; }
   tbody, tr { break-inside: avoid; }
-  th, td { padding: 6px 4px; text-align: left; vertical-align: top; }
-  .amount { text-align: right; white-space: nowrap; }
-  .totals { margin-bottom: 20px; font-size: 15px; break-inside: avoid; }
-  .totals tr, .ledger tbody { border-top: 1px solid #d8d8d4; }
-  .totals .strong { font-weight: bold; font-size: 18px; }
+  th, td { padding: 8px 12px 8px 0; text-align: left; vertical-align: top; }
+  .amount { padding-right: 0; padding-left: 12px; text-align: right; white-space: nowrap; font-variant-numeric: tabular-nums; }
+  .lines tbody, .ledger tbody, .totals .strong { border-top: 1px solid #d8d8d4; }
+  .lines { border-bottom: 1px solid #1a1a18; }
+  .lines .day { width: 1%; white-space: nowrap; }
+  .totals { width: 55%; margin: 8px 0 24px auto; break-inside: avoid; }
+  .totals td { padding-top: 4px; padding-bottom: 4px; }
+  .totals .strong td { padding-top: 8px; font-weight: bold; font-size: 19px; }
+  .message, footer { margin-top: 20px; white-space: pre-wrap; break-inside: avoid; }
+  footer { padding-top: 12px; border-top: 1px solid #d8d8d4; font-size: 11px; color: #66645d; }
   .ledger { font-size: 11px; }
   .ledger td { overflow-wrap: normal; }
   .ledger .note { padding-top: 0; color: #66645d; white-space: pre-wrap; overflow-wrap: anywhere; }
   @media screen and (max-width: 500px) {
     body { padding: 16px; font-size: 14px; }
-    dt, th { font-size: 12px; }
+    dt, th, footer { font-size: 12px; }
+    dl { gap: 12px 24px; }
+    dl > div:first-child { flex-basis: 100%; }
+    .totals { width: 100%; }
     .ledger, .ledger thead, .ledger tbody { display: block; font-size: 12px; }
+    .ledger th { letter-spacing: 0; text-transform: none; }
     .ledger tr { display: grid; grid-template-columns: repeat(12, 1fr); padding: 4px 0; }
     .ledger tr > * { grid-column: span 3; padding: 2px 4px 2px 0; }
     .ledger .amount { grid-column: span 4; }
@@ -39,27 +53,52 @@ const STYLES = new Html(`
 
 interface Page {
   title: string;
-  businessName: string;
+  /** Under the title. */
+  subtitles: string[];
+  business: ReceiptFacts['business'];
+  client: ReceiptFacts['client'];
   logo: string | null;
-  /** Facts with an empty value are left out. */
+  /** Those with an empty value are left out. */
   facts: PriceLine[];
-  /** The last one stands out. */
-  totals: PriceLine[];
-  body?: Html;
+  banner?: string | null;
+  body: Html;
 }
 
-export function page(locale: Locale, { title, businessName, logo, facts, totals, body }: Page): string {
-  return markup`<!doctype html>
-<html lang="${locale.language}">
-<head><meta charset="utf-8"><meta name="viewport" content="width=device-width"><title>${title}</title><style>${STYLES}</style></head>
-<body>
-<header>${logo && markup`<img src="${logo}" alt="${locale.t('settings.logo')}">`}<div><h1>${title}</h1><p>${businessName}</p></div></header>
-<dl>${facts.map(({ label, value }) => value !== '' && markup`<dt>${label}</dt><dd>${value}</dd>`)}</dl>
-<table class="totals">${totals.map(
+/** The last one stands out. */
+export const totalsTable = (totals: readonly PriceLine[]) =>
+  markup`<table class="totals">${totals.map(
     ({ label, value }, index) =>
       markup`<tr class="${index === totals.length - 1 && 'strong'}"><td>${label}</td><td class="amount">${value}</td></tr>`,
-  )}</table>
-${body ?? null}
+  )}</table>`;
+
+const lines = (texts: readonly string[]) =>
+  texts.map((text) => text !== '' && markup`<p class="quiet">${text}</p>`);
+
+/** The letterhead that every document shares. */
+export function page(
+  { t, language }: Locale,
+  { title, subtitles, business, client, logo, facts, banner, body }: Page,
+): string {
+  const taxNumber = (number: string) => number && t('documents.taxNumber', { number });
+  const details = [business.address, business.phone, taxNumber(business.taxNumber)];
+  const payer = [client.name, client.address, taxNumber(client.taxNumber)].filter(Boolean).join('\n');
+  const shown = [{ label: t('columns.client'), value: payer }, ...facts].filter(({ value }) => value !== '');
+  return markup`<!doctype html>
+<html lang="${language}">
+<head><meta charset="utf-8"><meta name="viewport" content="width=device-width"><title>${title}</title><style>${STYLES}</style></head>
+<body>
+<header>
+  ${
+    (logo || details.some(Boolean) || business.name) &&
+    markup`<div>${logo && markup`<img src="${logo}" alt="${t('settings.logo')}">`}
+  <p class="name">${business.name}</p>${lines(details)}</div>`
+  }
+  <div><h1>${title}</h1>${lines(subtitles)}</div>
+</header>
+${banner ? markup`<p class="void">${banner}</p>` : null}
+<dl>${shown.map(({ label, value }) => markup`<div><dt>${label}</dt><dd>${value}</dd></div>`)}</dl>
+${body}
+${business.footer !== '' && markup`<footer>${business.footer}</footer>`}
 </body>
 </html>`.text;
 }

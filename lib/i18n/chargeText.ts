@@ -1,13 +1,25 @@
+import type { Day } from '@/lib/rules/days';
 import type { Charge } from '@/lib/rules/entities';
+import type { PaidAhead } from '@/lib/rules/ledger/paidAhead';
+import { groupedBy } from '@/lib/rules/lists';
 import { type Price, taxOf, totalOf } from '@/lib/rules/money';
 import type { Locale } from './locale';
+import { joined } from './phrases';
 
 export function statusText(
   locale: Locale,
   { status, cancelReason }: Pick<Charge, 'status' | 'cancelReason'>,
 ): string {
-  return locale.t(cancelReason === 'skipped' ? 'status.skipped' : `status.${status}`);
+  return locale.t(
+    `status.${cancelReason === 'skipped' || cancelReason === 'writtenOff' ? cancelReason : status}`,
+  );
 }
+
+export const kindText = ({ t }: Locale, { kind }: Pick<Charge, 'kind'>) => t(`kinds.${kind}`);
+
+/** "$20.00 of $40.00 paid" */
+export const partPaidText = ({ t, money }: Locale, paid: number, whole: number) =>
+  t('charges.partPaid', { paid: money(paid), whole: money(whole) });
 
 export interface PriceLine {
   label: string;
@@ -37,20 +49,25 @@ export function reminderMessage(
   charges: readonly Charge[],
 ): string {
   const { t, money, date } = locale;
-  const lines = charges
-    .slice(0, DATES_IN_A_MESSAGE)
-    .map((charge) => `${date(charge.dueDate)}: ${money(charge.total)}`);
-  const others = charges.slice(DATES_IN_A_MESSAGE);
+  // A day's visits are one line, however many services they are for.
+  const days = [...groupedBy(charges, ({ dueDate }) => dueDate)];
+  const lines = days.slice(0, DATES_IN_A_MESSAGE).map(([day, due]) => {
+    const [total, whole] = [totalOf(due), totalOf(due.map((charge) => charge.price ?? charge))];
+    return `${date(day)}: ${money(total)}${total < whole ? ` (${partPaidText(locale, whole - total, whole)})` : ''}`;
+  });
+  const others = days.slice(DATES_IN_A_MESSAGE).flatMap(([, due]) => due);
   if (others.length > 0)
     lines.push(t('remind.others', { count: others.length, amount: money(totalOf(others)) }));
   const opening = t('remind.opening', { name: names.client, amount: money(totalOf(charges)) });
   return [opening, ...lines, t('remind.closing'), names.business].filter(Boolean).join('\n');
 }
 
-/** "31 Jan 2027 ($40.00), 7 Feb 2027 ($40.00)" */
-export function chargesNamed({ date, money }: Locale, charges: readonly Charge[]): string {
-  const names = charges
-    .slice(0, DATES_IN_A_MESSAGE)
-    .map((charge) => `${date(charge.dueDate)} (${money(charge.total)})`);
-  return names.join(', ') + (charges.length > names.length ? '…' : '');
+/** "Paid to Feb 9 · 5 visits left" */
+export function aheadText(
+  { t, nearDate }: Locale,
+  { paidTo, visitsLeft }: Pick<PaidAhead, 'paidTo' | 'visitsLeft'>,
+  today: Day,
+) {
+  const left = visitsLeft === 0 ? t('clients.noVisitsLeft') : t('clients.visitsLeft', { count: visitsLeft });
+  return joined(paidTo && t('clients.paidTo', { date: nearDate(paidTo, today) }), left);
 }

@@ -77,11 +77,12 @@ function build({ language, region, currency }: LocaleChoice) {
     typedAmount: (minor: number) => plainAmount(minor, decimals, decimalMark),
     taxLabel: ({ name, percent }: Pick<Tax, 'name' | 'percent'>) => `${name} ${number(percent)}%`.trim(),
     refusal({ code, details }: Refusal): string {
-      const { amount, max, flaw, name } = details;
+      const { amount, max, flaw, name, day } = details;
       return t(`refusals.${code}`, {
         name,
         amount: amount === undefined ? undefined : money(amount),
         max: max === undefined ? undefined : number(max),
+        date: day && date(day),
         flaw: flaw && flawText(t, date, flaw),
       });
     },

@@ -28,7 +28,6 @@ export interface Group extends Slice {
 export interface ClientFilter {
   search?: string;
   serviceTypeId?: string | null;
-  clientId?: string;
 }
 
 const ALWAYS = { from: FIRST_DAY, to: LAST_DAY };

@@ -1,88 +1,149 @@
-import { type ClientInput, type ClientProblems, reviewClient } from './clientInput';
-import { calendar, type Day } from './days';
-import { EVERY_WEEKDAY, type Client, type Frequency } from './entities';
+import {
+  type ContactInput,
+  type Problems,
+  reviewContact,
+  reviewService,
+  type ServiceInput,
+  serviceInputOf,
+} from './clientInput';
+import type { Day } from './days';
+import type { Client, Schedule } from './entities';
 import { readPaidDay } from './inputs';
+import { isSame } from './lists';
 import { orRefusal, Refusal } from './refusal';
+import { EVERY_WEEKDAY, fallingOn, type Rhythm, RHYTHMS, takesDates } from './scheduling/rhythm';
+import { isActive } from './scheduling/terms';
 import { readAmount } from './typedNumbers';
 
-/** A client as the form holds it, with the answers to the questions it asks before Save. */
-export interface ClientFormValues extends Omit<ClientInput, 'amount'> {
+/** A client and one service as the form holds them. */
+export interface ClientFormValues extends ContactInput, Omit<ServiceInput, 'amount'> {
   amount: string;
+  active: boolean;
   paidUpTo: Day | null;
-  addPastCharges: boolean;
-  keepAtRisk: boolean;
+  /** The first visit of a new rhythm, where the user has picked one. */
+  termsFrom: Day | null;
 }
 
-export type ClientFormProblems = ClientProblems & { paidUpTo?: Refusal };
+/** What the user has typed and not saved. `chosen` tells what they set themselves from what the form suggested. */
+export type ClientDraft = Partial<ClientFormValues> & { chosen?: string[] };
 
-const NO_CHOICES = { paidUpTo: null, addPastCharges: false, keepAtRisk: false };
-
-/** The collection day on which `day` would be billed. */
-export function collectionDayOf(day: Day, frequency: Frequency): number {
-  return frequency === 'monthly' ? calendar(day).dayOfMonth : calendar(day).weekday;
-}
+export const NO_CONTACT: ContactInput = {
+  name: '',
+  address: '',
+  phone: '',
+  email: '',
+  notes: '',
+  taxNumber: '',
+  method: '',
+};
 
 export function blankForm(today: Day, taxRateId: string | null): ClientFormValues {
   return {
-    ...NO_CHOICES,
-    name: '',
-    address: '',
-    phone: '',
-    email: '',
-    amount: '',
+    ...NO_CONTACT,
     serviceTypeId: null,
+    label: '',
+    amount: '',
     taxRateId,
-    frequency: 'weekly',
-    collectionDay: collectionDayOf(today, 'weekly'),
-    workDays: EVERY_WEEKDAY,
+    rhythm: fallingOn(RHYTHMS.weekly, today),
+    due: 0,
     startDate: today,
     active: true,
+    paidUpTo: null,
+    termsFrom: null,
   };
 }
 
-export const formOf = (client: Client, amount: string): ClientFormValues => ({
-  ...client,
-  ...NO_CHOICES,
-  amount,
-});
+interface Saved {
+  client: Client | null;
+  schedules: readonly Schedule[];
+  /** The one that the form holds. */
+  schedule: Schedule | null;
+}
+
+export function formOf(
+  { client, schedules, schedule }: Saved,
+  blank: ClientFormValues,
+  typedAmount: (minor: number) => string,
+): ClientFormValues {
+  const today = blank.startDate;
+  const service = schedule && serviceInputOf(schedule, today);
+  return {
+    ...blank,
+    ...(client && { ...reviewContact(client).input, active: schedules.some((own) => isActive(own, today)) }),
+    ...(service && { ...service, amount: typedAmount(service.amount) }),
+  };
+}
+
+/** A rhythm that names no days takes them from the first of `known` that has their kind, or else from `day`. */
+export function withDaysFrom(rhythm: Rhythm, known: readonly (Rhythm | undefined)[], day: Day): Rhythm {
+  if (rhythm.days.length > 0) return rhythm;
+  const isDaily = rhythm.unit === 'day';
+  const like = known.find(
+    (other) => other && (other.unit === 'day') === isDaily && takesDates(other) === takesDates(rhythm),
+  );
+  if (isDaily) return { ...rhythm, days: like?.days ?? EVERY_WEEKDAY };
+  return like?.days.length ? { ...rhythm, days: like.days.slice(0, 1) } : fallingOn(rhythm, day);
+}
 
 export function changedFields(
   values: ClientFormValues,
   initial: ClientFormValues,
 ): Partial<ClientFormValues> {
-  const changed = Object.entries(values).filter(
-    ([field, value]) => JSON.stringify(value) !== JSON.stringify(initial[field as keyof ClientFormValues]),
+  return Object.fromEntries(
+    Object.entries(values).filter(
+      ([field, value]) => !isSame(value, initial[field as keyof ClientFormValues]),
+    ),
   );
-  return Object.fromEntries(changed);
 }
 
-export function readForm(values: ClientFormValues, decimals: number, today: Day, saved: Client | null) {
-  const { paidUpTo, addPastCharges, keepAtRisk, ...typed } = values;
-  const amount = orRefusal(() => readAmount(typed.amount, decimals));
-  const review = reviewClient({ ...typed, amount: amount instanceof Refusal ? 0 : amount }, today, saved);
-  const problems: ClientFormProblems = review.problems;
-  if (amount instanceof Refusal) problems.amount = amount;
+/** Which halves a form shows. */
+export interface FormParts {
+  contact: boolean;
+  service: boolean;
+}
+
+export function readForm(
+  values: ClientFormValues,
+  parts: FormParts,
+  decimals: number,
+  today: Day,
+  saved: Schedule | null,
+) {
+  const amount = orRefusal(() => readAmount(values.amount, decimals));
+  const contact = reviewContact(values);
+  const service = reviewService({ ...values, amount: amount instanceof Refusal ? 0 : amount }, today, saved);
+  if (amount instanceof Refusal) service.problems.amount = amount;
   // The field is hidden, and so ignored, while there are no past charges.
-  const paidDay =
-    paidUpTo !== null && typed.startDate < today ? orRefusal(() => readPaidDay(paidUpTo, today)) : null;
-  if (paidDay instanceof Refusal) problems.paidUpTo = paidDay;
+  const { paidUpTo: typedDay } = values;
+  const paidUpTo =
+    typedDay !== null && values.startDate < today ? orRefusal(() => readPaidDay(typedDay, today)) : null;
+  const problems: Problems<ClientFormValues> = {
+    ...(parts.contact && contact.problems),
+    ...(parts.service && service.problems),
+    ...(paidUpTo instanceof Refusal && { paidUpTo }),
+  };
   return {
-    client: review.client,
     problems,
-    choices: { paidUpTo: paidDay instanceof Refusal ? null : paidDay, addPastCharges, keepAtRisk },
+    input: {
+      ...(parts.contact && { contact: contact.input, active: values.active }),
+      ...(parts.service && { service: service.input }),
+    },
+    answers: { paidUpTo: paidUpTo instanceof Refusal ? null : paidUpTo, from: values.termsFrom ?? undefined },
   };
 }
 
-/** A draft can outlive the service type or the tax rate that it names. */
+/** A draft can outlive the service type or the tax rate that it names, and the day that it picked for new terms. */
 export function usableDraft(
-  { serviceTypeId, taxRateId, ...draft }: Partial<ClientFormValues>,
+  { serviceTypeId, taxRateId, termsFrom, ...draft }: ClientDraft,
   known: Record<'serviceTypes' | 'taxRates', readonly { id: string }[]>,
-): Partial<ClientFormValues> {
+  today: Day,
+): ClientDraft {
   const exists = (id: string | null | undefined, records: readonly { id: string }[]) =>
     id === null || records.some((record) => record.id === id);
   return {
     ...draft,
     ...(exists(serviceTypeId, known.serviceTypes) && { serviceTypeId }),
     ...(exists(taxRateId, known.taxRates) && { taxRateId }),
+    ...(termsFrom && termsFrom > today && { termsFrom }),
   };
 }

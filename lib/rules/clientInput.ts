@@ -1,42 +1,72 @@
 import type { Day } from './days';
-import type { Client } from './entities';
-import { isCollectionDay, readDay, readEmail, readLine, readName, readWorkDays } from './inputs';
+import type { Client, Schedule } from './entities';
+import { readDay, readDue, readEmail, readLine, readName, readNote, readRhythm } from './inputs';
 import { orRefusal, Refusal } from './refusal';
+import type { WantedTerms } from './scheduling/newTerms';
+import { latestTerms } from './scheduling/terms';
+import { plainRhythm } from './scheduling/rhythm';
 import { TEXT_LIMITS } from './text';
 import { checkAmount } from './typedNumbers';
 
-export type ClientInput = Omit<
-  Client,
-  'id' | 'createdAt' | 'updatedAt' | 'billFrom' | 'anchorWeek' | 'filledThrough'
->;
+export type ContactInput = Omit<Client, 'id' | 'createdAt' | 'updatedAt'>;
+export type ServiceInput = WantedTerms & Pick<Schedule, 'serviceTypeId' | 'label'>;
 
-export type ClientProblems = Partial<Record<keyof ClientInput, Refusal>>;
+export type Problems<Input> = Partial<Record<keyof Input, Refusal>>;
 
-/** Tidies a client and names what is wrong with each field. `saved` is the client being edited. */
-export function reviewClient(
-  input: ClientInput,
-  today: Day,
-  saved: Pick<Client, 'startDate'> | null,
-): { client: ClientInput; problems: ClientProblems } {
-  const client = { ...input };
-  const problems: ClientProblems = {};
-  function review<Field extends keyof ClientInput>(
-    field: Field,
-    rule: (value: ClientInput[Field]) => ClientInput[Field],
-  ) {
-    const result = orRefusal(() => rule(input[field]));
-    if (result instanceof Refusal) problems[field] = result;
-    else client[field] = result;
+export interface Review<Input> {
+  input: Input;
+  problems: Problems<Input>;
+}
+
+/** Tidies each field by its rule, and names what is wrong with each. Fields with no rule are left behind. */
+function reviewed<Input extends object>(
+  typed: Input,
+  rules: { [Field in keyof Input]-?: (value: Input[Field]) => Input[Field] },
+): Review<Input> {
+  const review = { input: {}, problems: {} } as Review<Input>;
+  for (const field of Object.keys(rules) as (keyof Input)[]) {
+    const result = orRefusal(() => rules[field](typed[field]));
+    if (result instanceof Refusal) review.problems[field] = result;
+    review.input[field] = result instanceof Refusal ? typed[field] : result;
   }
+  return review;
+}
 
-  review('name', (name) => readName(name, TEXT_LIMITS.name));
-  review('amount', (amount) => checkAmount(amount));
-  review('workDays', readWorkDays);
-  // A client of eleven years' standing must still be editable.
-  if (input.startDate !== saved?.startDate) review('startDate', (day) => readDay(day, today));
-  review('phone', (phone) => readLine(phone, TEXT_LIMITS.phone));
-  review('email', readEmail);
-  review('address', (address) => readLine(address, TEXT_LIMITS.address));
-  if (!isCollectionDay(input)) problems.collectionDay = new Refusal('badCollectionDay');
-  return { client, problems };
+const asItIs = <Value>(value: Value) => value;
+export const readLabel = (typed: string) => readLine(typed, TEXT_LIMITS.label);
+
+export const reviewContact = (typed: ContactInput) =>
+  reviewed<ContactInput>(typed, {
+    name: (name) => readName(name, TEXT_LIMITS.name),
+    phone: (phone) => readLine(phone, TEXT_LIMITS.phone),
+    email: readEmail,
+    address: (address) => readLine(address, TEXT_LIMITS.address),
+    notes: readNote,
+    taxNumber: readLabel,
+    method: readLabel,
+  });
+
+export const reviewService = (typed: ServiceInput, today: Day, saved: Pick<Schedule, 'startDate'> | null) =>
+  reviewed<ServiceInput>(typed, {
+    serviceTypeId: asItIs,
+    label: readLabel,
+    amount: (amount) => checkAmount(amount),
+    taxRateId: asItIs,
+    rhythm: readRhythm,
+    due: readDue,
+    // A client of eleven years' standing must still be editable.
+    startDate: (day) => (day === saved?.startDate ? day : readDay(day, today)),
+  });
+
+export function accepted<Input>({ input, problems }: Review<Input>): Input {
+  const [problem] = Object.values<Refusal | undefined>(problems);
+  if (problem) throw problem;
+  return input;
+}
+
+/** A saved service as a form would hold it. */
+export function serviceInputOf(schedule: Schedule, today: Day): ServiceInput {
+  const { serviceTypeId, label, startDate } = schedule;
+  const terms = latestTerms(schedule, today);
+  return { serviceTypeId, label, startDate, ...terms, rhythm: plainRhythm(terms.rhythm) };
 }

@@ -1,129 +1,170 @@
-import * as z from 'zod/mini';
-import { MAX_AMOUNT, MAX_TOTAL } from './money';
-import { fitsIn, TEXT_LIMITS } from './text';
+import type { Day } from './days';
+import type { Price, Tax } from './money';
+import type { Rhythm } from './scheduling/rhythm';
+import type { DatedTerms } from './scheduling/terms';
 
-export const FREQUENCIES = ['daily', 'weekly', 'biweekly', 'monthly'] as const;
 export const LANGUAGES = ['en', 'es'] as const;
-export const EVERY_WEEKDAY = [1, 2, 3, 4, 5, 6, 7];
-
 export const MAX_RECEIPT_NUMBER = 99_999_999;
 
-// SQLite ends text at a NUL, and turns half of a surrogate pair into three other characters.
-const UNSTORABLE = /\0|[\ud800-\udbff](?![\udc00-\udfff])|(?:^|[^\ud800-\udbff])[\udc00-\udfff]/;
-const storable = z.string().check(z.refine((value) => !UNSTORABLE.test(value)));
-const inKnownYears = z.refine<string>((value) => value >= '1900' && value < '3000');
-const id = storable.check(z.minLength(1));
-const day = z.iso.date().check(inKnownYears);
-// Instants are stored in one form, UTC with milliseconds, so that they compare as text.
-const instant = z
-  .pipe(
-    z.iso.datetime({ offset: true, local: true }),
-    z.transform((value) =>
-      value.length === 24 && value.endsWith('Z') ? value : new Date(value).toISOString(),
-    ),
-  )
-  .check(inKnownYears);
-const whole = (min: number, max: number) => z.int().check(z.gte(min), z.lte(max));
-const text = (max: number) => storable.check(z.refine((value) => fitsIn(value, max)));
-const name = (max: number) => text(max).check(z.refine((value) => value.trim() !== ''));
-const percent = z.number().check(
-  z.gte(0),
-  z.lte(100),
-  z.refine((value) => Math.round(value * 1000) / 1000 === value),
-);
-const currency = z.string().check(z.regex(/^[A-Z]{3}$/));
-const frequency = z.enum(FREQUENCIES);
-
-export const fields = { instant, whole };
-
-export const profileSchema = z.object({
-  id,
-  name: text(TEXT_LIMITS.name),
-  currency,
-  defaultTaxId: z.nullable(id),
-  language: z.enum(LANGUAGES),
-  reminderHour: whole(0, 23),
-  reminderDaysBefore: whole(0, 7),
-});
-
-export const serviceTypeSchema = z.object({
-  id,
-  name: name(TEXT_LIMITS.label),
-  createdAt: instant,
-  usualAmount: z.nullable(whole(1, MAX_AMOUNT)),
-  usualFrequency: z.nullable(frequency),
-});
-
-export const taxRateSchema = z.object({ id, name: name(TEXT_LIMITS.name), percent, inclusive: z.boolean() });
-
-export const clientSchema = z.object({
-  id,
-  name: name(TEXT_LIMITS.name),
-  address: text(TEXT_LIMITS.address),
-  phone: text(TEXT_LIMITS.phone),
-  email: text(TEXT_LIMITS.email),
-  serviceTypeId: z.nullable(id),
-  amount: whole(1, MAX_AMOUNT),
-  taxRateId: z.nullable(id),
-  frequency,
-  collectionDay: whole(0, 31),
-  startDate: day,
-  active: z.boolean(),
-  createdAt: instant,
-  updatedAt: instant,
-  /** The weekdays that a daily client is billed for. */
-  workDays: z.array(whole(1, 7)).check(z.minLength(1), z.maxLength(7)),
-  /** No charge is scheduled before this day. */
-  billFrom: day,
-  /** The Monday of one of a biweekly client's weeks. */
-  anchorWeek: day,
-  /** Every period up to this day has been looked at, so a refresh starts after it. */
-  filledThrough: day,
-});
-
-const receiptSchema = z.object({
-  issuedAt: instant,
-  businessName: storable,
-  clientName: storable,
-  clientAddress: storable,
-  serviceName: storable,
-  currency,
-});
-
-export const chargeSchema = z.object({
-  id,
-  clientId: id,
-  dueDate: day,
-  subtotal: whole(0, MAX_TOTAL),
-  taxAmount: whole(0, MAX_TOTAL),
-  total: whole(0, MAX_TOTAL),
-  taxName: text(TEXT_LIMITS.name),
-  status: z.enum(['pending', 'overdue', 'collected', 'cancelled']),
-  collectedAt: z.nullable(instant),
-  note: text(TEXT_LIMITS.note),
-  receiptNumber: z.nullable(whole(1, MAX_RECEIPT_NUMBER)),
-  kind: z.enum(['scheduled', 'oneOff', 'part']),
-  /** The date and frequency that a scheduled charge was made for. Moving it changes neither. */
-  scheduledFor: z.nullable(day),
-  scheduledFrequency: z.nullable(frequency),
-  cancelReason: z.nullable(z.enum(['skipped', 'deactivated', 'termsChanged'])),
-  /** No change of terms reprices, moves or drops a fixed charge. */
-  fixed: z.boolean(),
-  splitFromId: z.nullable(id),
-  taxPercent: percent,
-  taxInclusive: z.boolean(),
-  receipt: z.nullable(receiptSchema),
-});
-
-export type Frequency = (typeof FREQUENCIES)[number];
 export type Language = (typeof LANGUAGES)[number];
-export type Profile = z.infer<typeof profileSchema>;
-export type ServiceType = z.infer<typeof serviceTypeSchema>;
-export type TaxRate = z.infer<typeof taxRateSchema>;
-export type Client = z.infer<typeof clientSchema>;
-export type Charge = z.infer<typeof chargeSchema>;
 
-export type ReceiptFacts = z.infer<typeof receiptSchema>;
+/** What a receipt says of the business. */
+export interface BusinessDetails {
+  name: string;
+  taxNumber: string;
+  address: string;
+  phone: string;
+  footer: string;
+}
+
+export interface Profile extends BusinessDetails {
+  id: string;
+  currency: string;
+  defaultTaxId: string | null;
+  language: Language;
+  reminderHour: number;
+  reminderDaysBefore: number;
+}
+
+export interface ServiceType {
+  id: string;
+  name: string;
+  createdAt: string;
+  usualAmount: number | null;
+  /** With no days, each client has their own. */
+  usualRhythm: Rhythm | null;
+}
+
+export interface TaxRate extends Tax {
+  id: string;
+}
+
+export interface Client {
+  id: string;
+  name: string;
+  address: string;
+  phone: string;
+  email: string;
+  createdAt: string;
+  updatedAt: string;
+  notes: string;
+  taxNumber: string;
+  /** How they usually pay. Empty when the user has not said. */
+  method: string;
+}
+
+/** One service for a client. */
+export interface Schedule extends DatedTerms {
+  id: string;
+  clientId: string;
+  serviceTypeId: string | null;
+  /** Tells two of a client's services apart, such as the child's name. */
+  label: string;
+  createdAt: string;
+  /** Every visit up to this day has been looked at, so a refresh starts after it. */
+  filledThrough: Day;
+}
+
+/**
+ * A row of the book. Something billed is one `scheduled` or `oneOff` row, with a `part` beside it for each
+ * earlier payment towards it. Money that pays for nothing is `credit`, a `tip`, or credit that was `refunded`.
+ */
+export interface Charge extends Price {
+  id: string;
+  clientId: string;
+  dueDate: Day;
+  status: 'pending' | 'overdue' | 'collected' | 'cancelled';
+  collectedAt: string | null;
+  note: string;
+  receiptNumber: number | null;
+  paymentId: string | null;
+  kind: 'scheduled' | 'oneOff' | 'part' | 'credit' | 'tip' | 'refunded';
+  scheduleId: string | null;
+  /** The one that it was made under. */
+  serviceTypeId: string | null;
+  visitDate: Day;
+  /** The day that it was made for. It stays when the user moves the charge. */
+  scheduledFor: Day;
+  /** Of the rhythm that it was made under. Null when it holds none of its schedule's visits. */
+  cadence: string | null;
+  cancelReason: 'skipped' | 'writtenOff' | 'paused' | 'termsChanged' | null;
+  writtenOffOn: Day | null;
+  /** The user adjusted or moved it, so no change of terms does. */
+  fixed: boolean;
+  splitFromId: string | null;
+  refundId: string | null;
+  /** The whole price, where the row is only a part of it or has the tax of the credit that paid it. */
+  price: Price | null;
+  /** The money that it gave up when it was cancelled, and takes back if it is reopened. */
+  passedOn: { paymentId: string; total: number }[] | null;
+}
+
+/** Money received. It always equals the sum of its rows. A refund has the same fields. */
+export interface Payment {
+  id: string;
+  clientId: string;
+  paidAt: string;
+  amount: number;
+  method: string;
+  note: string;
+}
+
+/** What it takes to bring back a payment, or the part of one, that the user deleted. */
+export interface DeletedPayment {
+  id: string;
+  clientId: string;
+  deletedAt: string;
+  payment: Payment;
+  /** The receipt that deleting it made void. */
+  receiptId: string | null;
+  shares: (Price & { chargeId: string | null; isTip: boolean })[];
+}
+
+export interface ReceiptLine {
+  kind: 'charge' | 'credit' | 'tip';
+  chargeId: string | null;
+  day: Day;
+  service: string;
+  total: number;
+  /** The charge's price, and what stays open of it. */
+  whole: number;
+  open: number;
+}
+
+/** Everything that a receipt says. */
+export interface ReceiptFacts {
+  issuedOn: Day;
+  paidOn: Day;
+  method: string;
+  message: string;
+  currency: string;
+  replaces: number[];
+  business: BusinessDetails;
+  client: Pick<Client, 'name' | 'address' | 'taxNumber'>;
+  lines: ReceiptLine[];
+  /** One for each rate. */
+  taxes: Price[];
+}
+
+export interface Receipt {
+  id: string;
+  number: number;
+  /** It outlives its client and its payment, so that every number is accounted for. */
+  clientId: string;
+  paymentId: string | null;
+  sharedAt: string | null;
+  voidedAt: string | null;
+  /** `CURRENT_LOGO`, or one that has since been replaced. */
+  logoId: string | null;
+  facts: ReceiptFacts;
+}
+
+export const CURRENT_LOGO = 'logo';
+
+export interface Logo {
+  id: string;
+  dataUri: string;
+}
 
 export interface Entitlement {
   isPremium: boolean;
@@ -143,14 +184,24 @@ export interface NotificationRecord {
   text: string;
 }
 
+/** The records that day-to-day work changes. */
+export interface Records {
+  schedules: Schedule[];
+  payments: Payment[];
+  refunds: Payment[];
+  deletedPayments: DeletedPayment[];
+  receipts: Receipt[];
+  charges: Charge[];
+}
+
 /** Everything that a backup brings back. */
-export interface Book {
+export interface Book extends Records {
   profile: Profile;
   serviceTypes: ServiceType[];
   taxRates: TaxRate[];
   clients: Client[];
-  charges: Charge[];
   logo: string | null;
+  pastLogos: Logo[];
   nextReceiptNumber: number;
 }
 
@@ -160,8 +211,8 @@ export interface BookCounts {
   payments: number;
 }
 
-export const countsOf = ({ clients, charges }: Book): BookCounts => ({
+export const countsOf = ({ clients, charges, payments }: Book): BookCounts => ({
   clients: clients.length,
   charges: charges.length,
-  payments: charges.reduce((count, charge) => count + Number(charge.status === 'collected'), 0),
+  payments: payments.length,
 });

@@ -1,7 +1,8 @@
 import * as z from 'zod/mini';
-import { type Day, daysInReach, isWithin, YEARS_IN_REACH } from './days';
-import type { Client, Frequency } from './entities';
+import { calendar, type Day, daysInReach, isWithin, YEARS_IN_REACH } from './days';
 import { Refusal } from './refusal';
+import { faultOf, MOST_BETWEEN, plainRhythm, type Rhythm } from './scheduling/rhythm';
+import { type Due, MOST_DAYS_TO_PAY } from './scheduling/terms';
 import { fitsIn, TEXT_LIMITS, tidyLine } from './text';
 
 // Each rule returns the value to store or throws a Refusal. Forms and services call the same ones.
@@ -41,13 +42,29 @@ export function readPaidDay(day: Day, today: Day): Day {
   return day;
 }
 
-export function readWorkDays(days: readonly number[]): number[] {
-  if (days.length === 0) throw new Refusal('noWorkDays');
-  return [...new Set(days)].sort();
+/** A service type's rhythm may leave the days to each client. */
+export function readUsualRhythm(typed: Rhythm): Rhythm {
+  const rhythm = { ...plainRhythm(typed), days: [...new Set(typed.days)].sort((a, b) => a - b) };
+  const fault = faultOf(rhythm);
+  if (fault) throw new Refusal(fault, { max: MOST_BETWEEN[rhythm.unit] });
+  return rhythm;
 }
 
-export function isCollectionDay({ frequency, collectionDay }: Pick<Client, 'frequency' | 'collectionDay'>) {
-  return frequency === 'daily' || (collectionDay >= 1 && collectionDay <= lastCollectionDay(frequency));
+export function readRhythm(typed: Rhythm): Rhythm {
+  if (typed.days.length === 0) throw new Refusal('noWorkDays');
+  return readUsualRhythm(typed);
 }
 
-export const lastCollectionDay = (frequency: Frequency) => (frequency === 'monthly' ? 31 : 7);
+export function readDue(due: Due): Due {
+  if (typeof due === 'number' && !(Number.isInteger(due) && due >= 0 && due <= MOST_DAYS_TO_PAY))
+    throw new Refusal('badDaysToPay', { max: MOST_DAYS_TO_PAY });
+  return due;
+}
+
+/** For new terms, which never reach today's visit. */
+export const readLaterDay = (day: Day, today: Day) => readLastDay(day, calendar(today).next, today);
+
+export function readLastDay(day: Day, first: Day, today: Day): Day {
+  if (readDay(day, today) < first) throw new Refusal('dateTooEarly', { day: first });
+  return day;
+}

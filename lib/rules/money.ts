@@ -1,6 +1,6 @@
+import { groupedBy } from './lists';
+
 export const MAX_AMOUNT = 99_999_999;
-/** The largest amount with 100% tax on top. */
-export const MAX_TOTAL = 2 * MAX_AMOUNT;
 /** One payment can cover many charges. */
 export const MAX_PAYMENT = 999_999_999_999;
 
@@ -56,8 +56,28 @@ export function sameTax(a: Tax | null, b: Tax | null): boolean {
   return a?.name === b?.name && a?.percent === b?.percent && a?.inclusive === b?.inclusive;
 }
 
+/** Equal for two prices that are taxed alike, however the rate is quoted. */
+export const rateKeyOf = ({ taxName, taxPercent }: Price) => `${taxPercent} ${taxName}`;
+
+export const samePrice = (a: Price, b: Price) =>
+  a.total === b.total &&
+  a.taxAmount === b.taxAmount &&
+  a.taxName === b.taxName &&
+  a.taxPercent === b.taxPercent &&
+  a.taxInclusive === b.taxInclusive;
+
+export function onlyPrice({ subtotal, taxAmount, total, taxName, taxPercent, taxInclusive }: Price): Price {
+  return { subtotal, taxAmount, total, taxName, taxPercent, taxInclusive };
+}
+
+export function sumByRate(prices: readonly Price[]): Price[] {
+  return [...groupedBy(prices, rateKeyOf).values()].map((group) =>
+    group.map(onlyPrice).reduce((sum, price) => ({ ...sum, ...combineAmounts(sum, price) })),
+  );
+}
+
 export function splitAmounts(whole: Amounts, paid: number): { part: Amounts; rest: Amounts } {
-  const taxAmount = share(whole.taxAmount, paid, whole.total);
+  const taxAmount = paid === whole.total ? whole.taxAmount : share(whole.taxAmount, paid, whole.total);
   const part = { subtotal: paid - taxAmount, taxAmount, total: paid };
   return { part, rest: combineAmounts(whole, part, -1) };
 }

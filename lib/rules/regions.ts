@@ -65,3 +65,18 @@ const DECIMAL_COMMA = `
 
 /** What a spreadsheet in this region reads as a decimal mark. */
 export const regionalDecimalMark = (region: string) => (DECIMAL_COMMA.includes(` ${region}`) ? ',' : '.');
+
+const LOCAL_METHODS: Record<string, string[]> = {
+  AR: ['Mercado Pago'],
+  AU: ['PayID'],
+  BR: ['Pix'],
+  CA: ['Interac'],
+  CO: ['Nequi'],
+  ES: ['Bizum'],
+  IN: ['UPI'],
+  PE: ['Yape'],
+  US: ['Zelle', 'Venmo'],
+};
+
+/** Ways to pay that are common in a region, beside cash, transfer and card. */
+export const regionalMethods = (region: string | null) => LOCAL_METHODS[region ?? ''] ?? [];

@@ -54,3 +54,12 @@ export function readPercent(typed: string): number {
   if (percent > 100) throw new Refusal('percentOutOfRange');
   return percent;
 }
+
+export function readRisePercent(typed: string): number {
+  const percent = readPercent(typed.replace(/^\s*\+/, ''));
+  if (percent === 0) throw new Refusal('amountNotPositive');
+  return percent;
+}
+
+/** A whole number, or NaN for the rule of its field to refuse. */
+export const readCount = (typed: string) => Number(/^\d+$/.exec(typed.normalize('NFKC').trim())?.[0]);

@@ -9,7 +9,7 @@ import { columnsOf } from '@/lib/db/schema';
 import type { Content } from '@/lib/device/ports';
 import { datedName } from '@/lib/documents/fileNames';
 import type { OnProgress } from '@/lib/pace';
-import { fields } from '@/lib/rules/entities';
+import { instant } from '@/lib/rules/fields';
 import { found, Refusal } from '@/lib/rules/refusal';
 import type { Phone } from './app';
 import { type Copy, listCopies } from './copies';
@@ -28,7 +28,7 @@ async function readDatabase(phone: Phone, db: Database): Promise<Salvage> {
     const state = await db
       .read((sql) => sql.first<{ savedAt: unknown }>('SELECT savedAt FROM app_state'))
       .catch(() => null);
-    const exportedAt = fields.instant.safeParse(state?.savedAt).data ?? phone.now().toISOString();
+    const exportedAt = instant.safeParse(state?.savedAt).data ?? phone.now().toISOString();
     const salvage = await salvageBackup(storedBookText(db.read, { exportedAt }));
     if (salvage.flaws.length > 0 && salvage.book.clients.length === 0) throw new Refusal('nothingReadable');
     return salvage;

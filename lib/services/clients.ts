@@ -1,135 +1,125 @@
 import type { Sql } from '@/lib/db/database';
-import { openChargesOf, applyChange } from '@/lib/db/queries/scheduling';
+import { voidReceiptsOfClient } from '@/lib/db/queries/paymentRows';
+import { schedulesOf } from '@/lib/db/queries/scheduling';
 import { clientDrafts, clients, serviceTypes, taxRates } from '@/lib/db/tables';
-import { changesPrice } from '@/lib/rules/changeOfTerms';
-import { type PlanChoices, planCharges } from '@/lib/rules/chargePlan';
-import { type ClientInput, reviewClient } from '@/lib/rules/clientInput';
-import { type Day, earlier } from '@/lib/rules/days';
-import type { Charge, Client } from '@/lib/rules/entities';
-import { readPaidDay } from '@/lib/rules/inputs';
-import { type Tally, tallyOf } from '@/lib/rules/money';
+import {
+  accepted,
+  type ContactInput,
+  reviewContact,
+  reviewService,
+  type ServiceInput,
+} from '@/lib/rules/clientInput';
+import { calendar, type Day, earlier } from '@/lib/rules/days';
+import type { Client, Schedule } from '@/lib/rules/entities';
+import { duplicateKey, searchKey } from '@/lib/rules/text';
 import { FREE_CLIENT_LIMIT } from '@/lib/rules/plans';
 import { found, Refusal } from '@/lib/rules/refusal';
-import { lookBackFrom, nextDueDates } from '@/lib/rules/schedule';
+import { isYoung, openingOf, untilYesterday, withTerms } from '@/lib/rules/scheduling/newTerms';
+import { switchedTo } from '@/lib/rules/scheduling/pausing';
+import type { Revision } from '@/lib/rules/scheduling/revision';
+import { isActive } from '@/lib/rules/scheduling/terms';
 import { act } from './action';
-import { type App, todayOf } from './app';
+import type { App } from './app';
 import { copyBefore } from './copies';
-import { draftKey } from './drafts';
+import { draftKey, type FormTarget } from './drafts';
 import { hasRoomForClient } from './premium';
-import { loadSchedules } from './schedules';
+import type { Edit, Proposal } from './revising';
 
-export type TermsInput = Pick<
-  ClientInput,
-  'amount' | 'taxRateId' | 'frequency' | 'collectionDay' | 'workDays' | 'startDate' | 'active'
->;
-
-/** Gives a function that plans these terms for a saved client, or for a new one. */
-async function plannerFor(
-  sql: Sql,
-  today: Day,
-  clientId: string,
-  saved: Client | null,
-  input: TermsInput,
-  newId: () => string,
-) {
-  const from = saved && input.startDate < saved.startDate ? earlier(input.startDate, today) : today;
-  const [current] = await loadSchedules(sql, saved ? [saved] : [], () => lookBackFrom(from));
-  const before = current?.schedule ?? null;
-  const { taxRateId } = input;
-  const keepsRate = before && taxRateId === saved?.taxRateId;
-  const tax = keepsRate ? before.tax : taxRateId === null ? null : found(await taxRates.get(sql, taxRateId));
-  const terms = { ...input, tax };
-  return {
-    repricing: before !== null && changesPrice(before, terms),
-    plan: (choices: PlanChoices) =>
-      planCharges({ clientId, before, terms, charges: current?.charges ?? [], today, newId, choices }),
-  };
+/** What a form holds: a client, one of their services, or both. */
+export interface ClientInput {
+  contact?: ContactInput;
+  service?: ServiceInput;
+  active?: boolean;
 }
 
-/** Adds a client when `id` is null, and otherwise edits one. */
-export function saveClient(
-  app: App,
-  id: string | null,
-  typed: ClientInput,
-  choices: PlanChoices = {},
-): Promise<Client> {
-  return act(app, async (sql, today) => {
-    const saved = id === null ? null : found(await clients.get(sql, id));
-    if (!saved && !(await hasRoomForClient(app, sql)))
-      throw new Refusal('clientLimit', { max: FREE_CLIENT_LIMIT });
-    const { client: input, problems } = reviewClient(typed, today, saved);
-    const [problem] = Object.values(problems);
-    if (problem) throw problem;
-    if (choices.paidUpTo) readPaidDay(choices.paidUpTo, today);
-    if (input.serviceTypeId !== (saved?.serviceTypeId ?? null) && input.serviceTypeId !== null) {
-      found(await serviceTypes.get(sql, input.serviceTypeId));
-    }
+function newSchedule(app: App, clientId: string, input: ServiceInput, today: Day): Revision {
+  const { serviceTypeId, label, startDate } = input;
+  const after: Schedule = {
+    ...{ id: app.newId(), clientId, serviceTypeId, label, createdAt: app.now().toISOString() },
+    ...openingOf(input),
+    filledThrough: calendar(earlier(startDate, today)).previous,
+    pauses: [],
+    cuts: {},
+  };
+  return { before: null, after, past: untilYesterday(earlier(startDate, today), today, false) };
+}
 
-    const clientId = id ?? app.newId();
-    const { schedule, change } = (await plannerFor(sql, today, clientId, saved, input, app.newId)).plan(
-      choices,
-    );
-    const { billFrom, anchorWeek, filledThrough } = schedule;
+async function checkedService(sql: Sql, typed: ServiceInput, saved: Schedule | null, today: Day) {
+  const input = accepted(reviewService(typed, today, saved));
+  if (input.serviceTypeId !== null && input.serviceTypeId !== saved?.serviceTypeId)
+    found(await serviceTypes.get(sql, input.serviceTypeId));
+  if (input.taxRateId !== null) found(await taxRates.get(sql, input.taxRateId));
+  return input;
+}
+
+/** Adds or edits what the target names. A client's own form holds their service while they have only one. */
+export function clientEdit(target: FormTarget, { contact, service, active }: ClientInput): Edit {
+  return async (app, sql, today): Promise<Proposal> => {
+    const saved = target.clientId === null ? null : found(await clients.get(sql, target.clientId));
     const now = app.now().toISOString();
-    const client = {
-      ...input,
-      id: clientId,
-      billFrom,
-      anchorWeek,
-      filledThrough,
+    const client: Client = {
+      ...found(contact ? accepted(reviewContact(contact)) : saved),
+      id: saved?.id ?? app.newId(),
       createdAt: saved?.createdAt ?? now,
       updatedAt: now,
     };
-    await clients.save(sql, [client]);
-    await applyChange(sql, change);
-    await clientDrafts.remove(sql, [draftKey(id)]);
-    return client;
-  });
-}
+    const schedules = saved ? await schedulesOf(sql, [saved.id]) : [];
+    const isNewService = !saved || target.scheduleId === null;
+    const edited =
+      service && !isNewService ? found(schedules.find(({ id }) => id === (target.scheduleId ?? id))) : null;
+    const input = service && (await checkedService(sql, service, edited, today));
 
-export interface SavePreview {
-  nextDates: Day[];
-  /** Charges dated before today that Save would add, or could add for an earlier start date. */
-  past: Tally;
-  /** Those of them that would be overdue. */
-  pastOverdue: Tally;
-  keepingOldAmount: number;
-  atRisk: Charge[];
-}
-
-const DATES_IN_PREVIEW = 3;
-
-/** What Save would do, worked out by the same plan. */
-export function previewSave(
-  app: App,
-  id: string | null,
-  input: TermsInput,
-  choices: PlanChoices,
-): Promise<SavePreview> {
-  return app.db.read(async (sql) => {
-    const today = todayOf(app);
-    const saved = await clients.get(sql, id);
-    let made = 0;
-    const planner = await plannerFor(sql, today, id ?? '', saved, input, () => `preview-${(made += 1)}`);
-    const plan = planner.plan(choices);
-    const withPast = saved ? planner.plan({ ...choices, addPastCharges: true }) : plan;
-    const past = withPast.change.added.filter((charge) => charge.dueDate < today);
+    const switchesOn = active && !schedules.some((schedule) => isActive(schedule, today));
+    const looksBack =
+      switchesOn || (edited && (isYoung(edited, today) || input?.startDate !== edited.startDate));
+    const starts = [input?.startDate ?? today, ...schedules.map(({ startDate }) => startDate)];
     return {
-      nextDates: nextDueDates(plan.schedule, plan.charges, today, DATES_IN_PREVIEW),
-      past: tallyOf(past),
-      pastOverdue: tallyOf(past.filter((charge) => charge.status === 'overdue')),
-      keepingOldAmount:
-        saved && planner.repricing ? (await openChargesOf(sql, saved.id, today, today)).length : 0,
-      atRisk: plan.atRisk,
+      schedules,
+      reach: looksBack ? starts.reduce(earlier) : undefined,
+      method: client.method,
+      revise(situationOf) {
+        const others = schedules
+          .filter((other) => other !== edited)
+          .map((before) => ({ before, after: before }));
+        const own: Revision[] = [];
+        if (input && edited) {
+          const { after, ...revision } = withTerms(edited, input, situationOf(edited));
+          own.push({
+            ...revision,
+            after: { ...after, serviceTypeId: input.serviceTypeId, label: input.label },
+          });
+        } else if (input) own.push(newSchedule(app, client.id, input, today));
+        return active === undefined ? own : switchedTo(active, [...own, ...others], today);
+      },
+      async storeFirst() {
+        if (!saved && !(await hasRoomForClient(app, sql)))
+          throw new Refusal('clientLimit', { max: FREE_CLIENT_LIMIT });
+        await clients.save(sql, [client]);
+        await clientDrafts.remove(sql, [draftKey(target)]);
+      },
     };
-  });
+  };
 }
 
-/** The database deletes the client's charges with it. */
-export function deleteClient(app: App, id: string): Promise<void> {
+/** Another client with this name, whatever its case, accents and spaces. */
+export function findTwin(app: App, name: string, ownId: string | null): Promise<Client | undefined> {
+  return app.db.read(async (sql) =>
+    (await clients.where(sql, 'searchKey = ?', [searchKey(name)])).find(
+      (client) => client.id !== ownId && duplicateKey(client.name) === duplicateKey(name),
+    ),
+  );
+}
+
+/** The database deletes the client's services, charges and payments with it. Their receipts stay, void. */
+export function deleteClient(app: App, clientId: string): Promise<void> {
   return act(app, async (sql) => {
-    if (await clients.get(sql, id)) await copyBefore(app, sql, 'delete');
-    await clients.remove(sql, [id]);
-    await clientDrafts.remove(sql, [draftKey(id)]);
+    if (await clients.get(sql, clientId)) await copyBefore(app, sql, 'delete');
+    const services = [undefined, null, ...(await schedulesOf(sql, [clientId])).map(({ id }) => id)];
+    await voidReceiptsOfClient(sql, clientId, app.now().toISOString());
+    await clients.remove(sql, [clientId]);
+    await clientDrafts.remove(
+      sql,
+      services.map((scheduleId) => draftKey({ clientId, scheduleId })),
+    );
   });
 }

@@ -1,59 +1,99 @@
-import { openChargesOf } from '@/lib/db/queries/scheduling';
-import { charges } from '@/lib/db/tables';
-import { cancelled, changeOf, collected, isOpen, reopened } from '@/lib/rules/charges';
-import { addDays } from '@/lib/rules/days';
-import type { Charge } from '@/lib/rules/entities';
-import { readNote } from '@/lib/rules/inputs';
-import { uncollect } from '@/lib/rules/payments';
+import type { Sql } from '@/lib/db/database';
+import type { Scope } from '@/lib/db/queries/accounts';
+import { clients } from '@/lib/db/tables';
+import { type Day, timeOn } from '@/lib/rules/days';
+import type { Payment } from '@/lib/rules/entities';
+import { readLabel } from '@/lib/rules/clientInput';
+import { readPaidDay } from '@/lib/rules/inputs';
+import { withBills } from '@/lib/rules/ledger/account';
+import { type Bill, isDebt, isUnpaid, restOf } from '@/lib/rules/ledger/bills';
+import { paidInFull, sourceOf } from '@/lib/rules/ledger/payments';
+import { byId } from '@/lib/rules/lists';
+import { totalOf } from '@/lib/rules/money';
 import { found } from '@/lib/rules/refusal';
+import { act } from './action';
 import type { App } from './app';
-import { changeCharges, withChosen, withIds } from './chargeAction';
+import { copyIfMany } from './copies';
+import { openLedger } from './ledger';
 
-// Charges that are no longer open are passed over, so doing any of these twice changes nothing.
-
-const collectOpen = (app: App) => (loaded: Charge[]) =>
-  changeOf({ updated: loaded.filter(isOpen).map((charge) => collected(charge, app.now())) });
-
-export const collect = (app: App, ids: readonly string[]) =>
-  changeCharges(app, withChosen(app, ids), collectOpen(app));
-
-/** `owed` is what is overdue or due today. */
-export function collectFromClient(app: App, clientId: string, which: 'owed' | 'overdue') {
-  return changeCharges(
-    app,
-    (sql, today) => openChargesOf(sql, clientId, today, which === 'owed' ? today : addDays(today, -1)),
-    collectOpen(app),
-  );
+/** When and how the money came. Without them it is today, by the client's usual method. */
+export interface PaidAs {
+  day?: Day;
+  method?: string;
 }
 
-export function skip(app: App, ids: readonly string[]) {
-  return changeCharges(app, withChosen(app, ids), (loaded) =>
-    changeOf({ updated: loaded.filter(isOpen).map((charge) => cancelled(charge, 'skipped')) }),
-  );
+export interface Collected {
+  /** One for each client. */
+  payments: (Payment & { clientName: string })[];
+  chargeCount: number;
 }
 
-export async function undoSkip(app: App, id: string): Promise<void> {
-  await changeCharges(app, withIds([id]), (loaded, today) =>
-    changeOf({
-      updated: loaded
-        .filter((charge) => charge.cancelReason === 'skipped')
-        .map((charge) => reopened(charge, today)),
-    }),
-  );
-}
+export const instantPaid = (app: App, day: Day, today: Day) =>
+  (day === today ? app.now() : timeOn(readPaidDay(day, today))).toISOString();
 
-/** Gives the id of the charge that is open again: a part's rest, when the two were joined. */
-export async function undoCollection(app: App, id: string): Promise<string> {
-  const { after } = await changeCharges(app, withIds([id]), async ([loaded], today, sql) => {
-    const charge = found(loaded);
-    if (charge.status !== 'collected') return changeOf({});
-    return uncollect(charge, await charges.get(sql, charge.splitFromId), today);
+/** Charges that are no longer open are passed over, so collecting twice changes nothing. */
+async function collectBills(
+  app: App,
+  sql: Sql,
+  today: Day,
+  scope: Scope,
+  paidAs: PaidAs,
+  isWanted = isUnpaid,
+) {
+  const ledger = await openLedger(app, sql, today, scope);
+  const payers = byId(
+    await clients.getMany(
+      sql,
+      ledger.accounts.map(({ clientId }) => clientId),
+    ),
+  );
+  const paidAt = instantPaid(app, paidAs.day ?? today, today);
+  const collected: Collected = { payments: [], chargeCount: 0 };
+  const accounts = ledger.accounts.flatMap((account) => {
+    const bills = account.bills.filter(isWanted);
+    if (bills.length === 0) return [];
+    const { id: clientId, name, method } = found(payers.get(account.clientId));
+    const amount = totalOf(bills.map(restOf));
+    const payment = {
+      id: app.newId(),
+      clientId,
+      paidAt,
+      amount,
+      method: readLabel(paidAs.method ?? method),
+      note: '',
+    };
+    collected.payments.push({ ...payment, clientName: name });
+    collected.chargeCount += bills.length;
+    return withBills(
+      account,
+      bills.map((bill) => paidInFull(bill, sourceOf(payment))),
+    );
   });
-  return after[0]?.id ?? id;
+  await ledger.store(accounts, { before: {}, after: { payments: collected.payments } });
+  return collected;
 }
 
-export async function saveNote(app: App, id: string, typed: string): Promise<void> {
-  await changeCharges(app, withIds([id]), ([charge]) =>
-    changeOf({ updated: [{ ...found(charge), note: readNote(typed) }] }),
-  );
+export function collect(app: App, chargeIds: readonly string[], paidAs: PaidAs = {}): Promise<Collected> {
+  return act(app, async (sql, today) => {
+    await copyIfMany(app, sql, chargeIds.length);
+    return collectBills(app, sql, today, { chargeIds }, paidAs);
+  });
+}
+
+/** All that is due or has been done, or else only what is overdue, and then perhaps for one type of service. */
+export function collectFromClient(
+  app: App,
+  clientId: string,
+  which: 'owed' | { overdueOf: string | null | undefined },
+  paidAs: PaidAs = {},
+): Promise<Collected> {
+  return act(app, (sql, today) => {
+    const isWanted = (bill: Bill) =>
+      which === 'owed'
+        ? isDebt(bill, today)
+        : isUnpaid(bill) &&
+          bill.dueDate < today &&
+          (which.overdueOf === undefined || bill.serviceTypeId === which.overdueOf);
+    return collectBills(app, sql, today, { windows: [[clientId, today]] }, paidAs, isWanted);
+  });
 }

@@ -2,9 +2,17 @@ import type { Source } from '@/lib/backup/format';
 import { storedBookText, within } from '@/lib/db/asBackup';
 import { countBook } from '@/lib/db/book';
 import type { Sql } from '@/lib/db/database';
+import { charges } from '@/lib/db/tables';
 import type { Content, StoredFile } from '@/lib/device/ports';
 import type { OnProgress, Pause } from '@/lib/pace';
-import { copiesToDrop, type CopyLabel, copyName, type CopyReason, labelOf } from '@/lib/rules/copies';
+import {
+  copiesToDrop,
+  type CopyLabel,
+  copyName,
+  type CopyReason,
+  labelOf,
+  MANY_CHARGES,
+} from '@/lib/rules/copies';
 import type { Phone } from './app';
 import { auditFile, UnreadableFile, withDraft } from './storedFiles';
 
@@ -62,24 +70,32 @@ export async function copyBefore(
   reason: CopyReason,
   date = phone.now(),
 ): Promise<string> {
-  const counts = await countBook(sql);
+  const chargeCount = await charges.count(sql);
   // "Undo restore" finds its copy by date, so no two may share one.
   const taken = new Set((await listCopies(phone)).map((copy) => Date.parse(copy.at)));
   let instant = date.getTime();
   while (taken.has(instant)) instant += 1;
   const at = new Date(instant).toISOString();
 
-  const isLarge = counts.charges >= LARGE_BOOK;
+  const isLarge = chargeCount >= LARGE_BOOK;
   const canWait = isLarge && (reason === 'delete' || reason === 'bulk' || reason === 'clock');
   const take = (onProgress?: OnProgress) =>
     addCopy(
       phone,
       { at, reason },
-      storedBookText(within(sql), { exportedAt: at, chargeCount: counts.charges, onProgress }),
-      async (draft) => (canWait ? { state: 'unchecked', counts } : verdictOn(phone, draft, { onProgress })),
+      storedBookText(within(sql), { exportedAt: at, chargeCount, onProgress }),
+      async (draft) =>
+        canWait
+          ? { state: 'unchecked', counts: await countBook(sql) }
+          : verdictOn(phone, draft, { onProgress }),
     );
   await (isLarge ? phone.showProgress('copying', take) : take());
   return at;
+}
+
+/** A toast's Undo lasts only seconds, so a change to many charges at once gets a copy. */
+export async function copyIfMany(phone: Phone, sql: Sql, chargeCount: number): Promise<void> {
+  if (chargeCount >= MANY_CHARGES) await copyBefore(phone, sql, 'bulk');
 }
 
 /** Keeps a database file that is being replaced, byte for byte. */

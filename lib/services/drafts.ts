@@ -1,18 +1,26 @@
 import { clientDrafts } from '@/lib/db/tables';
-import type { ClientFormValues } from '@/lib/rules/clientForm';
+import type { ClientDraft } from '@/lib/rules/clientForm';
 import type { App } from './app';
 
-/** The fields of a client form that the user has changed and not yet saved. */
-export type ClientDraft = Partial<ClientFormValues>;
+/** What a form edits. Null is a new one, and with no `scheduleId` it is the client. */
+export interface FormTarget {
+  clientId: string | null;
+  scheduleId?: string | null;
+}
 
-export const draftKey = (clientId: string | null) => (clientId === null ? 'new' : `edit:${clientId}`);
+export function draftKey({ clientId, scheduleId }: FormTarget): string {
+  if (clientId === null) return 'new';
+  return scheduleId === undefined ? `edit:${clientId}` : `service:${clientId}:${scheduleId ?? 'new'}`;
+}
 
 /** An empty draft is removed. No screen shows a draft as it is typed, so the commit is not announced. */
-export function saveDraft(app: App, clientId: string | null, fields: ClientDraft): Promise<void> {
-  const id = draftKey(clientId);
+export function saveDraft(app: App, target: FormTarget, fields: ClientDraft): Promise<void> {
+  const id = draftKey(target);
   const isEmpty = Object.keys(fields).length === 0;
   return app.db.write(
     (sql) => (isEmpty ? clientDrafts.remove(sql, [id]) : clientDrafts.save(sql, [{ id, fields }])),
-    { quiet: true },
+    {
+      quiet: true,
+    },
   );
 }

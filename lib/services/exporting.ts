@@ -3,6 +3,7 @@ import { countBook } from '@/lib/db/book';
 import { getAppState, updateAppState } from '@/lib/db/singletons';
 import type { StoredFile } from '@/lib/device/ports';
 import { chargesCsv } from '@/lib/documents/chargesCsv';
+import { paymentsCsv } from '@/lib/documents/paymentsCsv';
 import { Refusal } from '@/lib/rules/refusal';
 import { doubtedSince } from './action';
 import { type App, localeOf, todayOf } from './app';
@@ -10,19 +11,32 @@ import { readBack, withDraft, writeWhole } from './storedFiles';
 
 const EXPORTED = /^(?:payments|charges)-[\d-]+\.(?:json|csv)$/;
 
-export type Exported = Record<'backup' | 'spreadsheet', StoredFile>;
+const FILES = {
+  backup: ['payments', 'json'],
+  spreadsheet: ['charges', 'csv'],
+  payments: ['payments', 'csv'],
+} as const;
 
-/** Writes the backup, reads it back as Restore would, and makes the spreadsheet from that. */
+export type Exported = Record<keyof typeof FILES, StoredFile>;
+
+function exportedOn(day: string): Exported {
+  const files = Object.entries(FILES).map(([which, [name, type]]) => [
+    which,
+    { folder: 'exports', name: `${name}-${day}.${type}` },
+  ]);
+  return Object.fromEntries(files) as Exported;
+}
+
+/** Writes the backup, reads it back as Restore would, and makes the spreadsheets from that. */
 export async function exportAll(app: App): Promise<Exported> {
   const { db, files } = app;
   const exportedAt = app.now().toISOString();
-  const backup: StoredFile = { folder: 'exports', name: `payments-${todayOf(app)}.json` };
-  const spreadsheet: StoredFile = { folder: 'exports', name: `charges-${todayOf(app)}.csv` };
+  const exported = exportedOn(todayOf(app));
 
   const { counts, ...state } = await app.showProgress('exporting', (onProgress) =>
     // One turn, so that a new day cannot change the book between two of its pieces.
     db.read(async (sql) => {
-      const stage = (index: 0 | 1 | 2) => (fraction: number) => onProgress((index + fraction) / 3);
+      const stage = (index: 0 | 1 | 2 | 3) => (fraction: number) => onProgress((index + fraction) / 4);
       const stored = { ...(await getAppState(sql)), counts: await countBook(sql) };
       const text = storedBookText(within(sql), {
         exportedAt,
@@ -32,8 +46,10 @@ export async function exportAll(app: App): Promise<Exported> {
       await withDraft(app, text, async (draft) => {
         const { book, flaws } = await readBack(app, draft, stage(1));
         if (flaws[0]) throw new Refusal('bookFlawed', { flaw: flaws[0] });
-        await writeWhole(app, spreadsheet, chargesCsv(book, localeOf(app, book.profile), stage(2)));
-        await files.move(draft, backup);
+        const locale = localeOf(app, book.profile);
+        await writeWhole(app, exported.spreadsheet, chargesCsv(book, locale, stage(2)));
+        await writeWhole(app, exported.payments, paymentsCsv(book, locale, stage(3)));
+        await files.move(draft, exported.backup);
       });
       return stored;
     }),
@@ -41,7 +57,7 @@ export async function exportAll(app: App): Promise<Exported> {
 
   // Only now, so that a failed export leaves the last good one in place.
   const older = (await files.list('exports')).filter(
-    ({ name }) => EXPORTED.test(name) && name !== backup.name && name !== spreadsheet.name,
+    ({ name }) => EXPORTED.test(name) && !name.includes(todayOf(app)),
   );
   for (const file of [...older, ...(await files.list('documents'))])
     await files.remove(file).catch(() => undefined);
@@ -58,13 +74,17 @@ export async function exportAll(app: App): Promise<Exported> {
         }),
       )
       .catch(() => undefined);
-  return { backup, spreadsheet };
+  return exported;
 }
 
 export async function lastExported({ files }: App): Promise<Exported | null> {
-  const listed = (await files.list('exports')).filter(({ name }) => EXPORTED.test(name));
-  const [backup, spreadsheet] = ['.json', '.csv'].map((end) => listed.find(({ name }) => name.endsWith(end)));
-  return backup && spreadsheet ? { backup, spreadsheet } : null;
+  const names = (await files.list('exports')).map(({ name }) => name);
+  const days = names.flatMap((name) => /^payments-([\d-]+)\.json$/.exec(name)?.[1] ?? []);
+  return (
+    days
+      .map(exportedOn)
+      .find((exported) => Object.values(exported).every(({ name }) => names.includes(name))) ?? null
+  );
 }
 
 /** The last export if it is still this book as it stands today, and otherwise a new one. */

@@ -1,79 +1,98 @@
+import { storeChange } from '@/lib/db/changes';
 import type { Sql } from '@/lib/db/database';
-import { applyChange } from '@/lib/db/queries/scheduling';
-import { clientsChangedFrom, paidFrom } from '@/lib/db/queries/stepBack';
+import { receiptsOfPayments } from '@/lib/db/queries/paymentRows';
+import { paidFrom } from '@/lib/db/queries/stepBack';
 import { getAppState, updateAppState } from '@/lib/db/singletons';
-import { charges, clients } from '@/lib/db/tables';
-import { planCharges } from '@/lib/rules/chargePlan';
-import { collected, mergeChanges } from '@/lib/rules/charges';
+import { clients, refunds, schedules } from '@/lib/db/tables';
 import { type Day, instantsOf } from '@/lib/rules/days';
-import { lookBackFrom } from '@/lib/rules/schedule';
-import { chargesOfToday, startDateFromToday, termsOfUpcoming } from '@/lib/rules/stepBack';
+import type { Payment } from '@/lib/rules/entities';
+import { restamp, sourceOf } from '@/lib/rules/ledger/payments';
+import { afterChangeOf, liveNumberOf } from '@/lib/rules/ledger/receipts';
+import { byId, groupedBy } from '@/lib/rules/lists';
+import { datedToday, misdatedOn } from '@/lib/rules/scheduling/stepBack';
 import { act } from './action';
 import { type App, todayOf } from './app';
 import { copyBefore } from './copies';
-import { loadSchedules } from './schedules';
+import { openLedger } from './ledger';
+import { type Edit, previewIn, saveIn } from './revising';
 
-/** Payments and terms that are dated after today, with what dating the terms today would do to the charges. */
-export async function findMisdated(app: App, sql: Sql, today: Day) {
+/** Payments, refunds and terms that are dated after today. */
+export async function findMisdated(sql: Sql, today: Day) {
   const tomorrow = instantsOf({ from: today, to: today }).before;
-  const changed = await loadSchedules(sql, await clientsChangedFrom(sql, tomorrow), () =>
-    lookBackFrom(today),
-  );
-  const terms = changed.flatMap(({ client, schedule, charges: all }) => {
-    const near = chargesOfToday(all, today);
-    const startDate = startDateFromToday(client, today);
-    const plan = planCharges({
-      clientId: client.id,
-      before: termsOfUpcoming(schedule, near, today),
-      terms: { ...schedule, startDate },
-      charges: near,
-      today,
-      newId: app.newId,
-    });
-    const isSame =
-      startDate === client.startDate && Object.values(plan.change).every((list) => list.length === 0);
-    return isSame ? [] : [{ client, plan }];
-  });
-  return { payments: await paidFrom(sql, tomorrow), terms };
+  return {
+    payments: await paidFrom(sql, tomorrow),
+    refunds: await paidFrom(sql, tomorrow, refunds),
+    schedules: (await schedules.list(sql)).filter((schedule) => misdatedOn(schedule, today)),
+  };
 }
+
+const termsFromToday: Edit = async (app, sql, today) => {
+  const { schedules: misdated } = await findMisdated(sql, today);
+  return {
+    schedules: misdated,
+    revise: (situationOf) =>
+      misdated.map((schedule) => datedToday(schedule, situationOf(schedule), app.now())),
+  };
+};
 
 export function readMisdated(app: App) {
   return app.db.read(async (sql) => {
     if ((await getAppState(sql)).misdatedOn === null) return null;
-    const { payments, terms } = await findMisdated(app, sql, todayOf(app));
-    const payers = await clients.getMany(
-      sql,
-      payments.map(({ clientId }) => clientId),
+    const today = todayOf(app);
+    const found = await findMisdated(sql, today);
+    const { lines } = await previewIn(app, sql, today, termsFromToday, {});
+    const names = byId(await clients.list(sql));
+    const named = <Record extends { clientId: string }>(record: Record) => ({
+      ...record,
+      clientName: names.get(record.clientId)?.name ?? '',
+    });
+    const changes = groupedBy(lines, ({ clientId }) => clientId);
+    const terms = [...groupedBy(found.schedules, ({ clientId }) => clientId)].map(([clientId, [first]]) =>
+      named({ clientId, setOn: first && misdatedOn(first, today), lines: changes.get(clientId) ?? [] }),
     );
-    const names = new Map(payers.map(({ id, name }) => [id, name]));
-    return {
-      terms,
-      payments: payments.map((charge) => ({ ...charge, clientName: names.get(charge.clientId) ?? '' })),
-    };
+    const refunded = found.refunds.map((refund) => ({ ...refund, amount: -refund.amount }));
+    return { terms, payments: [...found.payments, ...refunded].map(named) };
   });
 }
 
 export type Misdated = NonNullable<Awaited<ReturnType<typeof readMisdated>>>;
 
+/** A receipt that was shared with the wrong date on it is void. */
+async function datePaymentsNow(app: App, sql: Sql, today: Day, saved: Payment[]): Promise<void> {
+  const paymentIds = saved.map(({ id }) => id);
+  const ledger = await openLedger(app, sql, today, { paymentIds });
+  const receipts = await receiptsOfPayments(sql, paymentIds);
+  const now = app.now();
+  const redated = saved.map((was) => {
+    const payment = { ...was, paidAt: now.toISOString() };
+    const own = afterChangeOf(
+      was,
+      payment,
+      receipts.filter(({ paymentId }) => paymentId === was.id),
+      { mayVoid: true, now },
+    );
+    return { payment, own, source: sourceOf(payment, liveNumberOf(own)) };
+  });
+  const accounts = [...groupedBy(redated, ({ payment }) => payment.clientId)].map(([clientId, all]) =>
+    all.reduce((account, { source }) => restamp(account, source), ledger.of(clientId)),
+  );
+  await ledger.store(accounts, {
+    before: { payments: saved, receipts },
+    after: { payments: redated.map(({ payment }) => payment), receipts: redated.flatMap(({ own }) => own) },
+  });
+}
+
 export function dateThemToday(app: App): Promise<void> {
   return act(app, async (sql, today) => {
-    const { payments, terms } = await findMisdated(app, sql, today);
+    const found = await findMisdated(sql, today);
     await copyBefore(app, sql, 'clock');
-    const now = app.now().toISOString();
-    await clients.save(
-      sql,
-      terms.map(({ client, plan: { schedule } }) => ({
-        ...client,
-        ...schedule,
-        createdAt: client.createdAt < now ? client.createdAt : now,
-        updatedAt: now,
-      })),
-    );
-    await applyChange(sql, mergeChanges(terms.map(({ plan }) => plan.change)));
-    await charges.save(
-      sql,
-      payments.map((charge) => collected(charge, app.now())),
-    );
+    await datePaymentsNow(app, sql, today, found.payments);
+    const paidAt = app.now().toISOString();
+    await storeChange(sql, {
+      before: { refunds: found.refunds },
+      after: { refunds: found.refunds.map((refund) => ({ ...refund, paidAt })) },
+    });
+    await saveIn(app, sql, today, termsFromToday, {});
     await updateAppState(sql, { misdatedOn: null });
   });
 }

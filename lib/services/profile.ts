@@ -1,11 +1,19 @@
 import { checkRescale, hasTakenMoney, rescaleAmounts } from '@/lib/db/queries/currency';
-import { getEntitlement, getLogo, getProfile, setLogo, updateAppState } from '@/lib/db/singletons';
+import {
+  getEntitlement,
+  getLogo,
+  getProfile,
+  keepLogoForReceipts,
+  setLogo,
+  updateAppState,
+} from '@/lib/db/singletons';
 import { clients, profiles, taxRates } from '@/lib/db/tables';
 import { decimalsOf } from '@/lib/rules/currencies';
-import { type Profile, profileSchema } from '@/lib/rules/entities';
-import { readLine } from '@/lib/rules/inputs';
+import type { BusinessDetails, Profile } from '@/lib/rules/entities';
+import { readLine, readNote } from '@/lib/rules/inputs';
 import { MAX_AMOUNT, type Tax } from '@/lib/rules/money';
 import { found, Refusal } from '@/lib/rules/refusal';
+import { profileSchema } from '@/lib/rules/schemas';
 import { TEXT_LIMITS } from '@/lib/rules/text';
 import { act } from './action';
 import type { App } from './app';
@@ -15,8 +23,21 @@ import { checkedTaxRate } from './taxRates';
 export const readSession = (app: App) =>
   app.db.read(async (sql) => ({ profile: await getProfile(sql), entitlement: await getEntitlement(sql) }));
 
-const checked = (profile: Profile) =>
-  profileSchema.parse({ ...profile, name: readLine(profile.name, TEXT_LIMITS.name) });
+export const BUSINESS_RULES: Record<keyof BusinessDetails, (typed: string) => string> = {
+  name: (typed) => readLine(typed, TEXT_LIMITS.name),
+  taxNumber: (typed) => readLine(typed, TEXT_LIMITS.label),
+  address: (typed) => readLine(typed, TEXT_LIMITS.address),
+  phone: (typed) => readLine(typed, TEXT_LIMITS.phone),
+  footer: (typed) => readNote(typed).trim(),
+};
+
+function checked(profile: Profile): Profile {
+  const details = Object.entries(BUSINESS_RULES).map(([field, rule]) => [
+    field,
+    rule(profile[field as keyof BusinessDetails]),
+  ]);
+  return profileSchema.parse({ ...profile, ...Object.fromEntries(details) });
+}
 
 interface Setup extends Pick<Profile, 'name' | 'language' | 'currency'> {
   tax: Tax | null;
@@ -34,6 +55,10 @@ export function completeOnboarding(app: App, { tax, ...choices }: Setup): Promis
         defaultTaxId: rates[0]?.id ?? null,
         reminderHour: 9,
         reminderDaysBefore: 1,
+        taxNumber: '',
+        address: '',
+        phone: '',
+        footer: '',
       }),
     ]);
     await updateAppState(sql, { firstUsedOn: today });
@@ -44,6 +69,14 @@ export function updateProfile(app: App, changes: Partial<Omit<Profile, 'id' | 'c
   return act(app, async (sql) =>
     profiles.save(sql, [checked({ ...found(await getProfile(sql)), ...changes })]),
   );
+}
+
+/** The answer to the question that comes before the first receipt. */
+export function saveBusinessDetails(app: App, details: BusinessDetails): Promise<void> {
+  return act(app, async (sql, today) => {
+    await profiles.save(sql, [checked({ ...found(await getProfile(sql)), ...details })]);
+    await updateAppState(sql, { detailsAskedOn: today });
+  });
 }
 
 /** Relabels and never converts: 100.00 euros become 100 pesos. */
@@ -65,4 +98,9 @@ export function changeCurrency(app: App, currency: string): Promise<void> {
 
 export const readLogo = (app: App) => app.db.read(getLogo);
 
-export const saveLogo = (app: App, dataUri: string | null) => act(app, (sql) => setLogo(sql, dataUri));
+export function saveLogo(app: App, dataUri: string | null): Promise<void> {
+  return act(app, async (sql) => {
+    await keepLogoForReceipts(sql, app.newId());
+    await setLogo(sql, dataUri);
+  });
+}

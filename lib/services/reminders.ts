@@ -1,5 +1,5 @@
 import type { Sql } from '@/lib/db/database';
-import { rowsInSlice } from '@/lib/db/queries/slices';
+import { chargesInSlice } from '@/lib/db/queries/slices';
 import { getAppState, getProfile } from '@/lib/db/singletons';
 import { notificationRecords } from '@/lib/db/tables';
 import type { NotificationText } from '@/lib/device/ports';
@@ -20,7 +20,7 @@ async function nearestNotifications(app: App, sql: Sql, profile: Profile): Promi
   for (const kind of NOTIFICATION_KINDS) {
     const from = firstDueToNotify(kind, profile, app.now());
     for (const status of ['overdue', 'pending'] as const) {
-      for (const row of await rowsInSlice(sql, { status, from, to: LAST_DAY }, {}, MAX_NOTIFICATIONS)) {
+      for (const row of await chargesInSlice(sql, { status, from, to: LAST_DAY }, {}, MAX_NOTIFICATIONS)) {
         const values = {
           name: row.clientName,
           amount: money(row.total),

@@ -45,7 +45,7 @@ export function restore(
       const today = todayOf(app);
       const state = await getAppState(sql);
       requireTrustedDate(state, today);
-      checkBacklog(book.clients, today);
+      checkBacklog(book, today);
       const savedOn = dayOf(new Date(exportedAt));
       const isUntouched = state.keptBefore === 'restore' && state.revision === state.restoredRevision;
       const copiedAt =

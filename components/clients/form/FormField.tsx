@@ -5,7 +5,8 @@ import type { ClientForm } from './useClientForm';
 
 interface FormFieldProps extends TextInputProps {
   state: ClientForm;
-  name: 'name' | 'amount' | 'phone' | 'email' | 'address';
+  name: 'name' | 'amount' | 'phone' | 'email' | 'address' | 'label' | 'taxNumber' | 'notes';
+  aside?: string;
   label: string;
 }
 

@@ -3,48 +3,62 @@ import { type FieldErrors, useForm, useWatch } from 'react-hook-form';
 import { useAutosave } from '@/hooks/useAutosave';
 import { useLocale, useToday } from '@/hooks/useLocale';
 import { useRead } from '@/hooks/useRead';
-import { changedFields, type ClientFormValues, collectionDayOf, readForm } from '@/lib/rules/clientForm';
+import {
+  changedFields,
+  type ClientDraft,
+  type ClientFormValues,
+  type FormParts,
+  NO_CONTACT,
+  readForm,
+  withDaysFrom,
+} from '@/lib/rules/clientForm';
 import type { Day } from '@/lib/rules/days';
-import type { Client, Frequency, ServiceType } from '@/lib/rules/entities';
-import { previewSave } from '@/lib/services/clients';
-import { type ClientDraft, saveDraft } from '@/lib/services/drafts';
+import type { ServiceType } from '@/lib/rules/entities';
+import { keepRefusal, Refusal } from '@/lib/rules/refusal';
+import type { Answers } from '@/lib/rules/scheduling/revision';
+import { fallingOn, frequencyOf, type Rhythm, sameRhythm } from '@/lib/rules/scheduling/rhythm';
+import type { App } from '@/lib/services/app';
+import { clientEdit, type ClientInput } from '@/lib/services/clients';
+import { type FormTarget, saveDraft } from '@/lib/services/drafts';
+import type { ClientFormData } from '@/lib/services/reads/clients';
+import { previewEdit } from '@/lib/services/revising';
 
-export interface FormStart {
-  saved: Client | null;
+export interface FormStart extends Pick<ClientFormData, 'target' | 'schedule'> {
+  parts: FormParts;
   initial: ClientFormValues;
   draft: ClientDraft;
-  /** Fields of `initial` that the user chose for the last client. */
-  settled: string[];
+  /** The day is the one that the last client had. */
+  keepsDay: boolean;
 }
 
 type Field = keyof ClientFormValues;
+type Reading = ReturnType<typeof readForm>;
 
-const usesWeekdays = (frequency: Frequency) => frequency !== 'monthly';
-
-const NO_CONTACT = { name: '', phone: '', email: '', address: '' };
-
-function usePreview(saved: Client | null, { client, problems, choices }: ReturnType<typeof readForm>) {
-  const plannable = !problems.startDate && !problems.workDays && !problems.collectionDay;
-  const amount = problems.amount ? (saved?.amount ?? 0) : client.amount;
-  // As text, and without the contact fields, so that typing those plans nothing again.
-  const request = plannable && JSON.stringify([{ ...client, amount, ...NO_CONTACT }, choices]);
-  const id = saved?.id ?? null;
-  return useRead(
-    useCallback(
-      async (app) => {
-        if (!request) return null;
-        const [terms, answers] = JSON.parse(request) as [typeof client, typeof choices];
-        return previewSave(app, id, terms, answers);
-      },
-      [id, request],
-    ),
-  );
+/** What the terms would bill, whatever is still missing from the rest of the form. Null while they are not valid. */
+function planRequest({ input: { service, active }, problems, answers }: Reading): string | null {
+  if (!service || problems.startDate || problems.rhythm || problems.due) return null;
+  const terms = { ...service, label: '', amount: problems.amount ? 1 : service.amount };
+  // As text, so that typing in the other fields plans nothing again.
+  return JSON.stringify([{ service: terms, active, contact: { ...NO_CONTACT, name: '?' } }, answers]);
 }
 
-export function useClientForm({ saved, initial, draft, settled }: FormStart) {
+function previewOf(app: App, target: FormTarget, request: string) {
+  const [input, answers] = JSON.parse(request) as [ClientInput, Answers];
+  return previewEdit(app, clientEdit(target, input), answers);
+}
+
+export function useClientForm({
+  target,
+  schedule,
+  parts,
+  initial,
+  keepsDay,
+  draft: { chosen: chosenBefore, ...draft },
+}: FormStart) {
   const locale = useLocale();
   const today = useToday();
-  const read = (typed: ClientFormValues) => readForm(typed, locale.decimals, today, saved);
+  const read = (typed: ClientFormValues) => readForm(typed, parts, locale.decimals, today, schedule);
+
   const form = useForm<ClientFormValues>({
     defaultValues: { ...initial, ...draft },
     resolver(typed) {
@@ -59,72 +73,102 @@ export function useClientForm({ saved, initial, draft, settled }: FormStart) {
   });
   const values = useWatch({ control: form.control }) as ClientFormValues;
   const reading = read(values);
+  const request = planRequest(reading);
+  const preview = useRead(
+    useCallback(
+      async (app) => (request ? previewOf(app, target, request).catch(keepRefusal) : null),
+      [target, request],
+    ),
+  );
 
+  // Suggestions follow a service type only until the user has set those fields.
+  const [chosen] = useState(
+    () => new Set(chosenBefore ?? [...Object.keys(draft), ...(keepsDay || draft.rhythm ? ['day'] : [])]),
+  );
+  const [dayWas, setDayWas] = useState<Rhythm | null>(null);
   const { saver } = useAutosave();
   const changes = useMemo(() => changedFields(values, initial), [values, initial]);
-  const id = saved?.id ?? null;
   const { subscribe } = form;
+  const isNew = parts.service && !schedule;
   useEffect(
     () =>
       subscribe({
         formState: { values: true },
-        callback: (state) => saver.save((app) => saveDraft(app, id, changedFields(state.values, initial))),
+        callback({ values: typed }) {
+          const changed = changedFields(typed, initial);
+          // A new one is kept whole: what it started from, such as today's weekday, will not be the same tomorrow.
+          const fields =
+            isNew && Object.keys(changed).length > 0 ? { ...typed, chosen: [...chosen] } : changed;
+          saver.save((app) => saveDraft(app, target, fields));
+        },
       }),
-    [subscribe, saver, id, initial],
+    [subscribe, saver, target, initial, isNew, chosen],
   );
 
-  // Defaults follow other fields only until the user has set them.
-  const [chosen] = useState(() => new Set([...settled, ...Object.keys(saved ? initial : draft)]));
   function suggest(fields: Partial<ClientFormValues>) {
     for (const [field, value] of Object.entries(fields))
       form.setValue(field as Field, value, { shouldValidate: form.formState.isSubmitted });
   }
+
   function choose(fields: Partial<ClientFormValues>) {
     Object.keys(fields).forEach((field) => chosen.add(field));
     suggest(fields);
   }
-  function dayFor(frequency: Frequency): number {
-    if (usesWeekdays(frequency) === usesWeekdays(values.frequency) && values.frequency !== 'daily')
-      return values.collectionDay;
-    if (saved && saved.frequency !== 'daily' && usesWeekdays(frequency) === usesWeekdays(saved.frequency))
-      return saved.collectionDay;
-    return collectionDayOf(reading.problems.startDate ? today : values.startDate, frequency);
-  }
+
+  const withDays = (rhythm: Rhythm) =>
+    withDaysFrom(
+      rhythm,
+      [values.rhythm, schedule ? initial.rhythm : undefined],
+      reading.problems.startDate ? today : values.startDate,
+    );
 
   return {
     form,
-    saved,
+    schedule,
     values,
     reading,
     changes,
     saver,
-    preview: usePreview(saved, reading),
+    preview: preview instanceof Refusal ? null : preview,
     choose,
-    chooseFrequency(frequency: Frequency) {
-      suggest({ collectionDay: dayFor(frequency) });
-      choose({ frequency });
+    /** What the terms would bill with these fields instead. */
+    previewWith(app: App, fields: Partial<ClientFormValues>) {
+      const other = read({ ...values, ...fields });
+      const asked = planRequest(other);
+      return asked
+        ? previewOf(app, target, asked)
+        : Promise.reject(other.problems.startDate ?? other.problems.rhythm);
+    },
+    /** The rhythm from before the start date changed its day, so that the form can say so. */
+    dayWas:
+      dayWas && frequencyOf(dayWas) === frequencyOf(values.rhythm) && !sameRhythm(dayWas, values.rhythm)
+        ? dayWas
+        : null,
+    chooseFrequency: (rhythm: Rhythm) => choose({ rhythm: withDays(rhythm), termsFrom: null }),
+    chooseDays(fields: Partial<ClientFormValues>) {
+      chosen.add('day');
+      setDayWas(null);
+      choose(fields);
     },
     chooseStart(startDate: Day) {
       choose({ startDate });
-      const usable = !read({ ...values, startDate }).problems.startDate;
-      if (usable && !chosen.has('collectionDay'))
-        suggest({ collectionDay: collectionDayOf(startDate, values.frequency) });
+      const hasOneDay = ![null, 'daily'].includes(frequencyOf(values.rhythm));
+      if (schedule || chosen.has('day') || !hasOneDay || read({ ...values, startDate }).problems.startDate)
+        return;
+      setDayWas((was) => (was && frequencyOf(was) === frequencyOf(values.rhythm) ? was : values.rhythm));
+      suggest({ rhythm: fallingOn(values.rhythm, startDate) });
     },
     chooseService(type: ServiceType | null) {
       choose({ serviceTypeId: type?.id ?? null });
-      if (saved) return;
-      if (!chosen.has('amount') || values.amount === '') {
+      if (schedule) return;
+      const takesAmount = !chosen.has('amount') || values.amount === '';
+      if (takesAmount) {
         chosen.delete('amount');
         suggest({ amount: type?.usualAmount ? locale.typedAmount(type.usualAmount) : '' });
       }
-      // A day that the user picked would lose its meaning under another frequency.
-      if (
-        type?.usualFrequency &&
-        !chosen.has('frequency') &&
-        !(chosen.has('collectionDay') && dayFor(type.usualFrequency) !== values.collectionDay)
-      ) {
-        suggest({ collectionDay: dayFor(type.usualFrequency), frequency: type.usualFrequency });
-      }
+      // A usual amount is for its usual frequency, so neither comes without the other.
+      if (type?.usualRhythm && (!chosen.has('rhythm') || (takesAmount && type.usualAmount)))
+        suggest({ rhythm: withDays(type.usualRhythm) });
     },
   };
 }

@@ -11,11 +11,10 @@ beforeAll(
 );
 
 test('an audit counts what the file holds', async () => {
-  const { charges } = JSON.parse(text);
-  const payments = charges.filter(({ status }) => status === 'collected').length;
+  const { charges, payments } = JSON.parse(text);
   expect(await audit(text)).toEqual({
     isWhole: true,
-    counts: { clients: 10, charges: charges.length, payments },
+    counts: { clients: 10, charges: charges.length, payments: payments.length },
   });
 });
 
@@ -25,6 +24,7 @@ test.each([
     'one id in two pieces',
     () => text.replace(JSON.parse(text).charges.at(-1).id, JSON.parse(text).charges[0].id),
   ],
+  ['a payment that does not equal its rows', () => text.replace(/("paidAt":"[^"]+","amount":)/, '$11')],
   ['a bad currency', () => text.replace('"USD"', '"ZZZ"')],
   ['rows that could not be read', () => text.replace(/}$/, ',"unreadable":true}')],
 ])('%s is a flaw', async (_, spoiled) => {

@@ -43,7 +43,7 @@ describe.each(['database-v1.db', 'database-v1-restored.db'])('%s', (name) => {
     expect(connection.all('PRAGMA integrity_check')).toEqual([{ integrity_check: 'ok' }]);
 
     // Foreign keys are on again, and still point at the rebuilt tables.
-    connection.all('DELETE FROM clients');
+    connection.raw.exec('DROP TABLE IF EXISTS receipts; DELETE FROM clients');
     expect(connection.dump().charges).toEqual([]);
   });
 });

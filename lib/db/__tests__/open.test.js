@@ -22,13 +22,32 @@ test.each([
     },
   ],
 ])('%s opens whole', async (_, openWorld) => {
-  const {
-    exportedAt: _at,
-    entitlement: _plan,
-    version: _version,
-    ...stored
-  } = JSON.parse(fixture('backup-v1.json'));
-  expect(JSON.parse(await (await openWorld()).exportText())).toMatchObject(stored);
+  const stored = JSON.parse(fixture('backup-v1.json'));
+  const opened = JSON.parse(await (await openWorld()).exportText());
+  const without = (fields) => (record) =>
+    Object.fromEntries(Object.entries(record).filter(([field]) => !fields.includes(field)));
+  const { businessProfile, taxRates: rates, logo, nextReceiptNumber } = stored;
+  expect(opened).toMatchObject({
+    ...{ businessProfile, taxRates: rates, logo, nextReceiptNumber },
+    serviceTypes: stored.serviceTypes.map(without(['usualFrequency'])),
+    clients: stored.clients.map(without(['workDays', 'billFrom', 'anchorWeek', 'filledThrough'])),
+    charges: stored.charges.map(without(['scheduledFor', 'scheduledFrequency', 'cancelReason', 'receipt'])),
+    payments: stored.charges.filter(({ collectedAt }) => collectedAt).map(({ total }) => ({ amount: total })),
+    receipts: [{ number: 1, voidedAt: null, logoId: 'logo', facts: { client: { name: 'Marta Núñez' } } }],
+  });
+  expect(opened.serviceTypes[0].usualRhythm).toMatchObject({ unit: 'week', every: 1 });
+});
+
+test('a form that was left open in version 1 keeps its frequency and day', async () => {
+  const connection = await connect(fixture('database-v1.db'));
+  connection.all(
+    `INSERT INTO client_drafts VALUES ('new', '{"name":"Eva","frequency":"monthly","collectionDay":20}')`,
+  );
+  await open(connection);
+  expect(JSON.parse(connection.dump().client_drafts[0].fields)).toEqual({
+    name: 'Eva',
+    rhythm: { unit: 'month', every: 1, days: [20], nth: null },
+  });
 });
 
 test.each([
@@ -67,11 +86,7 @@ test.each(['database is locked', 'Access to closed resource', 'disk I/O error'])
 );
 
 test.each([
-  [
-    'a second charge in one week',
-    { id: 'twin', scheduledFor: '2027-01-10', scheduledFrequency: 'biweekly' },
-    'UNIQUE',
-  ],
+  ['a second charge for one visit', { id: 'twin', dueDate: '2027-01-10' }, 'UNIQUE'],
   ['a total that does not add up', { total: 1 }, 'CHECK'],
   ['a collected charge with no date', { status: 'collected' }, 'CHECK'],
   ['a charge without its client', { clientId: 'nobody' }, 'FOREIGN KEY'],

@@ -7,22 +7,31 @@ export interface Condition {
   params: SqlValue[];
 }
 
-/** A condition on the clients table. */
-export function clientsMatching({ search = '', serviceTypeId, clientId }: ClientFilter): Condition {
-  const tests: [string, SqlValue][] = [];
-  const key = searchKey(search);
-  // instr, not LIKE, so that % and _ are ordinary characters.
-  if (key !== '') tests.push(['instr(searchKey, ?) > 0', key]);
-  if (serviceTypeId !== undefined) tests.push(['serviceTypeId IS ?', serviceTypeId]);
-  if (clientId !== undefined) tests.push(['id = ?', clientId]);
-  return {
-    text: tests.map(([text]) => text).join(' AND ') || 'true',
-    params: tests.map(([, value]) => value),
-  };
+function allOf(...tests: ([string, SqlValue] | false)[]): Condition {
+  const used = tests.filter((test) => test !== false);
+  return { text: used.map(([text]) => text).join(' AND ') || 'true', params: used.map(([, value]) => value) };
 }
 
-/** The same condition on the charges table, aliased `c`. */
-export function chargesMatching(filter: ClientFilter): Condition {
-  const { text, params } = clientsMatching(filter);
-  return { text: params.length > 0 ? `+c.clientId IN (SELECT id FROM clients WHERE ${text})` : text, params };
+// instr, not LIKE, so that % and _ are ordinary characters.
+const NAME_HAS = 'instr(searchKey, ?) > 0';
+
+/** A condition on the clients table, aliased `k`. A client matches a service type by any of their services. */
+export function clientsMatching({ search = '', serviceTypeId }: ClientFilter): Condition {
+  const key = searchKey(search);
+  return allOf(
+    key !== '' && [NAME_HAS, key],
+    serviceTypeId !== undefined && [
+      'k.id IN (SELECT clientId FROM schedules WHERE serviceTypeId IS ?)',
+      serviceTypeId,
+    ],
+  );
+}
+
+/** A condition on a table with a client and a service type. A charge goes by the one that it was made under. */
+export function rowsMatching({ search = '', serviceTypeId }: ClientFilter, alias: string): Condition {
+  const key = searchKey(search);
+  return allOf(
+    key !== '' && [`+${alias}.clientId IN (SELECT id FROM clients WHERE ${NAME_HAS})`, key],
+    serviceTypeId !== undefined && [`${alias}.serviceTypeId IS ?`, serviceTypeId],
+  );
 }

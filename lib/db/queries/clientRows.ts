@@ -3,23 +3,26 @@ import type { Day } from '@/lib/rules/days';
 import type { Client, ServiceType } from '@/lib/rules/entities';
 import type { Tally } from '@/lib/rules/money';
 import type { Sql } from '../database';
-import { charges, clients, serviceTypes } from '../tables';
-import { hasOverdue, SERVICE_NAME } from './chargeRows';
-import { chargesMatching, clientsMatching } from './clientFilter';
+import { serviceTypes } from '../tables';
+import { hasOverdue } from './chargeRows';
+import { clientsMatching, rowsMatching } from './clientFilter';
 
-export interface ClientRow extends Pick<Client, 'id' | 'name' | 'frequency'> {
-  serviceName: string | null;
-  standing: 'overdue' | 'upToDate' | 'inactive';
+export function clientsWithFlags(sql: Sql, filter: ClientFilter, today: Day, limit: number) {
+  const { text, params } = clientsMatching(filter);
+  return sql.all<Pick<Client, 'id' | 'name'> & Record<'isLate' | 'isAhead', number>>(
+    `SELECT k.id, k.name, ${hasOverdue('k.id')} AS isLate,
+       EXISTS (SELECT 1 FROM charges INDEXED BY credit_by_client WHERE clientId = k.id AND kind = 'credit')
+       OR EXISTS (SELECT 1 FROM charges INDEXED BY charges_by_client
+         WHERE clientId = k.id AND dueDate > ?1 AND visitDate > ?1 AND paymentId IS NOT NULL) AS isAhead
+     FROM clients k WHERE ${text} ORDER BY k.searchKey, k.id LIMIT ?`,
+    [today, ...params, limit],
+  );
 }
 
-/** An inactive client who still owes shows as overdue: the debt matters more. */
-export function clientRows(sql: Sql, filter: ClientFilter, limit: number): Promise<ClientRow[]> {
+export async function clientIdsMatching(sql: Sql, filter: ClientFilter): Promise<string[]> {
   const { text, params } = clientsMatching(filter);
-  return sql.all<ClientRow>(
-    `SELECT k.id, k.name, k.frequency, ${SERVICE_NAME},
-       CASE WHEN ${hasOverdue('k.id')} THEN 'overdue' WHEN k.active THEN 'upToDate' ELSE 'inactive' END AS standing
-     FROM clients k WHERE ${text} ORDER BY k.searchKey, k.id LIMIT ?`,
-    [...params, limit],
+  return (await sql.all<{ id: string }>(`SELECT k.id FROM clients k WHERE ${text}`, params)).map(
+    ({ id }) => id,
   );
 }
 
@@ -33,18 +36,37 @@ export interface LateClient extends Tally {
   since: Day;
 }
 
-const OVERDUE_BY_CLIENT = `
-  SELECT c.clientId, count(*) AS count, sum(c.total) AS total, min(c.dueDate) AS since
-  FROM charges c INDEXED BY overdue_by_client WHERE c.status = 'overdue'`;
+const OVERDUE = `charges c INDEXED BY overdue_by_client WHERE c.status = 'overdue'`;
 
 /** Ranked by amount overdue. */
 export function lateClients(sql: Sql, filter: ClientFilter, limit: number): Promise<LateClient[]> {
-  const { text, params } = chargesMatching(filter);
+  const { text, params } = rowsMatching(filter, 'c');
   return sql.all<LateClient>(
     `SELECT k.id, k.name, o.count, o.total, o.since
-     FROM (${OVERDUE_BY_CLIENT} AND ${text} GROUP BY c.clientId) o CROSS JOIN clients k ON k.id = o.clientId
-     ORDER BY o.total DESC, k.searchKey LIMIT ?`,
+     FROM (SELECT c.clientId, count(*) AS count, sum(c.total) AS total, min(c.dueDate) AS since
+       FROM ${OVERDUE} AND ${text} GROUP BY c.clientId) o
+     CROSS JOIN clients k ON k.id = o.clientId ORDER BY o.total DESC, k.searchKey LIMIT ?`,
     [...params, limit],
+  );
+}
+
+export interface RunningOut extends Pick<Client, 'id' | 'name'> {
+  visitsLeft: number;
+  paidTo: Day;
+}
+
+/** Clients who paid for several visits at once, have one left at most, by `through`, and go on after it. */
+export function clientsRunningOut(sql: Sql, today: Day, through: Day): Promise<RunningOut[]> {
+  return sql.all<RunningOut>(
+    `SELECT k.id, k.name, a.visitsLeft, a.paidTo FROM (
+       SELECT clientId, paymentId, sum(visitDate > ?1) AS visitsLeft, max(visitDate) AS paidTo
+       FROM charges INDEXED BY paid_before_visit WHERE visitDate > collectedAt AND visitDate >= ?1 AND kind = 'scheduled'
+       GROUP BY +clientId HAVING visitsLeft <= 1 AND paidTo <= ?2) a
+     CROSS JOIN clients k ON k.id = a.clientId
+     WHERE (SELECT count(*) FROM charges INDEXED BY charges_by_payment WHERE paymentId = a.paymentId AND kind = 'scheduled') > 1
+       AND EXISTS (SELECT 1 FROM charges INDEXED BY charges_by_client WHERE clientId = k.id AND dueDate > a.paidTo AND status = 'pending')
+     ORDER BY a.paidTo, k.searchKey`,
+    [today, through],
   );
 }
 
@@ -54,17 +76,16 @@ export interface ServiceTypeRow extends ServiceType {
 }
 
 export function serviceTypeRows(sql: Sql): Promise<ServiceTypeRow[]> {
-  return sql.all<ServiceTypeRow>(
-    `SELECT ${serviceTypes.columnList}, count(k.id) AS clientCount, coalesce(sum(o.total), 0) AS overdue
+  return serviceTypes.query(
+    sql,
+    `SELECT ${serviceTypes.columnList}, coalesce(o.total, 0) AS overdue,
+       (SELECT count(DISTINCT clientId) FROM schedules WHERE serviceTypeId = t.id) AS clientCount
      FROM service_types t
-       LEFT JOIN clients k ON k.serviceTypeId = t.id
-       LEFT JOIN (${OVERDUE_BY_CLIENT} GROUP BY c.clientId) o ON o.clientId = k.id
-     GROUP BY t.id ORDER BY t.searchKey, t.id`,
-  );
+     LEFT JOIN (SELECT c.serviceTypeId, sum(c.total) AS total FROM ${OVERDUE} GROUP BY 1) o ON o.serviceTypeId = t.id
+     ORDER BY t.searchKey, t.id`,
+  ) as Promise<ServiceTypeRow[]>;
 }
 
-export const clientsUsing = (sql: Sql, field: 'serviceTypeId' | 'taxRateId', id: string) =>
-  clients.where(sql, `${field} = ? ORDER BY searchKey`, [id]);
-
-export const allChargesOf = (sql: Sql, clientId: string) =>
-  charges.where(sql, 'clientId = ? ORDER BY dueDate, rowid', [clientId]);
+/** It scans, and is asked only before a type is deleted. */
+export const isTypeOnCharges = async (sql: Sql, id: string) =>
+  (await sql.first('SELECT 1 FROM charges WHERE serviceTypeId = ? LIMIT 1', [id])) !== null;

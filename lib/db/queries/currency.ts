@@ -1,17 +1,19 @@
 import type { Sql } from '../database';
+import { schedules } from '../tables';
 
 // Powers of ten are written into the statements: iOS binds numbers as doubles, which would not divide as integers.
 
 export async function hasTakenMoney(sql: Sql): Promise<boolean> {
-  return (
-    (await sql.first(
-      'SELECT 1 FROM charges WHERE collectedAt IS NOT NULL OR receiptNumber IS NOT NULL LIMIT 1',
-    )) !== null
-  );
+  const query = ['payments', 'deleted_payments', 'receipts']
+    .map((table) => `SELECT 1 FROM ${table}`)
+    .join(' UNION ALL ');
+  return (await sql.first(`${query} LIMIT 1`)) !== null;
 }
 
 const EVERY_AMOUNT = `
-  SELECT amount FROM clients UNION ALL SELECT usualAmount FROM service_types
+  SELECT opening ->> 'amount' AS amount FROM schedules
+  UNION ALL SELECT value ->> 'amount' FROM schedules, json_each(changes)
+  UNION ALL SELECT usualAmount FROM service_types
   UNION ALL SELECT subtotal FROM charges UNION ALL SELECT taxAmount FROM charges`;
 
 /** Whether every stored amount survives being moved by `shift` decimal places. */
@@ -30,7 +32,16 @@ export function checkRescale(
 
 export async function rescaleAmounts(sql: Sql, shift: number): Promise<void> {
   const scale = (column: string) => `${column} = ${column} ${shift > 0 ? '*' : '/'} ${10 ** Math.abs(shift)}`;
-  await sql.run(`UPDATE clients SET ${scale('amount')}`);
+  const scaled = <Terms extends { amount?: number }>(terms: Terms) =>
+    terms.amount === undefined ? terms : { ...terms, amount: Math.round(terms.amount * 10 ** shift) };
+  await schedules.save(
+    sql,
+    (await schedules.list(sql)).map((schedule) => ({
+      ...schedule,
+      opening: scaled(schedule.opening),
+      changes: schedule.changes.map(scaled),
+    })),
+  );
   await sql.run(`UPDATE service_types SET ${scale('usualAmount')}`);
   await sql.run(`UPDATE charges SET ${['subtotal', 'taxAmount', 'total'].map(scale).join(', ')}`);
 }

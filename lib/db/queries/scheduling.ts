@@ -1,55 +1,44 @@
 import type { ClientFilter } from '@/lib/rules/chargeLists';
-import type { ChargeChange } from '@/lib/rules/charges';
 import type { Day } from '@/lib/rules/days';
-import type { Charge, Client } from '@/lib/rules/entities';
+import type { Schedule } from '@/lib/rules/entities';
+import { byId } from '@/lib/rules/lists';
+import type { Holder } from '@/lib/rules/scheduling/pairing';
 import type { Sql } from '../database';
-import { charges, clients } from '../tables';
-import { clientsMatching } from './clientFilter';
+import { schedules, taxRates } from '../tables';
+import { rowsMatching } from './clientFilter';
 
-export const clientsNotFilledThrough = (sql: Sql, day: Day, dayWhenDaily: Day) =>
-  clients.where(sql, `active AND filledThrough < iif(frequency = 'daily', ?, ?)`, [dayWhenDaily, day]);
+export const getRates = async (sql: Sql) => byId(await taxRates.list(sql));
 
-export type Window = [clientId: string, from: Day];
+/** Each client's first service comes first. */
+export const schedulesOf = (sql: Sql, clientIds: readonly string[]) =>
+  schedules.where(sql, 'clientId IN (SELECT value FROM json_each(?)) ORDER BY rowid', [
+    JSON.stringify(clientIds),
+  ]);
 
-// A charge that was owed before the date was turned back is overdue to a plan, which then leaves it alone.
-const AS_PLANNED = charges.columnList.replace(
-  't.status',
-  `iif(t.status = 'pending' AND t.id IN owed_charges, 'overdue', t.status) AS status`,
-);
+export const schedulesOfType = (sql: Sql, serviceTypeId: string) =>
+  schedules.where(sql, 'serviceTypeId = ? ORDER BY rowid', [serviceTypeId]);
 
-/** For each client, the charges that are due, or hold a period, from its day on. */
-export async function chargesInWindows(sql: Sql, windows: readonly Window[]): Promise<Map<string, Charge[]>> {
-  const byClient = new Map<string, Charge[]>();
-  if (windows.length === 0) return byClient;
-  const rows = await charges.query(
-    sql,
-    `WITH windows AS MATERIALIZED (SELECT value ->> 0 AS clientId, value ->> 1 AS day FROM json_each(?))
-     SELECT ${AS_PLANNED} FROM windows w
-       CROSS JOIN charges t INDEXED BY charges_by_client ON t.clientId = w.clientId AND t.dueDate >= w.day
-     UNION ALL
-     SELECT ${AS_PLANNED} FROM windows w
-       CROSS JOIN charges t INDEXED BY one_charge_per_period ON t.clientId = w.clientId AND t.heldThrough >= w.day
-       WHERE t.dueDate < w.day`,
-    [JSON.stringify(windows)],
-  );
-  for (const charge of rows) {
-    const known = byClient.get(charge.clientId);
-    if (known) known.push(charge);
-    else byClient.set(charge.clientId, [charge]);
-  }
-  return byClient;
+export function schedulesNotFilledThrough(
+  sql: Sql,
+  day: Day,
+  filter: ClientFilter = {},
+): Promise<Schedule[]> {
+  const { text, params } = rowsMatching(filter, 't');
+  return schedules.where(sql, `filledThrough < ? AND ${text}`, [day, ...params]);
 }
 
-/** Overdue charges, and pending ones due by `through`, oldest first. */
-export function openChargesOf(sql: Sql, clientId: string, today: Day, through: Day): Promise<Charge[]> {
-  return charges.query(
-    sql,
-    `SELECT ${charges.columnList} FROM charges t INDEXED BY overdue_by_client WHERE clientId = ? AND status = 'overdue'
-     UNION ALL
-     SELECT ${charges.columnList} FROM charges t INDEXED BY charges_by_client
-       WHERE clientId = ? AND dueDate BETWEEN ? AND ? AND status = 'pending'
-     ORDER BY dueDate`,
-    [clientId, clientId, today, through],
+/** For each schedule, the charges that hold a visit from its day on. */
+export async function holdersFrom(
+  sql: Sql,
+  windows: readonly [scheduleId: string, from: Day][],
+): Promise<Holder[]> {
+  if (windows.length === 0) return [];
+  return sql.all<Holder>(
+    `SELECT CAST(c.rowid AS TEXT) AS id, c.scheduleId, c.scheduledFor, c.cadence
+     FROM json_each(?) w CROSS JOIN charges c INDEXED BY one_charge_per_visit
+       ON c.scheduleId = w.value ->> 0 AND c.scheduledFor >= w.value ->> 1
+     WHERE c.cadence IS NOT NULL`,
+    [JSON.stringify(windows)],
   );
 }
 
@@ -61,26 +50,26 @@ export async function alignStatuses(sql: Sql, today: Day): Promise<void> {
   await sql.run(`${update} AND dueDate >= ?`, ['pending', 'overdue', today]);
 }
 
-export async function markFilled(sql: Sql, through: Day, throughWhenDaily: Day): Promise<void> {
-  const horizon = `iif(frequency = 'daily', ?1, ?2)`;
-  await sql.run(`UPDATE clients SET filledThrough = ${horizon} WHERE active AND filledThrough < ${horizon}`, [
-    throughWhenDaily,
-    through,
+/** A service that had no type takes its first one for all that it has billed. */
+export const nameUntypedCharges = (sql: Sql, { id, serviceTypeId }: Schedule) =>
+  sql.run('UPDATE charges SET serviceTypeId = ? WHERE scheduleId = ? AND serviceTypeId IS NULL', [
+    serviceTypeId,
+    id,
   ]);
+
+export async function replaceServiceType(sql: Sql, id: string, replacementId: string | null): Promise<void> {
+  for (const table of ['schedules', 'charges'])
+    await sql.run(`UPDATE ${table} SET serviceTypeId = ? WHERE serviceTypeId = ?`, [replacementId, id]);
 }
 
-export async function applyChange(sql: Sql, { added, updated, removed }: ChargeChange): Promise<void> {
-  await charges.remove(
-    sql,
-    removed.map((charge) => charge.id),
+/** So that a form which was left open follows a merged service type, or a replaced tax rate. */
+export const replaceInDrafts = (
+  sql: Sql,
+  field: 'serviceTypeId' | 'taxRateId',
+  id: string,
+  replacementId: string | null,
+) =>
+  sql.run(
+    `UPDATE client_drafts SET fields = json_set(fields, '$.${field}', ?) WHERE fields ->> '${field}' = ?`,
+    [replacementId, id],
   );
-  // Cancelled ones first: they free the periods that the others may take.
-  const freeing = updated.filter((charge) => charge.status === 'cancelled');
-  const others = updated.filter((charge) => charge.status !== 'cancelled');
-  await charges.save(sql, freeing.concat(others, added));
-}
-
-export function clientsForProjection(sql: Sql, through: Day, filter: ClientFilter): Promise<Client[]> {
-  const { text, params } = clientsMatching(filter);
-  return clients.where(sql, `active AND filledThrough < ? AND ${text}`, [through, ...params]);
-}

@@ -2,30 +2,32 @@ import type { ClientFilter, Slice } from '@/lib/rules/chargeLists';
 import { type Day, instantsOf } from '@/lib/rules/days';
 import type { Tally } from '@/lib/rules/money';
 import type { Sql } from '../database';
-import { CHARGE_ROW_COLUMNS, type ChargeRow, WITH_CLIENT } from './chargeRows';
-import { chargesMatching } from './clientFilter';
+import { BY_CLIENT_AND_DAY, type ChargeRow, GROUPED_COLUMNS, WITH_CLIENT } from './chargeRows';
+import { rowsMatching } from './clientFilter';
+import { describedPayments, type PaymentRow } from './paymentRows';
 
-const PAID = 'charges c INDEXED BY paid_by_date';
-const UNPAID = 'charges c INDEXED BY unpaid_by_due_date';
-const paidWithin = (from: string, before: string) => `c.collectedAt >= ${from} AND c.collectedAt < ${before}`;
-const dueWithin = (from: string, to: string, status: string) =>
-  `c.collectedAt IS NULL AND c.dueDate BETWEEN ${from} AND ${to} AND c.status = ${status}`;
+export type ListRow = ChargeRow | PaymentRow;
+
+/** Where each kind of slice is read from, given the SQL for its bounds. What is collected is counted in payments. */
+function sourcesFor(filter: ClientFilter) {
+  const byService = filter.serviceTypeId !== undefined;
+  const [charges, payments] = [rowsMatching(filter, 'c'), rowsMatching(filter, byService ? 'c' : 'p')];
+  const rows = byService ? 'CROSS JOIN charges c INDEXED BY charges_by_payment ON c.paymentId = p.id' : '';
+  return {
+    params: charges.params,
+    paid: (from = '?', before = '?') =>
+      `payments p INDEXED BY payments_by_date ${rows} WHERE p.paidAt >= ${from} AND p.paidAt < ${before} AND ${payments.text}`,
+    paidCount: byService ? 'count(DISTINCT p.rowid)' : 'count(*)',
+    paidTotal: byService ? 'sum(c.total)' : 'sum(p.amount)',
+    unpaid: ({ from = '?', to = '?', status = '?', join = '' } = {}) =>
+      `charges c INDEXED BY unpaid_by_due_date ${join} WHERE c.collectedAt IS NULL AND c.dueDate BETWEEN ${from} AND ${to} AND c.status = ${status} AND ${charges.text}`,
+  };
+}
 
 function boundsOf(slice: Slice): string[] {
   if (slice.status !== 'collected') return [slice.from, slice.to, slice.status];
   const { from, before } = instantsOf(slice);
   return [from, before];
-}
-
-function select(slice: Slice, filter: ClientFilter) {
-  const clients = chargesMatching(filter);
-  const paid = slice.status === 'collected';
-  return {
-    table: paid ? PAID : UNPAID,
-    where: `${paid ? paidWithin('?', '?') : dueWithin('?', '?', '?')} AND ${clients.text}`,
-    order: paid ? 'c.collectedAt DESC' : 'c.dueDate',
-    params: [...boundsOf(slice), ...clients.params],
-  };
 }
 
 /** Each slice with its count and amount, from the indexes alone and in one statement. */
@@ -34,16 +36,15 @@ export async function tallySlices<S extends Slice>(
   slices: readonly S[],
   filter: ClientFilter = {},
 ): Promise<(S & Tally)[]> {
-  const clients = chargesMatching(filter);
-  const tally = `SELECT json_array(count(*), coalesce(sum(c.total), 0))`;
+  const { paid, paidCount, paidTotal, unpaid, params } = sourcesFor(filter);
   const rows = await sql.all<{ tally: string }>(
     `WITH bounds AS MATERIALIZED (
        SELECT key, value ->> 0 AS low, value ->> 1 AS high, value ->> 2 AS status FROM json_each(?))
      SELECT iif(b.status IS NULL,
-       (${tally} FROM ${PAID} WHERE ${paidWithin('b.low', 'b.high')} AND ${clients.text}),
-       (${tally} FROM ${UNPAID} WHERE ${dueWithin('b.low', 'b.high', 'b.status')} AND ${clients.text})) AS tally
+       (SELECT json_array(${paidCount}, coalesce(${paidTotal}, 0)) FROM ${paid('b.low', 'b.high')}),
+       (SELECT json_array(count(*), coalesce(sum(c.total), 0)) FROM ${unpaid({ from: 'b.low', to: 'b.high', status: 'b.status' })})) AS tally
      FROM bounds b ORDER BY b.key`,
-    [JSON.stringify(slices.map(boundsOf)), ...clients.params, ...clients.params],
+    [JSON.stringify(slices.map(boundsOf)), ...params, ...params],
   );
   return slices.map((slice, index) => {
     const [count, total] = JSON.parse(rows[index]?.tally ?? '[0,0]') as [number, number];
@@ -56,49 +57,60 @@ export async function countClientsIn(
   slices: readonly Slice[],
   filter: ClientFilter,
 ): Promise<number> {
-  const parts = slices.map((slice) => select(slice, filter));
-  const union = parts
-    .map(({ table, where }) => `SELECT c.clientId FROM ${table} WHERE ${where}`)
-    .join(' UNION ALL ');
-  const params = parts.flatMap((part) => part.params);
-  return (
-    await sql.one<{ count: number }>(`SELECT count(DISTINCT clientId) AS count FROM (${union})`, params)
-  ).count;
+  const { paid, unpaid, params } = sourcesFor(filter);
+  const parts = slices.map(({ status }) =>
+    status === 'collected' ? `SELECT p.clientId FROM ${paid()}` : `SELECT c.clientId FROM ${unpaid()}`,
+  );
+  const { count } = await sql.one<{ count: number }>(
+    `SELECT count(DISTINCT clientId) AS count FROM (${parts.join(' UNION ALL ')})`,
+    slices.flatMap((slice) => [...boundsOf(slice), ...params]),
+  );
+  return count;
 }
 
-export function rowsInSlice(
+/** Due dates rising. Only the days that the page reaches are grouped and sorted. */
+export function chargesInSlice(
   sql: Sql,
   slice: Slice,
   filter: ClientFilter,
   limit: number,
 ): Promise<ChargeRow[]> {
-  const { table, where, order, params } = select(slice, filter);
+  const { unpaid, params } = sourcesFor(filter);
   return sql.all<ChargeRow>(
-    `SELECT ${CHARGE_ROW_COLUMNS} FROM ${table} ${WITH_CLIENT} WHERE ${where}
-     ORDER BY ${order}, k.searchKey, c.rowid LIMIT ?`,
-    [...params, limit],
+    `WITH page AS (SELECT DISTINCT c.dueDate, c.clientId FROM ${unpaid()} ORDER BY c.dueDate LIMIT ?)
+     SELECT ${GROUPED_COLUMNS} FROM ${unpaid({ to: '(SELECT max(dueDate) FROM page)', join: WITH_CLIENT })}
+     ${BY_CLIENT_AND_DAY} ORDER BY c.dueDate, k.searchKey, c.clientId, c.rowid LIMIT ?`,
+    [...boundsOf(slice), ...params, limit, slice.from, slice.status, ...params, limit],
   );
 }
+
+/** The newest first. */
+function paymentsInSlice(sql: Sql, slice: Slice, filter: ClientFilter, limit: number): Promise<PaymentRow[]> {
+  const { paid, paidTotal, params } = sourcesFor(filter);
+  const page =
+    filter.serviceTypeId === undefined
+      ? `SELECT p.*, p.amount AS total FROM ${paid()}`
+      : `SELECT p.*, ${paidTotal} AS total FROM ${paid()} GROUP BY p.rowid`;
+  return sql.all<PaymentRow>(describedPayments(`${page} ORDER BY p.paidAt DESC, p.rowid DESC LIMIT ?`), [
+    ...boundsOf(slice),
+    ...params,
+    limit,
+  ]);
+}
+
+export const rowsInSlice = (...query: Parameters<typeof chargesInSlice>): Promise<ListRow[]> =>
+  (query[1].status === 'collected' ? paymentsInSlice : chargesInSlice)(...query);
 
 export function idsInSlice(
   sql: Sql,
   slice: Slice,
   filter: ClientFilter,
 ): Promise<{ id: string; total: number }[]> {
-  const { table, where, params } = select(slice, filter);
-  return sql.all(`SELECT c.id, c.total FROM ${table} WHERE ${where}`, params);
+  const { unpaid, params } = sourcesFor(filter);
+  return sql.all(`SELECT c.id, c.total FROM ${unpaid()}`, [...boundsOf(slice), ...params]);
 }
 
 export async function pendingDueDate(sql: Sql, end: 'min' | 'max'): Promise<Day | null> {
-  const query = `SELECT ${end}(c.dueDate) AS day FROM ${UNPAID} WHERE c.collectedAt IS NULL AND c.status = 'pending'`;
+  const query = `SELECT ${end}(dueDate) AS day FROM charges INDEXED BY unpaid_by_due_date WHERE collectedAt IS NULL AND status = 'pending'`;
   return (await sql.one<{ day: Day | null }>(query)).day;
-}
-
-export function taxByName(sql: Sql, slice: Slice): Promise<{ name: string; total: number }[]> {
-  const { table, where, params } = select(slice, {});
-  return sql.all(
-    `SELECT c.taxName AS name, sum(c.taxAmount) AS total FROM ${table} WHERE ${where} AND c.taxAmount > 0
-     GROUP BY c.taxName ORDER BY 2 DESC`,
-    params,
-  );
 }

@@ -1,19 +1,28 @@
 import { makeWorld } from '@/testing/world';
-import { addOneOff, adjustCharge, moveCharges } from '../adjusting';
-import { undo } from '../chargeAction';
-import { deleteClient } from '../clients';
-import { collect, collectFromClient, saveNote, skip, undoCollection, undoSkip } from '../collecting';
-import { makeReceipt } from '../documents';
-import { correctDatePaid, payPart, previewPayment, recordPayment } from '../payments';
+import { addOneOff, adjustCharge, moveCharges, saveNote } from '../adjusting';
+import { reopen, skip, writeOff } from '../callingOff';
+import { collect, collectFromClient } from '../collecting';
+import { takeBackPayments } from '../deletingPayments';
+import { makeHistoryCsv } from '../documents';
+import { recordPayment, setUsualMethod } from '../payments';
+import { readChargeList } from '../reads/chargeList';
 import { readDashboard } from '../reads/dashboard';
+import { readReports } from '../reads/reports';
 import { saveTaxRate } from '../taxRates';
+import { undo } from '../undo';
 
 const today = '2027-01-06';
 const VAT = { name: 'VAT', percent: 21, inclusive: false };
 let world, app, client, owed;
 
 const figures = async () => (await readDashboard(app, 0)).figures;
-const entry = (amount, day = today, note = '') => ({ amount, day, note });
+const takeBack = ({ payments }) =>
+  takeBackPayments(
+    app,
+    payments.map(({ id }) => id),
+  );
+const payPart = ({ id, clientId }, amount) =>
+  recordPayment(app, clientId, { amount, day: today, method: '', note: '', chargeId: id });
 
 // Four charges of 40.00 are owed: three overdue, one due today.
 beforeEach(async () => {
@@ -25,35 +34,63 @@ beforeEach(async () => {
 
 async function taxedCharge() {
   const taxRateId = (await saveTaxRate(app, null, VAT)).id;
-  const taxed = await world.add({ amount: 10000, taxRateId });
+  const taxed = await world.add({ name: 'Taxed', amount: 10000, taxRateId });
   return { taxed, taxRateId, charge: (await world.charges(taxed))[0] };
 }
 
-test('C1: collecting twice changes nothing, and Undo takes it back', async () => {
+test('C1: collecting twice changes nothing, and Undo takes it back with no trace', async () => {
   const [first, second] = await Promise.all([collect(app, [owed[0].id]), collect(app, [owed[0].id])]);
-  expect(second.after).toEqual([]);
+  expect(second.payments).toEqual([]);
   expect((await figures()).week).toEqual({ count: 1, total: 4000 });
-  await undo(app, first);
-  expect(await world.on('2026-12-16')).toEqual(owed[0]);
+  await saveNote(app, owed[0].id, 'Paid cash');
+  await takeBack(first);
+  expect(await world.on('2026-12-16')).toEqual({ ...owed[0], note: 'Paid cash' });
+  expect(world.connection.dump()).toMatchObject({ payments: [], deleted_payments: [] });
 });
 
-test('C2: all that a client owes is collected with one Undo', async () => {
+test('C2, P1: all that a client owes is one payment, one row in This week, and one Undo', async () => {
   const before = await world.charges();
   const done = await collectFromClient(app, client.id, 'owed');
   expect(await world.dates('collected')).toEqual(['2026-12-16', '2026-12-23', '2026-12-30', today]);
-  await undo(app, done);
+  const { groups } = await readChargeList(app, { kind: 'week', day: today, filter: {} }, 30);
+  expect(groups.flatMap(({ rows }) => rows)).toMatchObject([
+    { total: 16000, count: 4, clientName: 'Ana Ruiz' },
+  ]);
+  await takeBack(done);
   expect(await world.charges()).toEqual(before);
 });
 
-test('Undo keeps a note typed since, and refuses to lose a receipt', async () => {
-  const done = await collect(app, [owed[0].id]);
-  await saveNote(app, owed[0].id, 'Paid cash');
-  await undo(app, done);
-  expect(await world.on('2026-12-16')).toMatchObject({ status: 'overdue', note: 'Paid cash' });
+test('P1, P2: a selection is one payment a client, by their usual method unless the list sets one', async () => {
+  const { taxed, charge } = await taxedCharge();
+  await setUsualMethod(app, taxed.id, ' Bizum ');
+  await collect(app, [owed[0].id, owed[1].id, charge.id]);
+  await collect(app, [owed[2].id, (await world.charges(taxed))[1].id], {
+    day: '2027-01-04',
+    method: 'Transfer',
+  });
+  const fourth = new Date(2027, 0, 4, 12).toISOString();
+  expect(
+    (await world.payments()).map(({ amount, method, paidAt }) => [amount, method, paidAt === fourth]),
+  ).toEqual([
+    [8000, '', false],
+    [12100, 'Bizum', false],
+    [4000, 'Transfer', true],
+    [12100, 'Transfer', true],
+  ]);
+  await expect(collect(app, [owed[3].id], { day: '2027-01-07' })).rejects.toMatchObject({
+    code: 'dateInFuture',
+  });
+});
 
-  const part = await payPart(app, owed[1].id, entry(1000));
-  await makeReceipt(app, part.after[1].id);
-  await expect(undo(app, part)).rejects.toMatchObject({ code: 'changedSince' });
+test('Undo keeps a note typed since, and refuses to lose a payment', async () => {
+  const moved = await moveCharges(app, [owed[0].id], '2027-01-20');
+  await saveNote(app, owed[0].id, 'Gate code');
+  await undo(app, moved);
+  expect(await world.on('2026-12-16')).toEqual({ ...owed[0], note: 'Gate code' });
+
+  const adjusted = await adjustCharge(app, owed[1].id, { amount: 5000, dueDate: owed[1].dueDate });
+  await payPart(owed[1], 1000);
+  await expect(undo(app, adjusted)).rejects.toMatchObject({ code: 'changedSince' });
 });
 
 test('C3: a skipped charge counts in no total, is not made again, and can come back', async () => {
@@ -61,29 +98,21 @@ test('C3: a skipped charge counts in no total, is not made again, and can come b
   await world.edit(client, { collectionDay: 4 });
   expect((await figures()).overdue).toEqual({ count: 2, total: 8000 });
   expect((await world.dates('pending'))[0]).toBe('2027-01-14');
-  await undoSkip(app, owed[0].id);
+  await reopen(app, owed[0].id);
   expect(await world.on('2026-12-16')).toEqual(owed[0]);
 });
 
-test('C5: receipt numbers are never reused, and survive undoing the collection', async () => {
-  const other = await world.add();
-  const ids = [owed[0].id, owed[1].id, (await world.charges(other))[0].id, owed[2].id];
-  await collect(app, ids);
-  for (const id of ids.slice(0, 3)) await makeReceipt(app, id);
-  await deleteClient(app, other.id);
-  expect((await makeReceipt(app, ids[3])).name).toBe('Receipt-4-Ana-Ruiz.pdf');
-  await undoCollection(app, ids[0]);
-  await collect(app, [ids[0]]);
-  expect((await makeReceipt(app, ids[0])).name).toBe('Receipt-1-Ana-Ruiz.pdf');
-});
-
-test('C5: a failed attempt uses up no number, and two at once get one each', async () => {
-  await collect(app, [owed[0].id, owed[1].id]);
-  const failing = { ...app, printer: { print: () => Promise.reject(new Error('no space')) } };
-  await expect(makeReceipt(failing, owed[0].id)).rejects.toThrow('no space');
-  const made = await Promise.all([makeReceipt(app, owed[1].id), makeReceipt(app, owed[0].id)]);
-  expect(made.map((document) => document.html.match(/Receipt no\. (\d+)/)[1])).toEqual(['1', '2']);
-  await expect(makeReceipt(app, owed[2].id)).rejects.toMatchObject({ code: 'notCollected' });
+test('P8: a write-off keeps what was paid, is named apart from a skip, and can be reopened', async () => {
+  await payPart(owed[0], 1500);
+  await writeOff(app, [owed[0].id]);
+  await skip(app, [owed[1].id]);
+  expect(await figures()).toMatchObject({ overdue: { total: 4000 }, week: { total: 1500 } });
+  expect((await readReports(app, 0)).premium.writtenOff).toBe(2500);
+  const csv = world.textOf(await makeHistoryCsv(app, client.id));
+  expect(csv).toMatch(/2026-12-16,Written off,,25.00[^]*2026-12-23,Skipped/);
+  await world.openOn('2027-01-07');
+  await reopen(app, owed[0].id);
+  expect(await world.on('2026-12-16')).toMatchObject({ status: 'overdue', total: 2500, writtenOffOn: null });
 });
 
 test('C6: an adjusted charge is taxed at the rate it was made with, and terms leave it alone', async () => {
@@ -99,25 +128,14 @@ test('C6: an adjusted charge is taxed at the rate it was made with, and terms le
   });
 });
 
-test('C6: a selection moves together, and a charge with a receipt keeps its amount', async () => {
+test('C6: a selection moves together', async () => {
   await moveCharges(app, [owed[2].id, owed[3].id], '2027-01-08');
   expect((await world.dates('pending')).slice(0, 3)).toEqual(['2027-01-08', '2027-01-08', '2027-01-13']);
-
-  await collect(app, [owed[0].id]);
-  await makeReceipt(app, owed[0].id);
-  await undoCollection(app, owed[0].id);
-  await expect(adjustCharge(app, owed[0].id, { amount: 1, dueDate: today })).rejects.toMatchObject({
-    code: 'hasReceipt',
-  });
-  await expect(payPart(app, owed[0].id, entry(1))).rejects.toMatchObject({ code: 'hasReceipt' });
-  await expect(recordPayment(app, client.id, entry(1))).rejects.toMatchObject({
-    code: 'paymentSplitsReceipt',
-  });
 });
 
-test('C7: a one-off has the client’s tax, is fixed, and occupies nothing', async () => {
+test('C7: a one-off has the client’s tax, is fixed, and holds no visit', async () => {
   const { taxed } = await taxedCharge();
-  await addOneOff(app, taxed.id, entry(2000, '2027-01-08', 'Fence'));
+  await addOneOff(app, taxed.id, { amount: 2000, day: '2027-01-08', note: 'Fence' });
   await world.edit(taxed, { collectionDay: 5, amount: 100 });
   expect((await world.charges(taxed)).slice(0, 2)).toMatchObject([
     { dueDate: '2027-01-08', total: 2420, note: 'Fence', fixed: true },
@@ -127,7 +145,7 @@ test('C7: a one-off has the client’s tax, is fixed, and occupies nothing', asy
 
 test('C8: a part payment splits a charge, and undoing it joins them again', async () => {
   const { taxed, charge } = await taxedCharge();
-  await payPart(app, charge.id, entry(5000));
+  const done = await payPart(charge, 5000);
   const [rest, part] = await world.charges(taxed);
   expect(part).toMatchObject({
     status: 'collected',
@@ -136,59 +154,8 @@ test('C8: a part payment splits a charge, and undoing it joins them again', asyn
     dueDate: charge.dueDate,
   });
   expect(rest).toMatchObject({ status: 'pending', subtotal: 5868, taxAmount: 1232, dueDate: charge.dueDate });
-  expect(await undoCollection(app, part.id)).toBe(charge.id);
-  expect((await world.charges(taxed)).filter(({ dueDate }) => dueDate === charge.dueDate)).toEqual([
-    { ...charge, fixed: true },
-  ]);
-});
-
-test.each([
-  ['the rest is collected', (rest) => collect(app, [rest.id])],
-  ['the part has a note', (_, part) => saveNote(app, part.id, 'Cash')],
-  ['the part has a receipt', (_, part) => makeReceipt(app, part.id)],
-])('C8: the two stay apart when %s', async (_, interfere) => {
-  const [rest, part] = (await payPart(app, owed[0].id, entry(1500))).after;
-  await interfere(rest, part);
-  await undoCollection(app, part.id);
-  expect((await world.charges()).slice(0, 2)).toMatchObject([
-    { total: 2500 },
-    { total: 1500, status: 'overdue' },
-  ]);
-});
-
-test('C9: a sum pays the oldest first, splits the last, and is undone as one', async () => {
-  const before = await world.charges();
-  const preview = await previewPayment(app, client.id, entry(10000));
-  expect(preview.paid.map((charge) => charge.total)).toEqual([4000, 4000, 2000]);
-  const done = await recordPayment(app, client.id, entry(10000, '2027-01-05', 'Transfer'));
-  expect(await figures()).toMatchObject({
-    week: { count: 3, total: 10000 },
-    overdue: { count: 1, total: 2000 },
-  });
-  expect((await world.on('2026-12-16')).note).toBe('Transfer');
-  await undo(app, done);
-  expect(await world.charges()).toEqual(before);
-});
-
-test('C9: it schedules up to a year ahead, and names the most that can be placed', async () => {
-  const most = 56 * 4000;
-  await expect(recordPayment(app, client.id, entry(most + 1))).rejects.toMatchObject({
-    code: 'paymentTooLarge',
-    details: { amount: most },
-  });
-  await recordPayment(app, client.id, entry(most));
-  await world.openOn('2027-12-01');
-  expect(await world.dates('overdue')).toEqual([]);
-  expect((await world.dates('pending'))[0]).toBe('2028-01-12');
-});
-
-test('C10: the date paid can be corrected, to no later than today', async () => {
-  await collect(app, [owed[0].id]);
-  await correctDatePaid(app, owed[0].id, '2027-01-03');
-  expect(await figures()).toMatchObject({ week: { total: 0 }, month: { collected: 4000 } });
-  await expect(correctDatePaid(app, owed[0].id, '2027-01-07')).rejects.toMatchObject({
-    code: 'dateInFuture',
-  });
+  await takeBack(done);
+  expect((await world.charges(taxed)).filter(({ dueDate }) => dueDate === charge.dueDate)).toEqual([charge]);
 });
 
 test('a note holds 500 code points', async () => {

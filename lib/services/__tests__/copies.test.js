@@ -1,13 +1,15 @@
 import { addDays } from '@/lib/rules/days';
 import { gardenRound, seededBook } from '@/testing/books';
 import { makeWorld } from '@/testing/world';
-import { moveCharges } from '../adjusting';
+import { moveCharges, saveNote } from '../adjusting';
 import { readCopy } from '../backupSources';
 import { deleteClient } from '../clients';
-import { collect, saveNote, skip } from '../collecting';
+import { skip } from '../callingOff';
+import { collect } from '../collecting';
 import { changeCurrency } from '../profile';
-import { deleteServiceType, listServiceTypes, saveServiceType } from '../serviceTypes';
-import { deleteTaxRate, listTaxRates, saveTaxRate } from '../taxRates';
+import { saveEdit } from '../revising';
+import { deleteServiceType, listServiceTypes, usualAmountEdit } from '../serviceTypes';
+import { deleteTaxRateEdit, listTaxRates, taxRateEdit } from '../taxRates';
 import { keepCopies } from '../upkeep';
 
 const listed = async (world) => (await world.copies()).map(({ reason, state }) => `${reason} ${state}`);
@@ -75,14 +77,14 @@ test.each([
   [
     'deleting a tax rate',
     'bulk',
-    async (world) => deleteTaxRate(world.app, (await firstRate(world)).id, null),
+    async (world) => saveEdit(world.app, deleteTaxRateEdit((await firstRate(world)).id, null)),
   ],
   [
     'a new tax for everyone',
     'bulk',
     async (world) => {
       const rate = await firstRate(world);
-      await saveTaxRate(world.app, rate.id, { ...rate, percent: 5 }, { applyToUpcoming: true });
+      await saveEdit(world.app, taxRateEdit(rate.id, { ...rate, percent: 5 }));
     },
   ],
   [
@@ -90,7 +92,7 @@ test.each([
     'bulk',
     async (world) => {
       const type = await firstType(world);
-      await saveServiceType(world.app, type.id, { ...type, usualAmount: 5000 }, { applyAmount: true });
+      await saveEdit(world.app, usualAmountEdit(type.id, { ...type, usualAmount: 5000 }));
     },
   ],
 ])('%s can be taken back a day later from its copy', async (_, reason, action) => {

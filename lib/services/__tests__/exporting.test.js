@@ -4,14 +4,18 @@ import { gardenRound, randomFrom } from '@/testing/books';
 import { fileOf } from '@/testing/files';
 import { makeWorld } from '@/testing/world';
 import { collect } from '../collecting';
-import { makeReceipt } from '../documents';
 import { currentExport, dismissExportNudge } from '../exporting';
 import { chooseFolder } from '../outsideFolder';
-import { correctDatePaid } from '../payments';
+import { editPayment } from '../payments';
+import { makeReceipt } from '../receipts';
 import { readDashboard } from '../reads/dashboard';
 
 const exported = (world) => [...world.files.keys()].filter((path) => !path.startsWith('copies/')).sort();
-const ON_THE_6TH = ['exports/charges-2027-01-06.csv', 'exports/payments-2027-01-06.json'];
+const ON_THE_6TH = [
+  'exports/charges-2027-01-06.csv',
+  'exports/payments-2027-01-06.csv',
+  'exports/payments-2027-01-06.json',
+];
 
 test('an export replaces older files only once it is whole, and leaves the userâ€™s own files alone', async () => {
   const world = await gardenRound();
@@ -26,6 +30,7 @@ test('an export replaces older files only once it is whole, and leaves the userâ
   expect(exported(world)).toEqual([
     'exports/charges-2027-01-07.csv',
     'exports/notes.csv',
+    'exports/payments-2027-01-07.csv',
     'exports/payments-2027-01-07.json',
   ]);
 });
@@ -37,7 +42,7 @@ test('an export that the disk cut short is not called done', async () => {
   jest.spyOn(world.app.files, 'write').mockImplementationOnce((file) => write(file, [good.slice(0, 4096)]));
   await expect(world.exportText()).rejects.toThrow('did not read back');
   expect(exported(world)).toEqual(ON_THE_6TH);
-  expect(world.files.get(ON_THE_6TH[1]).toString()).toBe(good);
+  expect(world.files.get(ON_THE_6TH[2]).toString()).toBe(good);
 });
 
 test('with one bit of the database flipped, what Export calls done Restore reads, and no charge is missing', async () => {
@@ -48,14 +53,14 @@ test('with one bit of the database flipped, what Export calls done Restore reads
     const world = await makeWorld({ bytes, setUp: false });
     const good = await world.exportText();
     const healthy = Buffer.from(world.connection.bytes());
-    const { id, clientId } = random.of(await world.charges());
-    healthy[healthy.indexOf(id + clientId) + random.between(-30, 120)] ^= 1 << random.between(0, 7);
+    const { id, clientId, dueDate } = random.of(await world.charges());
+    healthy[healthy.indexOf(id + clientId + dueDate) + random.between(-30, 120)] ^= 1 << random.between(0, 7);
 
     const spoiled = await makeWorld({ bytes: healthy, setUp: false, premium: false, files: world.files });
     const text = await spoiled.exportText().catch(() => null);
     outcomes[text ? 'done' : 'refused'] += 1;
     if (text) expect((await readBackup(textOf(fileOf(text)))).book.charges).toHaveLength(109);
-    else expect(world.files.get(ON_THE_6TH[1]).toString()).toBe(good);
+    else expect(world.files.get(ON_THE_6TH[2]).toString()).toBe(good);
     for (const { connection } of [world, spoiled]) connection.raw.close();
   }
   expect(Math.min(outcomes.done, outcomes.refused)).toBeGreaterThan(20);
@@ -67,8 +72,8 @@ test('the last receipt number is issued, the next is refused, and the book still
     JSON.stringify({ ...JSON.parse(await world.exportText()), nextReceiptNumber: 99_999_999 }),
   );
   const [first, second] = await world.charges();
-  expect((await makeReceipt(world.app, first.id)).name).toMatch(/^Receipt-99999999-/);
-  await expect(makeReceipt(world.app, second.id)).rejects.toMatchObject({ code: 'receiptsUsedUp' });
+  expect((await makeReceipt(world.app, first)).name).toMatch(/^Receipt-99999999-/);
+  await expect(makeReceipt(world.app, second)).rejects.toMatchObject({ code: 'receiptsUsedUp' });
   await world.restoreText(await world.exportText());
 });
 
@@ -95,13 +100,13 @@ test('after a week the dashboard counts the payments that no export holds, unles
     await world.openOn(day);
     return (await readDashboard(world.app, 0)).notices.unexported;
   }
-  await collect(world.app, ids.slice(0, 2));
+  for (const id of ids.slice(0, 2)) await collect(world.app, [id]);
   expect([await unexportedOn('2027-01-12'), await unexportedOn('2027-01-13')]).toEqual([null, 2]);
 
   await world.exportText();
   expect(await unexportedOn('2027-01-21')).toBeNull();
-  await collect(world.app, ids.slice(2, 5));
-  await correctDatePaid(world.app, ids[2], '2026-12-21');
+  for (const id of ids.slice(2, 5)) await collect(world.app, [id]);
+  await editPayment(world.app, (await world.payments()).at(-1).id, { day: '2026-12-21' });
   expect(await unexportedOn('2027-01-21')).toBe(3);
 
   await dismissExportNudge(world.app);

@@ -1,7 +1,7 @@
 import { Interrupted } from '@/lib/pace';
 import { addDays } from '@/lib/rules/days';
 import { makeWorld } from '@/testing/world';
-import { saveNote } from '../collecting';
+import { saveNote } from '../adjusting';
 import { chooseFolder } from '../outsideFolder';
 import { readDashboard } from '../reads/dashboard';
 import { keepCopies } from '../upkeep';

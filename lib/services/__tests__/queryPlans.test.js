@@ -5,16 +5,16 @@ import { readChargeList } from '../reads/chargeList';
 import { readDashboard } from '../reads/dashboard';
 import { alignReminders } from '../reminders';
 
-// This index holds only the charges that are overdue, so walking it does not read the history.
-const OVERDUE_ONLY = /INDEX overdue_by_client/;
+// These indexes hold only what is overdue or credit, so walking them does not read the history.
+const OPEN_ONLY = /INDEX (overdue|credit)_by_client/;
 
-test('opening the app, opening a list and collecting never scan the charges table', async () => {
+test('opening the app, opening a list and collecting never scan the charges or the payments', async () => {
   const world = await seededBook({ seed: 1, clientCount: 20, chargeCount: 2000 });
   const { app, connection } = world;
   const charge = (await world.charges()).find(({ status }) => status === 'overdue');
   const steps = [];
   connection.onStatement = (source, params) => {
-    if (/\bcharges\b/.test(source))
+    if (/\b(charges|payments)\b/.test(source))
       steps.push(...connection.all(`EXPLAIN QUERY PLAN ${source}`, params).map((row) => row.detail));
   };
 
@@ -27,9 +27,9 @@ test('opening the app, opening a list and collecting never scan the charges tabl
   await collect(app, [charge.id]);
   await collectFromClient(app, charge.clientId, 'owed');
 
-  const onCharges = steps.filter((step) => /^(SCAN|SEARCH) (charges|c|t)\b/.test(step));
+  const onCharges = steps.filter((step) => /^(SCAN|SEARCH) (charges|payments|c|t)\b/.test(step));
   expect(onCharges.length).toBeGreaterThan(30);
   expect(
-    onCharges.filter((step) => !OVERDUE_ONLY.test(step) && !/^SEARCH .* INDEX \w+ \(/.test(step)),
+    onCharges.filter((step) => !OPEN_ONLY.test(step) && !/^SEARCH .* (INDEX \w+|PRIMARY KEY) \(/.test(step)),
   ).toEqual([]);
 });

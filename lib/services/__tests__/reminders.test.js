@@ -1,8 +1,9 @@
 import { makeWorld } from '@/testing/world';
 import { moveCharges } from '../adjusting';
 import { deleteClient } from '../clients';
-import { collect, skip } from '../collecting';
-import { payPart } from '../payments';
+import { skip } from '../callingOff';
+import { collect } from '../collecting';
+import { recordPayment } from '../payments';
 import { updateProfile } from '../profile';
 import { alignReminders } from '../reminders';
 
@@ -47,7 +48,13 @@ test('they follow collecting, skipping, moving, part payment, language and delet
   await collect(world.app, [paid.id]);
   await skip(world.app, [skipped.id]);
   await moveCharges(world.app, [moved.id], '2027-01-28');
-  await payPart(world.app, split.id, { amount: 1500, day: world.today() });
+  await recordPayment(world.app, client.id, {
+    amount: 1500,
+    day: world.today(),
+    method: '',
+    note: '',
+    chargeId: split.id,
+  });
   await updateProfile(world.app, { language: 'es' });
   expect([await scheduled(paid), await scheduled(skipped)]).toEqual([[], []]);
   expect((await scheduled(moved)).map(({ fireAt }) => fireAt.getDate())).toEqual([27, 29]);

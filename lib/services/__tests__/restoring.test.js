@@ -4,7 +4,7 @@ import { fileOf } from '@/testing/files';
 import { makeWorld } from '@/testing/world';
 import { readPickedFile } from '../backupSources';
 import { collect } from '../collecting';
-import { makeReceipt } from '../documents';
+import { makeReceipt } from '../receipts';
 import { chooseFolder } from '../outsideFolder';
 import { readSession } from '../profile';
 import { readChargeList } from '../reads/chargeList';
@@ -26,7 +26,7 @@ async function otherBook(name) {
 async function receiptOf(world, index) {
   const { name } = await makeReceipt(
     world.app,
-    (await world.charges()).filter((charge) => charge.collectedAt)[index].id,
+    (await world.charges()).filter((charge) => charge.collectedAt)[index],
   );
   return Number(name.split('-')[1]);
 }
@@ -166,7 +166,10 @@ describe('a database file', () => {
   test('restores like a backup, and grants no premium', async () => {
     const world = await makeWorld({ setUp: false, premium: false });
     await world.restoreText(fixture('database-v1.db'));
-    expect(JSON.parse(await world.exportText())).toMatchObject({ charges, entitlement: null });
+    expect(JSON.parse(await world.exportText())).toMatchObject({
+      charges: charges.map(({ id, total, collectedAt }) => ({ id, total, collectedAt })),
+      entitlement: null,
+    });
   });
 
   test('with any one page damaged gives every charge that is not on it, and says when some are lost', async () => {

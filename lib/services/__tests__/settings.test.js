@@ -2,12 +2,20 @@ import { localeFor } from '@/lib/i18n/locale';
 import { addType } from '@/testing/books';
 import { makeWorld } from '@/testing/world';
 import { collect } from '../collecting';
-import { makeHistoryCsv, makeHistoryPdf, makeReceipt } from '../documents';
+import { makeHistoryCsv, makeHistoryPdf } from '../documents';
 import { changeCurrency, readSession } from '../profile';
 import { readChargeList } from '../reads/chargeList';
 import { readDashboard } from '../reads/dashboard';
-import { deleteServiceType, listServiceTypes, reviewServiceType, saveServiceType } from '../serviceTypes';
-import { deleteTaxRate, listTaxRates, saveTaxRate } from '../taxRates';
+import { makeReceipt } from '../receipts';
+import { saveEdit } from '../revising';
+import {
+  deleteServiceType,
+  listServiceTypes,
+  reviewServiceType,
+  saveServiceType,
+  usualAmountEdit,
+} from '../serviceTypes';
+import { deleteTaxRateEdit, listTaxRates, saveTaxRate, taxRateEdit } from '../taxRates';
 
 const VAT = { name: 'VAT', percent: 21, inclusive: false };
 const totals = async (world, client) =>
@@ -47,7 +55,7 @@ describe('service types', () => {
     const world = await makeWorld();
     for (const name of ['🌱'.repeat(40), '庭の手入れ', 'Caña', ' Cana ']) await addType(world, name);
     const { id } = await addType(world, 'cesped');
-    await saveServiceType(world.app, id, { name: 'Césped', usualAmount: null, usualFrequency: null });
+    await saveServiceType(world.app, id, { name: 'Césped', usualAmount: null, usualRhythm: null });
     expect((await listServiceTypes(world.app)).map((type) => type.name).sort()).toEqual([
       'Cana',
       'Caña',
@@ -57,14 +65,14 @@ describe('service types', () => {
     ]);
   });
 
-  test('deleting one moves its clients and changes no charge', async () => {
+  test('deleting one moves its clients and their charges, and changes no amount', async () => {
     const world = await makeWorld();
     const [from, to] = [await addType(world, 'Hedges'), await addType(world, 'Lawns')];
     const client = await world.add({ serviceTypeId: from.id });
     const before = await world.charges();
     await deleteServiceType(world.app, from.id, to.id);
     expect((await world.client(client)).serviceTypeId).toBe(to.id);
-    expect(await world.charges()).toEqual(before);
+    expect(await world.charges()).toEqual(before.map((charge) => ({ ...charge, serviceTypeId: to.id })));
   });
 
   test('a new usual amount reaches the future charges of clients still on the old one', async () => {
@@ -76,7 +84,7 @@ describe('service types', () => {
     expect(
       (await reviewServiceType(world.app, type.id, raised)).onOldAmount.map((client) => client.name),
     ).toEqual(['Usual']);
-    await saveServiceType(world.app, type.id, raised, { applyAmount: true });
+    await saveEdit(world.app, usualAmountEdit(type.id, raised));
     expect([await totals(world, usual), await totals(world, special)]).toEqual([
       [4000, 4500],
       [3500, 3500],
@@ -93,9 +101,20 @@ describe('tax rates', () => {
     const world = await makeWorld({ tax: VAT });
     const [{ id }] = await listTaxRates(world.app);
     const client = await world.add({ taxRateId: id, collectionDay: 3 });
-    await saveTaxRate(world.app, id, { ...VAT, percent: 10 }, { applyToUpcoming });
+    const reduced = { ...VAT, percent: 10 };
+    await (applyToUpcoming
+      ? saveEdit(world.app, taxRateEdit(id, reduced))
+      : saveTaxRate(world.app, id, reduced));
     await world.edit(client, { name: 'Saved again' });
     expect(await totals(world, client)).toEqual(expected);
+  });
+
+  test('a second rate that reads the same is refused', async () => {
+    const world = await makeWorld({ tax: VAT });
+    await expect(saveTaxRate(world.app, null, { ...VAT, name: ' vat ' })).rejects.toMatchObject({
+      code: 'taxRateExists',
+    });
+    await saveTaxRate(world.app, null, { ...VAT, inclusive: true });
   });
 
   test('a deleted rate is replaced for its clients and as the default', async () => {
@@ -103,7 +122,7 @@ describe('tax rates', () => {
     const [{ id }] = await listTaxRates(world.app);
     const client = await world.add({ taxRateId: id, collectionDay: 3 });
     const reduced = await saveTaxRate(world.app, null, { ...VAT, percent: 10 });
-    await deleteTaxRate(world.app, id, reduced.id);
+    await saveEdit(world.app, deleteTaxRateEdit(id, reduced.id));
     expect(await totals(world, client)).toEqual([4840, 4400]);
     expect((await readSession(world.app)).profile.defaultTaxId).toBe(reduced.id);
   });
@@ -113,10 +132,13 @@ describe('changing currency', () => {
   test('keeps face values', async () => {
     const world = await makeWorld({ currency: 'EUR' });
     const client = await world.add({ amount: 10000 });
+    await world.edit(client, { amount: 20000 }, { from: '2027-06-01' });
     await changeCurrency(world.app, 'CLP');
     expect([(await world.client(client)).amount, ...(await totals(world))]).toEqual([100, 100, 100]);
     await changeCurrency(world.app, 'TND');
-    expect(await totals(world)).toEqual([100000, 100000]);
+    expect([...(await totals(world)), (await world.schedules(client))[0].changes[0].amount]).toEqual([
+      100000, 100000, 200000,
+    ]);
   });
 
   test.each([
@@ -140,10 +162,10 @@ describe('the free tier', () => {
     const client = await world.add();
     await world.add({ active: false });
     await expect(world.add()).rejects.toMatchObject({ code: 'clientLimit' });
-    const [{ id }] = (await collect(app, [(await world.charges())[0].id])).after;
+    const [{ id }] = (await collect(app, [(await world.charges())[0].id])).payments;
     const month = { kind: 'month', day: world.today(), filter: {} };
     for (const call of [
-      () => makeReceipt(app, id),
+      () => makeReceipt(app, { paymentId: id }),
       () => makeHistoryPdf(app, client.id),
       () => makeHistoryCsv(app, client.id),
       () => readChargeList(app, month, 9),
@@ -160,7 +182,7 @@ describe('the free tier', () => {
     await world.openOn('2027-02-06T10:01');
     await expect(world.add()).rejects.toMatchObject({ code: 'clientLimit' });
     await world.edit(third, { amount: 5000 });
-    expect((await collect(world.app, [(await world.charges(third))[0].id])).after).toHaveLength(1);
+    expect((await collect(world.app, [(await world.charges(third))[0].id])).payments).toHaveLength(1);
     expect(await world.app.billing.restore()).toBeNull();
   });
 
@@ -181,7 +203,7 @@ test.each([
   [{ amount: 100000000 }, 'amountTooLarge'],
   [{ collectionDay: 8 }, 'badCollectionDay'],
   [{ startDate: '2027-02-30' }, 'badDate'],
-  [{ workDays: [] }, 'noWorkDays'],
+  [{ frequency: 'daily', workDays: [] }, 'noWorkDays'],
 ])('a client with %j is refused', async (fields, code) => {
   await expect((await makeWorld()).add(fields)).rejects.toMatchObject({ code });
 });

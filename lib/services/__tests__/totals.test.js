@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
+import { membersOf } from '@/lib/db/queries/chargeRows';
 import { LIST_KINDS } from '@/lib/rules/chargeLists';
 import { calendar, dayOf } from '@/lib/rules/days';
-import { tallyOf } from '@/lib/rules/money';
+import { totalOf } from '@/lib/rules/money';
 import { gardenRound } from '@/testing/books';
 import { histories, play } from '@/testing/histories';
 import { runs } from '@/testing/runs';
@@ -15,7 +16,12 @@ import { readReports } from '../reads/reports';
 const ALL = 100_000;
 const list = (world, kind, more = {}, limit = ALL) =>
   readChargeList(world.app, { kind, day: world.today(), filter: {}, ...more }, limit);
-const dayListed = (charge) => (charge.collectedAt ? dayOf(new Date(charge.collectedAt)) : charge.dueDate);
+const dayListed = ({ collectedAt, paidAt = collectedAt, dueDate }) =>
+  paidAt ? dayOf(new Date(paidAt)) : dueDate;
+// What is collected is listed and counted in payments, and what is open in charges.
+const entriesOf = (charges) => [...new Set(charges.map(({ id, paymentId }) => paymentId ?? id))];
+const tallied = (charges) => ({ count: entriesOf(charges).length, total: totalOf(charges) });
+const idsIn = (row) => (row.paidAt ? [row.id] : membersOf(row).map(({ id }) => id));
 const within = (charge, { from, to }) => dayListed(charge) >= from && dayListed(charge) <= to;
 
 test('each card equals the sum of its list and of its groups, on random books and dates', async () => {
@@ -34,28 +40,35 @@ test('each card equals the sum of its list and of its groups, on random books an
       for (const kind of LIST_KINDS) {
         const expected = charges.filter(belongs[kind]);
         const shown = await list(world, kind);
-        expect(figures[kind]).toMatchObject(tallyOf(expected));
-        expect(shown).toMatchObject(tallyOf(expected));
-        expect(shown.groups.flatMap((group) => group.rows.map((row) => row.id)).sort()).toEqual(
-          expected.map((charge) => charge.id).sort(),
-        );
+        expect(figures[kind]).toMatchObject(tallied(expected));
+        expect(shown).toMatchObject(tallied(expected));
+        const rows = shown.groups.flatMap((group) => group.rows);
+        expect(rows.flatMap(idsIn).sort()).toEqual(entriesOf(expected).sort());
         for (const group of shown.groups) {
-          expect(group).toMatchObject(tallyOf(group.rows));
-          expect(group.rows.filter((row) => row.status !== group.status || !within(row, group))).toEqual([]);
+          expect(group).toMatchObject({
+            count: group.rows.flatMap(idsIn).length,
+            total: totalOf(group.rows),
+          });
+          expect(
+            group.rows.filter((row) => (row.status ?? 'collected') !== group.status || !within(row, group)),
+          ).toEqual([]);
         }
-        const filtered = await list(
-          world,
-          kind,
-          { filter: { serviceTypeId: world.serviceTypeId, search: 'client' } },
-          3,
+        // A page never ends in the middle of a row's visits.
+        expect((await list(world, kind, {}, 2)).groups.flatMap((group) => group.rows)).toEqual(
+          rows.slice(0, 2),
         );
-        expect(filtered).toMatchObject(
-          tallyOf(expected.filter((charge) => charge.clientId === world.clients[0].id)),
-        );
+        const filtered = await list(world, kind, {
+          filter: { serviceTypeId: world.serviceTypeId, search: 'client' },
+        });
+        const ofType = tallied(expected.filter((charge) => charge.serviceTypeId === world.serviceTypeId));
+        expect([filtered, totalOf(filtered.groups.flatMap((group) => group.rows))]).toMatchObject([
+          ofType,
+          ofType.total,
+        ]);
       }
       const reports = await readReports(world.app, ALL);
-      expect(tallyOf(reports.premium.lateClients).total).toBe(figures.overdue.total);
-      expect(reports.premium.income.at(-1).total).toBe(figures.month.collected);
+      expect(totalOf(reports.premium.lateClients)).toBe(figures.overdue.total);
+      expect(reports.premium.income.at(-1).total).toBe(figures.month.collected - reports.premium.refunded);
     }),
     runs(30),
   );

@@ -1,17 +1,24 @@
 import type { Sql } from '@/lib/db/database';
-import type { ChargeRow } from '@/lib/db/queries/chargeRows';
-import { rowsInSlice, tallySlices } from '@/lib/db/queries/slices';
+import { type ListRow, rowsInSlice, tallySlices } from '@/lib/db/queries/slices';
 import type { ClientFilter, Group, Slice } from '@/lib/rules/chargeLists';
+import { dayOf, isWithin } from '@/lib/rules/days';
 import type { Tally } from '@/lib/rules/money';
 
-export type Filled<G> = G & Tally & { rows: ChargeRow[] };
+export type Filled<G> = G & Tally & { rows: ListRow[] };
 
-/** Deals rows, which come in the groups' order, out to the groups by their counts. Empty groups go. */
-export function dealRows<G extends Tally>(groups: readonly G[], rows: readonly ChargeRow[]): Filled<G>[] {
-  let dealt = 0;
+const isIn = (slice: Slice, row: ListRow) =>
+  'paidAt' in row
+    ? slice.status === 'collected' && isWithin(dayOf(new Date(row.paidAt)), slice)
+    : slice.status === row.status && isWithin(row.dueDate, slice);
+
+/** Gives each group the rows that fall in it. Empty groups go. */
+export function withRows<G extends Group & Tally>(
+  groups: readonly G[],
+  rows: readonly ListRow[],
+): Filled<G>[] {
   return groups
-    .filter((group) => group.count > 0)
-    .map((group) => ({ ...group, rows: rows.slice(dealt, (dealt += group.count)) }));
+    .filter(({ count }) => count > 0)
+    .map((group) => ({ ...group, rows: rows.filter((row) => isIn(group, row)) }));
 }
 
 /** Every group's full count and amount, and the first `limit` rows of the list. */
@@ -22,9 +29,9 @@ export async function readGroups(
   filter: ClientFilter,
   limit: number,
 ): Promise<Filled<Group>[]> {
-  const rows: ChargeRow[] = [];
+  const rows: ListRow[] = [];
   for (const slice of slices) {
     if (rows.length < limit) rows.push(...(await rowsInSlice(sql, slice, filter, limit - rows.length)));
   }
-  return dealRows(await tallySlices(sql, groups, filter), rows);
+  return withRows(await tallySlices(sql, groups, filter), rows);
 }

@@ -1,71 +1,121 @@
 import { HISTORY_PARTS, historyRows, tallyHistory } from '@/lib/db/queries/chargeRows';
-import { clientRows, countClients } from '@/lib/db/queries/clientRows';
-import { openChargesOf } from '@/lib/db/queries/scheduling';
-import { charges, clientDrafts, clients, serviceTypes, taxRates } from '@/lib/db/tables';
+import { clientIdsMatching, clientsWithFlags, countClients } from '@/lib/db/queries/clientRows';
+import { deletedPaymentsOf, paymentRowsOf, refundsOf, tallyPaymentsOf } from '@/lib/db/queries/paymentRows';
+import { schedulesOf } from '@/lib/db/queries/scheduling';
+import { clientDrafts, clients, serviceTypes, taxRates } from '@/lib/db/tables';
 import type { ClientFilter } from '@/lib/rules/chargeLists';
-import { isOpen } from '@/lib/rules/charges';
+import type { ClientDraft } from '@/lib/rules/clientForm';
+import { paidAheadOf } from '@/lib/rules/ledger/paidAhead';
+import { byId, groupedBy } from '@/lib/rules/lists';
 import { found } from '@/lib/rules/refusal';
+import { outlookOf } from '@/lib/rules/scheduling/outlook';
+import { termsOn } from '@/lib/rules/scheduling/terms';
+import { standingOf } from '@/lib/rules/standing';
 import { type App, todayOf } from '../app';
-import { type ClientDraft, draftKey } from '../drafts';
-import { dealRows } from './chargeGroups';
+import { draftKey, type FormTarget } from '../drafts';
+import { openForMoney } from '../payments';
 
 export function readClients(app: App, filter: ClientFilter, limit: number) {
-  return app.db.read(async (sql) => ({
-    rows: await clientRows(sql, filter, limit),
-    counts: await countClients(sql),
-  }));
+  return app.db.read(async (sql) => {
+    const today = todayOf(app);
+    const page = await clientsWithFlags(sql, filter, today, limit);
+    const schedules = groupedBy(
+      await schedulesOf(
+        sql,
+        page.map(({ id }) => id),
+      ),
+      ({ clientId }) => clientId,
+    );
+    const types = byId(await serviceTypes.list(sql));
+    const rows = page.map(({ id, name, isLate, isAhead }) => {
+      const own = schedules.get(id) ?? [];
+      const [only] = own.length === 1 ? own : [];
+      const { unit, every } = only ? termsOn(only, today).rhythm : {};
+      return {
+        id,
+        name,
+        serviceName: [
+          ...new Set(own.flatMap(({ serviceTypeId }) => types.get(serviceTypeId)?.name ?? [])),
+        ].join(', '),
+        serviceCount: own.length,
+        unit,
+        every,
+        standing: standingOf({ isLate: isLate === 1, isAhead: isAhead === 1 }, own, today),
+      };
+    });
+    return { rows, counts: await countClients(sql) };
+  });
 }
 
-export function readClient(app: App, id: string, limit: number) {
+export type ClientRow = Awaited<ReturnType<typeof readClients>>['rows'][number];
+
+export const readClientIds = (app: App, filter: ClientFilter) =>
+  app.db.read((sql) => clientIdsMatching(sql, filter));
+
+export type ClientView = 'charges' | 'payments' | 'dropped';
+
+export function readClient(app: App, id: string, limit: number, view: ClientView = 'charges') {
   return app.db.read(async (sql) => {
     const client = await clients.get(sql, id);
     if (!client) return null;
     const today = todayOf(app);
+    const { account, schedules, rates, ledger } = await openForMoney(app, sql, today, id);
+    const types = byId(await serviceTypes.list(sql));
     const tallies = await tallyHistory(sql, id, today);
+    const ahead = paidAheadOf(account, schedules, rates, today);
+    const rows = view === 'payments' ? [] : await historyRows(sql, id, today, limit, view === 'dropped');
+    const isLate = ledger.rows.some(({ status }) => status === 'overdue');
     return {
       client,
-      ...tallies,
-      serviceType: await serviceTypes.get(sql, client.serviceTypeId),
-      tax: await taxRates.get(sql, client.taxRateId),
-      groups: dealRows(
-        HISTORY_PARTS.map((part) => ({ part, ...tallies[part] })),
-        await historyRows(sql, id, today, limit),
-      ),
+      view,
+      tallies,
+      ahead,
+      standing: standingOf({ isLate, isAhead: ahead.total > 0 }, schedules, today),
+      services: schedules.map((schedule) => ({
+        schedule,
+        typeName: types.get(schedule.serviceTypeId)?.name ?? null,
+        ...outlookOf(schedule, account.bills, rates, today),
+      })),
+      rates,
+      groups: HISTORY_PARTS.map((part) => ({
+        part,
+        ...tallies[part],
+        rows: rows.filter((row) => row.part === part),
+      })),
+      money:
+        view === 'payments'
+          ? {
+              ...(await tallyPaymentsOf(sql, id)),
+              rows: await paymentRowsOf(sql, id, limit),
+              refunds: await refundsOf(sql, id),
+              deleted: await deletedPaymentsOf(sql, id),
+            }
+          : null,
     };
   });
 }
 
 export type ClientDetail = NonNullable<Awaited<ReturnType<typeof readClient>>>;
+export type ClientService = ClientDetail['services'][number];
 
-export function readClientForm(app: App, id: string | null) {
-  return app.db.read(async (sql) => ({
-    client: id === null ? null : found(await clients.get(sql, id)),
-    draft: ((await clientDrafts.get(sql, draftKey(id)))?.fields ?? {}) as ClientDraft,
-    clientCount: await clients.count(sql),
-    serviceTypes: await serviceTypes.list(sql),
-    taxRates: await taxRates.list(sql),
-  }));
+export function readClientForm(app: App, target: FormTarget) {
+  const { clientId, scheduleId } = target;
+  return app.db.read(async (sql) => {
+    const schedules = clientId === null ? [] : await schedulesOf(sql, [clientId]);
+    const isShown = ({ id }: { id: string }) =>
+      scheduleId === undefined ? schedules.length === 1 : id === scheduleId;
+    return {
+      target,
+      client: clientId === null ? null : found(await clients.get(sql, clientId)),
+      schedules,
+      /** The saved service that the form holds. */
+      schedule: scheduleId ? found(schedules.find(isShown)) : (schedules.find(isShown) ?? null),
+      draft: ((await clientDrafts.get(sql, draftKey(target)))?.fields ?? {}) as ClientDraft,
+      clientCount: await clients.count(sql),
+      serviceTypes: await serviceTypes.list(sql),
+      taxRates: await taxRates.list(sql),
+    };
+  });
 }
 
 export type ClientFormData = Awaited<ReturnType<typeof readClientForm>>;
-
-export function readCharge(app: App, id: string) {
-  return app.db.read(async (sql) => {
-    const charge = await charges.get(sql, id);
-    if (!charge) return null;
-    const client = found(await clients.get(sql, charge.clientId));
-    return { charge, client, serviceType: await serviceTypes.get(sql, client.serviceTypeId) };
-  });
-}
-
-export type ChargeDetail = NonNullable<Awaited<ReturnType<typeof readCharge>>>;
-
-/** What a reminder names: all that the client owes, and the charge it was sent from if that is still ahead. */
-export function readChargesToRemind(app: App, clientId: string, chargeId: string | null) {
-  return app.db.read(async (sql) => {
-    const today = todayOf(app);
-    const owed = await openChargesOf(sql, clientId, today, today);
-    const charge = await charges.get(sql, chargeId);
-    return charge && isOpen(charge) && charge.dueDate > today ? [...owed, charge] : owed;
-  });
-}

@@ -1,0 +1,107 @@
+import { useState } from 'react';
+import { Select } from '@/components/sheets/Picker';
+import { SheetBody } from '@/components/sheets/SheetBody';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { DateField } from '@/components/ui/DateField';
+import { Columns } from '@/components/ui/Layout';
+import { useLocale, useToday } from '@/hooks/useLocale';
+import { useRead } from '@/hooks/useRead';
+import { useShortForm } from '@/hooks/useShortForm';
+import { type Close, showSheet } from '@/lib/feedback/sheets';
+import { joined } from '@/lib/i18n/phrases';
+import { readLabel } from '@/lib/rules/clientInput';
+import { readPaidDay } from '@/lib/rules/inputs';
+import type { PaidAs } from '@/lib/services/collecting';
+import { readMethods } from '@/lib/services/reads/charges';
+import { methodChoice } from './MethodSelect';
+
+// For ticking off a bank statement: a day and a method that every tick in a list takes.
+
+function PaidAsSheet({ initial, close }: { initial: PaidAs | undefined; close: Close<PaidAs> }) {
+  const locale = useLocale();
+  const { t } = locale;
+  const today = useToday();
+  const [day, setDay] = useState(initial?.day ?? today);
+  const [method, setMethod] = useState(initial?.method);
+  const choice = methodChoice(locale, useRead(readMethods) ?? [], method);
+  const { errors, submit } = useShortForm<PaidAs>({
+    day: () => (day === today ? undefined : readPaidDay(day, today)),
+    method: () => method && readLabel(method),
+  });
+  return (
+    <SheetBody title={t('paidAs.title')} message={t('paidAs.hint')} onCancel={close}>
+      <Columns>
+        <DateField
+          testID="paid-on"
+          label={t('paidAs.on')}
+          value={day}
+          onChange={setDay}
+          max={today}
+          error={errors.day}
+        />
+        <Select<string | undefined>
+          {...choice}
+          testID="paid-by"
+          title={t('paidAs.by')}
+          options={[{ value: undefined, id: 'usual', label: t('paidAs.usual') }, ...choice.options]}
+          value={method}
+          onChange={setMethod}
+          error={errors.method}
+        />
+      </Columns>
+      <Button
+        testID="confirm"
+        label={t('common.done')}
+        onPress={submit(async (_, paidAs) => close(paidAs))}
+      />
+    </SheetBody>
+  );
+}
+
+/** It lasts as long as the screen that holds it. */
+export function usePaidAs() {
+  const [value, setValue] = useState<PaidAs>();
+  async function change() {
+    const chosen = await showSheet<PaidAs>((close) => <PaidAsSheet initial={value} close={close} />);
+    if (chosen) setValue(chosen.day === undefined && chosen.method === undefined ? undefined : chosen);
+  }
+  return { value, change, clear: () => setValue(undefined) };
+}
+
+type State = ReturnType<typeof usePaidAs>;
+
+export function PaidAsButton({ value, change }: State) {
+  const { t } = useLocale();
+  return (
+    !value && (
+      <Button
+        testID="paid-as"
+        compact
+        kind="quiet"
+        icon="calendar"
+        label={t('paidAs.set')}
+        onPress={change}
+      />
+    )
+  );
+}
+
+/** Stands in the footer, so that it is in view at every tick. */
+export function PaidAsBanner({ value, change, clear }: State) {
+  const { t, date } = useLocale();
+  if (!value) return null;
+  const how = joined(
+    value.day ? date(value.day, 'withWeekday') : t('data.today'),
+    value.method ?? t('paidAs.usual'),
+  );
+  return (
+    <Banner
+      testID="paid-as-banner"
+      icon="calendar"
+      text={t('paidAs.banner', { how })}
+      onPress={change}
+      dismiss={{ label: t('paidAs.clear'), onPress: clear }}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { SheetBody } from './SheetBody';
+import { useShortForm } from '@/hooks/useShortForm';
+import { Button } from '@/components/ui/Button';
+import { DateField } from '@/components/ui/DateField';
+import { useLocale, useToday } from '@/hooks/useLocale';
+import { type Close, showSheet } from '@/lib/feedback/sheets';
+import type { Day } from '@/lib/rules/days';
+import { readDay, readPaidDay } from '@/lib/rules/inputs';
+import type { App } from '@/lib/services/app';
+
+interface DayRequest {
+  title: string;
+  message?: string;
+  label: string;
+  initial: Day;
+  /** A day paid, which cannot be in the future. */
+  paid?: boolean;
+  /** The button's label, where another step follows. */
+  action?: string;
+  /** The sheet stays open if this gives null. */
+  save: (app: App, day: Day) => Promise<unknown>;
+}
+
+function DaySheet({
+  title,
+  message,
+  label,
+  initial,
+  paid,
+  action,
+  save,
+  close,
+}: DayRequest & { close: Close<boolean> }) {
+  const { t } = useLocale();
+  const today = useToday();
+  const [day, setDay] = useState(initial);
+  const form = useShortForm({ day: () => (paid ? readPaidDay : readDay)(day, today) });
+  const submit = form.submit(async (app, values) => (await save(app, values.day)) !== null && close(true));
+  return (
+    <SheetBody title={title} message={message} onCancel={close}>
+      <DateField
+        label={label}
+        value={day}
+        onChange={setDay}
+        max={paid ? today : undefined}
+        error={form.errors.day}
+      />
+      <Button
+        testID={action ? 'day-continue' : 'confirm'}
+        label={action ?? t('common.save')}
+        onPress={submit}
+      />
+    </SheetBody>
+  );
+}
+
+export const askForDay = (request: DayRequest) =>
+  showSheet<boolean>((close) => <DaySheet {...request} close={close} />);

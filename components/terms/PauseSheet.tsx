@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { SheetBody } from '@/components/sheets/SheetBody';
+import { Button } from '@/components/ui/Button';
+import { DateField } from '@/components/ui/DateField';
+import { Columns } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { useLocale, useToday } from '@/hooks/useLocale';
+import { useShortForm } from '@/hooks/useShortForm';
+import { type Close, showSheet } from '@/lib/feedback/sheets';
+import { calendar } from '@/lib/rules/days';
+import { readDay, readLastDay } from '@/lib/rules/inputs';
+import { pauseEdit, type Services } from '@/lib/services/edits';
+import type { EditPreview } from '@/lib/services/revising';
+import { saveWithUndo } from './ChangesSheet';
+
+function PauseSheet({ services, close }: { services: Services; close: Close<boolean> }) {
+  const { t } = useLocale();
+  const today = useToday();
+  const [from, setFrom] = useState(calendar(today).next);
+  const [through, setThrough] = useState('');
+  const { errors, submit } = useShortForm({
+    from: () => readDay(from, today),
+    through: () => (through === '' ? null : readLastDay(through, from, today)),
+  });
+  const intro = ({ clients }: EditPreview) => (
+    <Text tone="muted">{t('pauses.ofClients', { count: clients.size })}</Text>
+  );
+
+  return (
+    <SheetBody title={t('pauses.pause')} message={t('pauses.hint')} onCancel={close}>
+      <Columns>
+        <DateField
+          testID="pause-from"
+          label={t('pauses.firstDay')}
+          value={from}
+          onChange={setFrom}
+          error={errors.from}
+        />
+        <DateField
+          testID="pause-through"
+          label={t('pauses.lastDay')}
+          value={through}
+          onChange={setThrough}
+          error={errors.through}
+        />
+      </Columns>
+      {through !== '' && (
+        <Button compact kind="second" icon="x" label={t('pauses.noLastDay')} onPress={() => setThrough('')} />
+      )}
+      <Button
+        testID="pause-continue"
+        label={t('common.continue')}
+        onPress={submit(async (app, days) => {
+          const edit = pauseEdit(services, { ...days, ends: false });
+          if (await saveWithUndo(app, edit, t('pauses.saved'), 'clientIds' in services ? { intro } : {}))
+            close(true);
+        })}
+      />
+    </SheetBody>
+  );
+}
+
+export const askToPause = (services: Services) =>
+  showSheet<boolean>((close) => <PauseSheet services={services} close={close} />);

@@ -1,0 +1,379 @@
+import { addType } from '@/testing/books';
+import { changesIn, clientOn, monthly, rhythmOf } from '@/testing/service';
+import { makeWorld } from '@/testing/world';
+import { addOneOff, adjustCharge, saveNote } from '../adjusting';
+import { reopen, skip } from '../callingOff';
+import { collectFromClient } from '../collecting';
+import { makeHistoryCsv } from '../documents';
+import { moveLaterVisitsEdit, priceRiseEdit, removeServiceEdit, repriceEdit, withdrawEdit } from '../edits';
+import { recordPayment } from '../payments';
+import { readChargeList } from '../reads/chargeList';
+import { readChargesToRemind } from '../reads/charges';
+import { readClient, readClients } from '../reads/clients';
+import { readDashboard } from '../reads/dashboard';
+import { makeReceipt } from '../receipts';
+import { alignReminders } from '../reminders';
+import { previewEdit, saveEdit } from '../revising';
+import { deleteServiceType, saveServiceType } from '../serviceTypes';
+import { saveTaxRate } from '../taxRates';
+import { undo } from '../undo';
+
+const MONTH_END = { ...rhythmOf('week', 1, [2, 4]), amount: 2000, due: 'month' };
+
+test('T2: eight January visits are due together at month end, as one row, and none is overdue before 1 February', async () => {
+  const { world, app, client } = await clientOn('2027-01-01', MONTH_END, '2027-01-07');
+  const pending = await readChargeList(app, { kind: 'pending', day: world.today(), filter: {} }, 1);
+  expect(pending.groups[0]).toMatchObject({
+    count: 8,
+    total: 16000,
+    rows: [{ count: 8, total: 16000, dueDate: '2027-01-31' }],
+  });
+  expect((await readDashboard(app, 9)).dueLater).toMatchObject([{ visitDate: '2027-01-07', total: 2000 }]);
+  expect(await readChargesToRemind(app, client.id, null)).toEqual([]);
+  await alignReminders(app);
+  expect([...world.scheduled.values()][0]).toMatchObject({ body: '$160.00 is due on Sun, Jan 31.' });
+
+  expect((await collectFromClient(app, client.id, 'owed')).payments).toMatchObject([{ amount: 4000 }]);
+  await world.openOn('2027-01-31');
+  expect(await world.dates('overdue')).toEqual([]);
+  await world.openOn('2027-02-01');
+  expect((await readDashboard(app, 0)).figures.overdue).toEqual({ count: 6, total: 12000 });
+});
+
+test('T2: a new price and "Paid up to" go by the visit, and a new due term moves future charges', async () => {
+  const world = await makeWorld({ today: '2027-01-12' });
+  const client = await world.add({ ...MONTH_END, startDate: '2027-01-01' }, { paidUpTo: '2027-01-05' });
+  await world.edit(client, { amount: 2500, due: 7 });
+  expect(
+    (await world.charges()).sort((a, b) => a.visitDate.localeCompare(b.visitDate)).slice(0, 4),
+  ).toMatchObject([
+    { visitDate: '2027-01-05', status: 'collected' },
+    { visitDate: '2027-01-07', dueDate: '2027-01-31', total: 2000 },
+    { visitDate: '2027-01-12', dueDate: '2027-01-31', total: 2000 },
+    { visitDate: '2027-01-14', dueDate: '2027-01-21', total: 2500 },
+  ]);
+});
+
+test('T3: a price from 1 April holds from then, is shown until then, and can be removed', async () => {
+  const { world, app, client, edit, preview, amounts } = await clientOn('2027-01-06', {});
+  expect(changesIn(await preview({ amount: 5000 }, { from: '2027-04-01' }))).toEqual([]);
+  await edit({ amount: 5000 }, { from: '2027-04-01' });
+  await world.openOn('2027-03-01');
+  expect((await amounts('2027-03-29')).slice(0, 2)).toEqual(['03-29 4000', '04-05 5000']);
+  expect((await world.client(client)).amount).toBe(4000);
+  await saveEdit(app, withdrawEdit(client.scheduleId, 'changes', '2027-04-01'));
+  expect(await amounts('2027-04-26')).toEqual(['04-26 4000']);
+  await expect(edit({ amount: 1 }, { from: '2027-03-01' })).rejects.toMatchObject({ code: 'dateTooEarly' });
+});
+
+test('T3: a price that is raised and put back leaves nothing to come', async () => {
+  const { world, client, edit } = await clientOn('2027-01-06', {});
+  await edit({ amount: 5000 });
+  await edit({ amount: 4000 });
+  expect((await world.schedules(client))[0].changes).toEqual([]);
+});
+
+test('T4: one visit moves with all the later ones, which keep their notes and money', async () => {
+  const { world, app, client, pay, days } = await clientOn(
+    '2027-01-06',
+    { ...rhythmOf('week', 4, [3]), startDate: '2027-01-13' },
+    '2027-01-20',
+  );
+  await saveNote(app, (await world.on('2027-03-10')).id, 'Ladder');
+  await pay('2027-03-10');
+  await saveEdit(app, moveLaterVisitsEdit((await world.on('2027-02-10')).id, '2027-02-18'));
+  expect(await world.on('2027-03-18')).toMatchObject({ note: 'Ladder', status: 'collected' });
+  await world.openOn('2027-02-16');
+  await world.edit(client, { phone: '555 0100' });
+  expect(await days()).toEqual(['01-13', '02-18', '03-18', '04-15']);
+  await expect(
+    saveEdit(app, moveLaterVisitsEdit((await world.on('2027-03-18')).id, '2027-02-17')),
+  ).rejects.toMatchObject({ code: 'dateTooEarly' });
+});
+
+test('T4: a whole cycle later, each visit takes the next one’s day, and a day later that can be removed', async () => {
+  const { world, app, client, days } = await clientOn('2027-01-06', { frequency: 'biweekly' });
+  await saveEdit(app, moveLaterVisitsEdit((await world.on('2027-01-25')).id, '2027-02-08'));
+  expect(await days()).toEqual(['01-11', '02-08', '02-22', '03-08']);
+  await world.openOn('2027-01-07');
+  await saveEdit(app, withdrawEdit(client.scheduleId, 'changes', '2027-01-25'));
+  expect(await days()).toEqual(['01-11', '01-25', '02-08', '02-22', '03-08']);
+});
+
+test.each([
+  [
+    'weekly → monthly',
+    {},
+    [],
+    '2027-01-20',
+    { ...monthly(31), amount: 12000 },
+    '2027-02-01',
+    ['01-25 4000', '02-28 12000'],
+  ],
+  [
+    'with three weeks paid',
+    {},
+    ['2027-01-04', '2027-01-11', '2027-01-18'],
+    '2027-01-20',
+    { ...monthly(31), amount: 12000 },
+    '2027-02-01',
+    ['01-25 4000', '02-28 12000'],
+  ],
+  [
+    'monthly → weekly',
+    monthly(31),
+    [],
+    '2027-01-20',
+    { frequency: 'weekly', collectionDay: 1, amount: 1000 },
+    '2027-02-01',
+    ['01-31 4000', '02-01 1000'],
+  ],
+  [
+    'daily → weekly',
+    { frequency: 'daily' },
+    [],
+    '2027-02-03',
+    { frequency: 'weekly', collectionDay: 5 },
+    '2027-02-08',
+    ['02-03', '02-04', '02-05', '02-06', '02-07', '02-12'].map((day) => `${day} 4000`),
+  ],
+  [
+    'biweekly → weekly',
+    { frequency: 'biweekly', startDate: '2027-01-11' },
+    ['2027-01-25'],
+    '2027-01-27',
+    { frequency: 'weekly' },
+    '2027-02-08',
+    ['02-08 4000', '02-15 4000'],
+  ],
+  [
+    'one day a week → two',
+    {},
+    [],
+    '2027-01-19',
+    rhythmOf('week', 1, [1, 4]),
+    '2027-01-25',
+    ['01-25 4000', '01-28 4000'],
+  ],
+  [
+    '1 March paid early',
+    {},
+    ['2027-03-01'],
+    '2027-01-26',
+    { frequency: 'biweekly' },
+    '2027-03-08',
+    ['02-01', '02-08', '02-15', '02-22', '03-01', '03-08', '03-22'].map((day) => `${day} 4000`),
+  ],
+])('T5: %s', async (_, terms, paid, today, change, begins, expected) => {
+  const { pay, edit, preview, amounts } = await clientOn('2027-01-04', terms, today);
+  await pay(...paid);
+  expect((await preview(change)).revisions[0].begins.day).toBe(begins);
+  await edit(change);
+  expect((await amounts(today)).slice(0, expected.length)).toEqual(expected);
+});
+
+test('T5: the list names what stays, goes and is added, and a later price that is dropped', async () => {
+  const { edit, preview } = await clientOn('2027-01-04', { amount: 2500 }, '2027-01-20');
+  await edit({ amount: 2700 }, { from: '2027-04-01' });
+  const list = await preview({ ...monthly(31), amount: 12000 });
+  expect(list.lines.filter(({ kind, mark }) => kind === 'stays' && !mark)).toMatchObject([
+    { visitDate: '2027-01-25', total: 2500 },
+  ]);
+  expect(
+    changesIn(list)
+      .map((line) => line.split(' ')[0])
+      .sort(),
+  ).toEqual(['added', ...Array(7).fill('removed')]);
+  expect(list.revisions[0].dropped).toMatchObject([{ from: '2027-04-01', amount: 2700 }]);
+});
+
+test('T5: a rhythm that is still to come can be edited, replaced, and taken back', async () => {
+  const { world, edit, amounts } = await clientOn('2027-01-04', {}, '2027-01-20');
+  const weekly = await amounts();
+  await edit({ ...monthly(31), amount: 12000 });
+  await edit({ collectionDay: 15, amount: 13000 });
+  expect(await amounts('2027-01-20')).toEqual(['01-25 4000', '02-15 13000', '03-15 13000']);
+  await edit({ frequency: 'biweekly', collectionDay: 5, amount: 7000 });
+  expect((await amounts('2027-01-20')).slice(0, 2)).toEqual(['01-29 7000', '02-12 7000']);
+  await world.openOn('2027-01-20T18:00');
+  await edit({ frequency: 'weekly', collectionDay: 1, amount: 4000 });
+  expect(await amounts()).toEqual(weekly);
+});
+
+test.each([
+  [false, ['01-25 4000', '02-08 4000', '02-15 900', '02-28 12000']],
+  [true, ['01-25 4000', '02-15 900', '02-28 12000']],
+])(
+  'T6: from a day that the user picks, paid and fixed charges stay; their money counted: %s',
+  async (useMoney, expected) => {
+    const { world, app, pay, edit, preview, amounts } = await clientOn('2027-01-04', {}, '2027-01-20');
+    await pay('2027-01-04', '2027-01-11', '2027-01-18', '2027-01-25', '2027-02-08');
+    await adjustCharge(app, (await world.on('2027-02-15')).id, { amount: 900, dueDate: '2027-02-15' });
+    const [change, answers] = [
+      { ...monthly(31), amount: 12000 },
+      { from: '2027-02-01', useMoney },
+    ];
+    expect((await preview(change)).revisions[0].begins.day).toBe('2027-03-01');
+    expect((await preview(change, answers)).offers.useMoney).toEqual({ count: 1, total: 4000 });
+    await edit(change, answers);
+    const billed = await amounts('2027-01-20');
+    if (useMoney) expect(billed).toEqual(['01-25 4000', '02-15 900', '02-28 8900', '02-28 3100']);
+    else expect(billed).toEqual(expected);
+  },
+);
+
+test('T6: a schedule made today, or not yet begun, with nothing paid, is made again', async () => {
+  const today = await clientOn('2027-01-06', { startDate: '2027-01-04' });
+  await today.edit({ ...monthly(31), amount: 12000 });
+  expect(await today.amounts()).toEqual(['01-31 12000', '02-28 12000']);
+  const later = await clientOn('2027-01-04', { startDate: '2027-01-18' }, '2027-01-10');
+  await later.edit(monthly(20));
+  expect(await later.days()).toEqual(['01-20', '02-20']);
+});
+
+test('T6: a price that was mistyped today reaches today’s charge only if the user says so', async () => {
+  const { edit, preview, amounts } = await clientOn('2027-01-06', { collectionDay: 3, amount: 40000 });
+  expect((await preview({ amount: 4000 })).lines[0]).toMatchObject({ kind: 'stays', total: 40000 });
+  expect((await preview({ amount: 4000 })).offers.remake.count).toBe(1);
+  await edit({ amount: 4000 }, { remake: true });
+  expect((await amounts())[0]).toBe('01-06 4000');
+});
+
+test.each([
+  [false, 53],
+  [true, 1],
+])('T7: a start typed a year early names its 52 charges; removed: %s', async (removeEarlier, overdue) => {
+  const { world, edit, preview } = await clientOn('2027-01-06', { startDate: '2026-01-04' }, '2027-01-07');
+  expect((await preview({ startDate: '2027-01-04' })).offers.removeEarlier).toEqual({
+    count: 52,
+    total: 208000,
+  });
+  await edit({ startDate: '2027-01-04' }, { removeEarlier });
+  expect(await world.dates('overdue')).toHaveLength(overdue);
+  expect((await world.copies()).map(({ reason }) => reason)).toEqual(removeEarlier ? ['bulk'] : []);
+});
+
+test('T10: a skipped charge comes back on the day and at the price now in force, and an adjusted one as it was', async () => {
+  const { world, app, edit, amounts } = await clientOn('2027-01-06', { collectionDay: 4, amount: 2500 });
+  const [plain, adjusted] = [await world.on('2027-01-21'), await world.on('2027-01-28')];
+  await adjustCharge(app, adjusted.id, { amount: 900, dueDate: adjusted.dueDate });
+  await skip(app, [plain.id, adjusted.id]);
+  await edit({ amount: 3000, collectionDay: 5 });
+  for (const { id } of [plain, adjusted]) await reopen(app, id);
+  expect((await amounts('2027-01-18')).slice(0, 3)).toEqual(['01-22 3000', '01-28 900', '02-05 3000']);
+});
+
+test('T11: "Paid up to" includes today, and dates each payment on its visit, never after now', async () => {
+  const world = await makeWorld();
+  await world.add({ collectionDay: 3, startDate: '2026-12-30', method: 'Cash' }, { paidUpTo: '2027-01-06' });
+  expect(await world.payments()).toMatchObject([
+    { paidAt: new Date(2026, 11, 30, 12).toISOString(), amount: 4000, method: 'Cash' },
+    { paidAt: world.now.toISOString() },
+  ]);
+});
+
+test('T12: a charge keeps its service when the client moves, and follows a rename and a merge', async () => {
+  const { world, app, client, pay, edit } = await clientOn('2027-01-04', {}, '2027-01-12');
+  const [lawn, piano, music] = [
+    await addType(world, 'Lawn'),
+    await addType(world, 'Piano'),
+    await addType(world, 'Music'),
+  ];
+  const services = async () =>
+    world
+      .textOf(await makeHistoryCsv(app, client.id))
+      .split('\r\n')
+      .slice(1, 4)
+      .map((row) => row.split(',')[1]);
+  await edit({ serviceTypeId: lawn.id });
+  const [payment] = (await pay('2027-01-04')).payments;
+  await edit({ serviceTypeId: piano.id });
+  expect(await services()).toEqual(['Lawn', 'Lawn', 'Piano']);
+  expect((await makeReceipt(app, { paymentId: payment.id })).html).toContain('Lawn');
+  expect(
+    (
+      await readChargeList(
+        app,
+        { kind: 'overdue', day: world.today(), filter: { serviceTypeId: lawn.id } },
+        9,
+      )
+    ).total,
+  ).toBe(4000);
+  await saveServiceType(app, lawn.id, { ...lawn, name: 'Grass' });
+  await deleteServiceType(app, piano.id, music.id);
+  expect(await services()).toEqual(['Grass', 'Grass', 'Music']);
+});
+
+test('two services have one balance, one row a day, one reminder and one receipt', async () => {
+  const { world, app, client } = await clientOn('2027-01-06', {
+    collectionDay: 3,
+    amount: 3000,
+    label: 'Pablo',
+  });
+  const guitar = await world.addService(client, { collectionDay: 3, amount: 2500, label: 'Lucía' });
+  await addOneOff(app, client.id, { amount: 100, day: '2027-01-13', note: '', scheduleId: guitar.id });
+  const { upcoming } = await readDashboard(app, 9);
+  expect(upcoming.map(({ rows }) => rows.map(({ total, serviceName }) => `${total} ${serviceName}`))).toEqual(
+    [['5500 Lucía, Pablo'], ['5500 Lucía, Pablo', '100 Lucía']],
+  );
+  await alignReminders(app);
+  expect(
+    [...world.scheduled.values()].filter(({ body }) => body.includes('was due on Wed, Jan 6')),
+  ).toHaveLength(1);
+  expect((await readClients(app, {}, 9)).rows).toMatchObject([{ serviceCount: 2 }]);
+
+  const [payment] = (
+    await recordPayment(app, client.id, { amount: 16600, day: world.today(), method: '', note: '' })
+  ).payments;
+  expect((await readClient(app, client.id, 0)).ahead.paidTo).toBe('2027-01-20');
+  expect((await makeReceipt(app, { paymentId: payment.id })).receipt.facts.lines).toHaveLength(7);
+  await expect(saveEdit(app, removeServiceEdit(guitar.id))).rejects.toMatchObject({ code: 'serviceWasPaid' });
+  const before = await world.charges();
+  await saveEdit(app, removeServiceEdit((await world.addService(client, {})).id));
+  expect(await world.charges()).toEqual(before);
+});
+
+test('a tax rate edited for new charges only shows the real price, and can be applied later', async () => {
+  const world = await makeWorld();
+  const { app } = world;
+  const rate = await saveTaxRate(app, null, { name: 'VAT', percent: 21, inclusive: false });
+  const client = await world.add({ taxRateId: rate.id });
+  await saveTaxRate(app, rate.id, { ...rate, percent: 10 });
+  const service = async () => (await readClient(app, client.id, 0)).services[0];
+  expect(await service()).toMatchObject({ price: { total: 4840 }, withOldTax: 8 });
+  await saveEdit(app, repriceEdit({ scheduleIds: [client.scheduleId] }));
+  expect(await service()).toMatchObject({ price: { total: 4400 }, withOldTax: 0 });
+});
+
+test('16.00 and 22.00, up 5% to the nearest 0.50, are 17.00 and 23.00, with one Undo', async () => {
+  const world = await makeWorld();
+  const { app } = world;
+  const type = await addType(world, 'Windows');
+  const clients = [
+    await world.add({ amount: 1600, serviceTypeId: type.id }),
+    await world.add({ amount: 2200, serviceTypeId: type.id }),
+  ];
+  await world.addService(clients[0], { amount: 999 });
+  const before = [await world.charges(), world.connection.dump().schedules];
+  const services = { clientIds: clients.map(({ id }) => id), serviceTypeId: type.id };
+  const done = await saveEdit(app, priceRiseEdit(services, { by: { percent: 5 }, step: 50 }, '2027-02-01'));
+  const totalsOn = async (day) =>
+    (await world.charges()).filter(({ dueDate }) => dueDate === day).map(({ total }) => total);
+  expect([await totalsOn('2027-01-25'), await totalsOn('2027-02-01')]).toEqual([
+    [1600, 2200, 999],
+    [1700, 2300, 999],
+  ]);
+  await undo(app, done);
+  expect([await world.charges(), world.connection.dump().schedules]).toEqual(before);
+
+  await saveEdit(app, priceRiseEdit(services, { by: { amount: 40 }, step: 500 }, '2027-02-01'));
+  expect(await totalsOn('2027-02-01')).toEqual([1600, 2200, 999]);
+});
+
+test('Save refuses a plan that is no longer the one that was shown', async () => {
+  const { world, app, client, pay } = await clientOn('2027-01-06', {});
+  const edit = await world.editing(client, { amount: 5000 });
+  const { fingerprint } = await previewEdit(app, edit);
+  await pay('2027-01-11');
+  await expect(saveEdit(app, edit, {}, fingerprint)).rejects.toMatchObject({ code: 'changedMeanwhile' });
+});

@@ -41,24 +41,26 @@ function Notice({ type, text1 = '', props: { onUndo, action }, hide }: ToastConf
     </Touchable>
   );
   return (
-    <View
-      testID="toast"
-      role="alert"
-      style={[useCardStyle(), layout.row, styles.notice, cramped && styles.stacked, edge]}
-    >
-      {onUndo ? (
-        button({ label: t('common.undo'), onPress: onUndo }, 'toast-undo')
-      ) : (
-        <Icon name={failed ? 'alert-circle' : 'check-circle'} tone={failed ? 'overdue' : 'collected'} />
-      )}
-      <Text
-        variant={onUndo ? 'small' : 'body'}
-        tone="ink"
-        style={[layout.fill, styles.text, cramped && action && styles.ownLine]}
+    <View style={styles.clearOfTicks}>
+      <View
+        testID="toast"
+        role="alert"
+        style={[useCardStyle(), layout.row, styles.notice, cramped && styles.stacked, edge]}
       >
-        {text1}
-      </Text>
-      {action && button(action, 'toast-action')}
+        {onUndo ? (
+          button({ label: t('common.undo'), onPress: onUndo }, 'toast-undo')
+        ) : (
+          <Icon name={failed ? 'alert-circle' : 'check-circle'} tone={failed ? 'overdue' : 'collected'} />
+        )}
+        <Text
+          variant={onUndo ? 'small' : 'body'}
+          tone="ink"
+          style={[layout.fill, styles.text, cramped && action && styles.ownLine]}
+        >
+          {text1}
+        </Text>
+        {action && button(action, 'toast-action')}
+      </View>
     </View>
   );
 }
@@ -73,9 +75,7 @@ export function Toasts() {
   const overSheet = useOpenSheets(({ sheets }) => sheets.length > 0);
   return (
     <View style={[styles.area, { bottom: bottom + (overSheet ? 0 : Math.max(footer, SIZE.tabBar)) }]}>
-      <View style={styles.clearOfTicks}>
-        <Toast config={KINDS} position="bottom" bottomOffset={10} swipeable={false} />
-      </View>
+      <Toast config={KINDS} position="bottom" bottomOffset={10} swipeable={false} />
     </View>
   );
 }
@@ -84,20 +84,20 @@ const styles = StyleSheet.create({
   area: {
     position: 'absolute',
     top: 0,
-    width: '100%',
-    maxWidth: SIZE.page,
-    alignSelf: 'center',
+    left: 0,
+    right: 0,
     overflow: 'hidden',
     pointerEvents: 'box-none',
   },
   // No part of a toast stands over the column of ticks, so the next tap there is always a collection.
   clearOfTicks: {
-    flex: 1,
-    marginLeft: SPACE.margin,
-    marginRight: SPACE.margin + SIZE.touch + 2 * SPACE.gap,
+    width: '100%',
+    maxWidth: SIZE.page,
+    paddingLeft: SPACE.margin,
+    paddingRight: SPACE.margin + SIZE.touch + 2 * SPACE.gap,
     pointerEvents: 'box-none',
   },
-  notice: { width: '100%', minHeight: 52, columnGap: 8, paddingHorizontal: 12, borderLeftWidth: 4 },
+  notice: { minHeight: 52, columnGap: 8, paddingHorizontal: 12, borderLeftWidth: 4 },
   stacked: { flexWrap: 'wrap' },
   text: { paddingVertical: 8 },
   ownLine: { minWidth: '55%' },

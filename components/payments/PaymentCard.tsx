@@ -32,7 +32,7 @@ export const PaymentCard = memo(function PaymentCard({
   const standing = joined(
     context === 'dated'
       ? t('charges.paidOn', { date: nearDate(paidOn, today) })
-      : row.method === '' && t('status.collected'),
+      : context === 'byDay' && row.method === '' && t('status.collected'),
     row.method,
     row.receiptNumber !== null && t('documents.receiptTitle', { number: row.receiptNumber }),
   );
@@ -50,9 +50,11 @@ export const PaymentCard = memo(function PaymentCard({
             {detail}
           </Text>
         )}
-        <Text variant="tag" tone="collected">
-          {standing}
-        </Text>
+        {standing !== '' && (
+          <Text variant="tag" tone="collected">
+            {standing}
+          </Text>
+        )}
         {cramped && amount}
       </View>
       {!cramped && amount}

@@ -71,6 +71,7 @@ export function WeekdayChips({
           <Chip
             key={day}
             role="checkbox"
+            round
             aria-label={weekday(day)}
             label={capitalised(weekday(day, 'weekdayShort'))}
             selected={rhythm.days.includes(day)}

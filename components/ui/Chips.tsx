@@ -21,9 +21,11 @@ interface ChipProps extends TouchableProps {
   icon?: IconName;
   /** Leave out for a chip that acts as a button. */
   selected?: boolean;
+  /** For a short label, so that seven fit in a row. */
+  round?: boolean;
 }
 
-export function Chip({ label, icon, selected, ...props }: ChipProps) {
+export function Chip({ label, icon, selected, round, ...props }: ChipProps) {
   const colors = useColors();
   const tone = selected ? 'onInk' : 'muted';
   return (
@@ -32,6 +34,7 @@ export function Chip({ label, icon, selected, ...props }: ChipProps) {
         style={[
           layout.row,
           styles.chip,
+          round && styles.round,
           selected ? { backgroundColor: colors.ink, borderColor: colors.ink } : { borderColor: colors.line },
         ]}
       >
@@ -84,9 +87,10 @@ const styles = StyleSheet.create({
     minHeight: 36,
     borderRadius: 18,
     borderWidth: 1,
-    paddingHorizontal: 13,
+    paddingHorizontal: 11,
     gap: 5,
     justifyContent: 'center',
   },
+  round: { minHeight: 40, borderRadius: 20, paddingHorizontal: 2 },
   oneLine: { flexWrap: 'nowrap' },
 });

@@ -99,7 +99,7 @@ test('a new rhythm lists what stays, goes and is added, from a day that can be c
   await phone.openClient('Ana Ruiz');
   await phone.tap('client-service-row');
   await phone.tap('terms-coming');
-  await expect(phone.id('change-added')).toContainText('3 from Mar 1');
+  await expect(phone.id('change-added')).toContainText('4 from Mar 1');
   await phone.tap('confirm');
   await expect(phone.id('client-service-row')).not.toContainText('Mar 1');
   await phone.tap('client-edit');

@@ -10,7 +10,7 @@ import { type Close, showSheet } from '@/lib/feedback/sheets';
 import { changeText, switchText } from '@/lib/i18n/termsText';
 import { keepRefusal, Refusal } from '@/lib/rules/refusal';
 import { touchesCharges } from '@/lib/rules/scheduling/changeList';
-import type { Answers } from '@/lib/rules/scheduling/revision';
+import { type Answers, rhythmsSwitched } from '@/lib/rules/scheduling/revision';
 import type { App } from '@/lib/services/app';
 import { type Edit, type EditPreview, previewEdit, type Saved, saveEdit } from '@/lib/services/revising';
 import { attempt } from '@/stores/attempt';
@@ -107,11 +107,12 @@ function ChangesSheet({ edit, first, intro, close }: ChangesSheetProps) {
   );
 }
 
+/** A new rhythm always does, also where the charges that it replaces are not made yet: its day may surprise. */
 const asksAnything = ({ lines, offers, cut, revisions }: EditPreview) =>
   touchesCharges(lines) ||
   cut ||
   Object.values(offers).some(({ count }) => count > 0) ||
-  revisions.some(({ dropped }) => dropped?.length);
+  revisions.some((revision) => revision.dropped?.length || rhythmsSwitched(revision));
 
 /** Shows the list of changes and saves on a yes. An edit that touches no charge asks nothing. Null for a no. */
 export async function saveAfterReview(

@@ -2,9 +2,8 @@ import { byDay, calendar, type Day } from '@/lib/rules/days';
 import type { Book, Charge, Schedule } from '@/lib/rules/entities';
 import { byId, isSame } from '@/lib/rules/lists';
 import { type Price, taxOf } from '@/lib/rules/money';
-import type { Revision } from '@/lib/rules/scheduling/revision';
+import { type Revision, rhythmsSwitched } from '@/lib/rules/scheduling/revision';
 import {
-  cadenceOf,
   EVERY_WEEKDAY,
   frequencyOf,
   LAST_WEEKDAY,
@@ -126,11 +125,10 @@ export function comingText(locale: Locale, schedule: Schedule, rates: Rates, tod
 }
 
 /** "Weekly until Jan 31. Then: Every month on the 1st." Only for an edit that brings a new rhythm. */
-export function switchText(locale: Locale, { after, begins }: Revision, today: Day): string | undefined {
-  if (!begins) return undefined;
-  const lastDay = calendar(begins.day).previous;
-  const [old, next] = [termsOn(after, lastDay).rhythm, termsOn(after, begins.day).rhythm];
-  if (cadenceOf(old) === cadenceOf(next)) return undefined;
+export function switchText(locale: Locale, revision: Revision, today: Day): string | undefined {
+  const switched = rhythmsSwitched(revision);
+  if (!switched) return undefined;
+  const { old, lastDay, next } = switched;
   const values = {
     old: rhythmText(locale, old),
     date: locale.nearDate(lastDay, today),

@@ -1,6 +1,7 @@
-import type { Day, DayRange } from '../days';
+import { calendar, type Day, type DayRange } from '../days';
 import type { Schedule } from '../entities';
-import type { Cut, TermsChange } from './terms';
+import { cadenceOf } from './rhythm';
+import { type Cut, type TermsChange, termsOn } from './terms';
 
 /** What an edit does to one schedule, before anything is known of its charges. */
 export interface Revision {
@@ -40,4 +41,12 @@ export interface Answers {
   /** Charges for work that may be done are due today instead of going. */
   keepCurrent?: boolean;
   remake?: boolean;
+}
+
+/** The rhythm that ends and the one that begins, where the edit brings a new one. */
+export function rhythmsSwitched({ after, begins }: Revision) {
+  if (!begins) return null;
+  const lastDay = calendar(begins.day).previous;
+  const [old, next] = [termsOn(after, lastDay).rhythm, termsOn(after, begins.day).rhythm];
+  return cadenceOf(old) === cadenceOf(next) ? null : { old, lastDay, next };
 }

@@ -1,8 +1,7 @@
-import { useRef, useState } from 'react';
-import { type GestureResponderEvent, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { RADIUS, SIZE, type Tone } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
-import { shieldTap } from '@/lib/feedback/tapShield';
+import { useOnePress } from '@/hooks/useOnePress';
 import { Icon, type IconName, IconWell } from './Icon';
 import { layout } from './Layout';
 import { Text } from './Text';
@@ -38,31 +37,16 @@ export function Button({
   testID,
 }: ButtonProps) {
   const colors = useColors();
-  const [busy, setBusy] = useState(false);
-  // A ref as well, because two taps can arrive before the next render.
-  const running = useRef(false);
+  const pressing = useOnePress(onPress);
   const { fill, text } = KINDS[kind];
-
-  async function press(event: GestureResponderEvent) {
-    if (running.current) return;
-    running.current = true;
-    shieldTap(event);
-    setBusy(true);
-    try {
-      await onPress();
-    } finally {
-      running.current = false;
-      setBusy(false);
-    }
-  }
 
   return (
     <Touchable
       testID={testID}
       aria-label={spokenLabel}
-      aria-busy={busy}
+
       disabled={disabled}
-      onPress={press}
+      {...pressing}
       style={[
         layout.row,
         styles.button,

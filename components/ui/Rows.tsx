@@ -1,6 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '@/hooks/useColors';
+import { useOnePress } from '@/hooks/useOnePress';
 import { useRoom } from '@/hooks/useRoom';
 import { useCardStyle } from './Card';
 import { Icon, type IconName, IconWell } from './Icon';
@@ -57,8 +58,9 @@ export function LinkRow({
   ...props
 }: LinkRowProps) {
   const { cramped } = useRoom();
+  const pressing = useOnePress(onPress);
   return (
-    <Touchable onPress={() => onPress()} style={[layout.row, styles.row, style]} {...props}>
+    <Touchable {...pressing} style={[layout.row, styles.row, style]} {...props}>
       {!cramped && (icon ? <IconWell name={icon} /> : leading)}
       <View style={[layout.fill, styles.text]}>
         <Text style={styles.line}>{title}</Text>

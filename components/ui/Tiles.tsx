@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useOnePress } from '@/hooks/useOnePress';
 import { useRoom } from '@/hooks/useRoom';
 import { useCardStyle } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -20,11 +21,12 @@ interface TileProps {
 }
 
 export function Tile({ icon, label, spokenLabel, onPress }: TileProps) {
+  const pressing = useOnePress(onPress);
   const flexBasis = useRoom().cramped ? '40%' : '20%';
   return (
     <Touchable
       aria-label={spokenLabel}
-      onPress={() => onPress()}
+      {...pressing}
       style={[useCardStyle(), layout.center, layout.grow, styles.tile, { flexBasis }]}
     >
       <Icon name={icon} size={16} />

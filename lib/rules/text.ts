@@ -34,3 +34,6 @@ export function initialsOf(name: string): string {
   const words = name.split(' ').slice(0, 2);
   return words.map((word) => ([...word][0] ?? '').toUpperCase()).join('');
 }
+
+export const inNameOrder = <Named extends { name: string }>(items: readonly Named[]) =>
+  [...items].sort((a, b) => (searchKey(a.name) < searchKey(b.name) ? -1 : 1));

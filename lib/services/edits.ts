@@ -5,6 +5,7 @@ import { calendar, type Day, FIRST_DAY } from '@/lib/rules/days';
 import type { Schedule } from '@/lib/rules/entities';
 import { readDay, readLastDay, readLaterDay } from '@/lib/rules/inputs';
 import { hasMoney } from '@/lib/rules/ledger/bills';
+import { MAX_AMOUNT } from '@/lib/rules/money';
 import { found, Refusal } from '@/lib/rules/refusal';
 import { withLaterVisitsMoved } from '@/lib/rules/scheduling/newDays';
 import { resumed, withPause } from '@/lib/rules/scheduling/pausing';
@@ -79,9 +80,18 @@ export function priceRiseEdit(services: Services, rise: Rise, from: Day): Edit {
   return async (_, sql, today) => {
     readLaterDay(from, today);
     const running = (await load(sql, services)).filter((schedule) => !stoppedOn(schedule, from)?.ends);
-    return forEach(running, (schedule) => ({
-      after: withPrices(schedule, (amount) => raised(amount, rise), from, today),
+    const revisions = running.map((before) => ({
+      before,
+      after: withPrices(before, (amount) => raised(amount, rise), from, today),
     }));
+    const tooDear = revisions.find(({ after }) =>
+      [after.opening, ...after.changes].some(({ amount = 0 }) => amount > MAX_AMOUNT),
+    );
+    if (tooDear) {
+      const { name } = found(await clients.get(sql, tooDear.after.clientId));
+      throw new Refusal('riseTooLarge', { name, amount: MAX_AMOUNT });
+    }
+    return { schedules: running, revise: () => revisions };
   };
 }
 

@@ -8,7 +8,7 @@ import { readName, readUsualRhythm } from '@/lib/rules/inputs';
 import { found, Refusal } from '@/lib/rules/refusal';
 import { withPrices } from '@/lib/rules/scheduling/priceRise';
 import { latestTerms } from '@/lib/rules/scheduling/terms';
-import { duplicateKey, TEXT_LIMITS } from '@/lib/rules/text';
+import { duplicateKey, inNameOrder, TEXT_LIMITS } from '@/lib/rules/text';
 import { checkAmount } from '@/lib/rules/typedNumbers';
 import { act } from './action';
 import { type App, todayOf } from './app';
@@ -48,9 +48,11 @@ export function reviewServiceType(app: App, id: string | null, input: ServiceTyp
     const schedules = await onOldAmount(sql, await serviceTypes.get(sql, id), input, todayOf(app));
     return {
       namesake: await namesake(sql, input.name, id),
-      onOldAmount: await clients.getMany(
-        sql,
-        schedules.map(({ clientId }) => clientId),
+      onOldAmount: inNameOrder(
+        await clients.getMany(
+          sql,
+          schedules.map(({ clientId }) => clientId),
+        ),
       ),
     };
   });

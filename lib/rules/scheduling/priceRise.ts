@@ -1,7 +1,6 @@
 import type { Day } from '../days';
 import type { Schedule } from '../entities';
 import { share } from '../money';
-import { checkAmount } from '../typedNumbers';
 import { withoutIdleChanges } from './newTerms';
 import { termsOn, withChange } from './terms';
 
@@ -19,7 +18,7 @@ export function raised(amount: number, { by, step }: Rise): number {
     'amount' in by
       ? share(amount + by.amount, 1, step)
       : share(amount, HUNDRED_PERCENT + Math.round(by.percent * 1000), HUNDRED_PERCENT * step);
-  return checkAmount(Math.max(amount, steps * step));
+  return Math.max(amount, steps * step);
 }
 
 /** The price of a rhythm that starts later changes with it. One that the user set for a later day holds. */

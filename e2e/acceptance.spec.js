@@ -69,16 +69,17 @@ test('check 5: a swipe collects an overdue charge and raises the week', async ({
   await phone.back();
   await expect(phone.id('card-week')).toContainText('$90.00');
   await phone.tap('card-week');
-  await phone.openRow('Marta');
+  await phone.openPaidCharge('Marta');
   await expect(phone.id('charge-summary')).toContainText('Collected');
 });
 
 test('check 6: a note on a collected charge is kept', async ({ garden: phone }) => {
   await phone.tap('card-week');
-  await phone.openRow('Priya');
+  await phone.openPaidCharge('Priya');
   await phone.id('charge-note').pressSequentially('Paid cash');
   await phone.back();
-  await phone.openRow('Priya');
+  await phone.back();
+  await phone.openPaidCharge('Priya');
   await expect(phone.id('charge-note')).toHaveValue('Paid cash');
 });
 
@@ -93,8 +94,9 @@ test('check 7: a receipt shows the logo, its number and the amounts, and Share p
   await expect(phone.button('Remove logo')).toBeVisible();
   await phone.tap('tab-dashboard');
   await phone.tap('card-week');
-  await phone.openRow('Priya');
+  await phone.openPaidCharge('Priya');
   await phone.tap('charge-receipt');
+  await phone.tap('confirm');
   const receipt = phone.page.frameLocator('iframe');
   await expect(receipt.locator('body')).toContainText(
     /Receipt no\. 1.*Subtotal\$41\.67Sales tax 8%\$3\.33Total\$45\.00/s,
@@ -115,7 +117,7 @@ test('check 7: a receipt shows the logo, its number and the amounts, and Share p
 
 test('check 8: Receipt PDF opens the Paywall for a free user', async ({ garden: phone }) => {
   await phone.tap('card-week');
-  await phone.openRow('Priya');
+  await phone.openPaidCharge('Priya');
   await phone.tap('charge-receipt');
   await phone.tap('paywall-buy');
   await expect(phone.id('charge-summary')).toContainText('Priya Shah');
@@ -129,8 +131,9 @@ test('check 9: Spanish reaches the tabs and new PDFs', async ({ garden: phone })
   await expect(phone.page.getByRole('tab')).toContainText(['Inicio', 'Clientes', 'Informes', 'Ajustes']);
   await phone.open();
   await phone.tap('card-week');
-  await phone.openRow('Priya');
+  await phone.openPaidCharge('Priya');
   await phone.tap('charge-receipt');
+  await phone.tap('confirm');
   await expect(phone.page.frameLocator('iframe').locator('body')).toContainText(
     /Recibo n\.º 1.*Fecha de pago/s,
   );
@@ -150,6 +153,7 @@ test('check 10: changes made offline are there after a restart', async ({ phone,
   await phone.tap('client-edit');
   await phone.fillClient({ name: 'Ana Soler', amount: '50' });
   await phone.tap('client-save');
+  await phone.tap('confirm');
   await expect(phone.id('client-summary')).toContainText('Ana Soler');
   // A browser needs the network to load the app itself.
   await context.setOffline(false);

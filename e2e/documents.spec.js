@@ -34,7 +34,7 @@ for (const [language, region, receiptTitle, amounts, header, owed] of [
     'US',
     'Receipt no. 1',
     'Subtotal €100.00 IVA 21% €21.00 Total €121.00',
-    'Due date Status',
+    'DUE DATE STATUS',
     'Total owed €726.00',
   ],
   [
@@ -42,7 +42,7 @@ for (const [language, region, receiptTitle, amounts, header, owed] of [
     'ES',
     'Recibo n.º 1',
     'Subtotal 100,00 € IVA 21% 21,00 € Total 121,00 €',
-    'Vencimiento Estado',
+    'VENCIMIENTO ESTADO',
     'Total adeudado 726,00 €',
   ],
 ]) {

@@ -78,7 +78,7 @@ test(`killed ${KILLS} times during writes, every confirmed payment is there and 
 const WHILE_RESTORING = [
   { call: 'write', hold: true },
   { call: 'move', hold: true },
-  { statement: 'CREATE UNIQUE INDEX', afterMs: 5 },
+  { statement: 'CREATE INDEX', afterMs: 5 },
   { statement: 'COMMIT', afterMs: 3 },
 ];
 const WHILE_COPYING = [{ call: 'write', afterMs: 5 }, { call: 'move' }];

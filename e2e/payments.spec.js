@@ -139,6 +139,7 @@ test('a payment is opened from This week, edited, deleted, and brought back the 
 }) => {
   await phone.openClient('Luis Ortega');
   await phone.press('Collect all');
+  await expect(phone.id('client-owed')).toHaveText('$0.00');
   await phone.open();
   await phone.tap('card-week');
   await phone.id('payment-row').filter({ hasText: '2 charges' }).click();
@@ -162,8 +163,8 @@ test('a payment is opened from This week, edited, deleted, and brought back the 
   await phone.tap('client-payments');
   await phone.tap('deleted-payment');
   await phone.tap('confirm');
-  await expect(await phone.scrollTo(phone.id('payment-row'))).toContainText(
-    /Jan 6, 2027.*ORTEGA 12.*Transfer\$150\.00/,
+  await expect(phone.id('payment-row').filter({ hasText: 'Jan 6, 2027' })).toContainText(
+    /ORTEGA 12.*Transfer\$150\.00/,
   );
 });
 

@@ -98,6 +98,11 @@ export function phoneOn(page, url) {
       await expect(phone.id('client-summary')).toContainText(name);
     },
     openRow: (text) => phone.rows(text).first().getByRole('button').first().click(),
+    /** From This week, whose rows are payments. */
+    async openPaidCharge(name) {
+      await phone.id('payment-row').filter({ hasText: name }).first().click();
+      await phone.id('payment-items').getByRole('button').first().click();
+    },
     async openSetting(testID) {
       await phone.tap('tab-settings');
       await phone.tap(testID);

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { connect } from '@/testing/sqlite';
+import { bySpec } from '@/testing/specFields';
 import { expect, test } from './fixtures';
 import { spoil, untilCopied } from './storage';
 
@@ -100,7 +101,7 @@ test('a database of release 1.0.0 opens whole, and its Undo restore still works'
   await phone.open();
   const bytes = [...readFileSync('testing/fixtures/database-v1-restored.db')];
   await spoil(phone, { position: 0, bytes, size: bytes.length });
-  expect((await phone.exported()).charges).toEqual(JSON.parse(backup).charges);
+  expect(bySpec((await phone.exported()).charges)).toEqual(bySpec(JSON.parse(backup).charges));
   await phone.press('Undo restore');
   await phone.tap('confirm');
   await expect(phone.id('data-summary')).toContainText('1Clients13Charges');

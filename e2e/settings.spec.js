@@ -44,10 +44,13 @@ test('a tax rate is added, edited and deleted', async ({ garden: phone }) => {
   await phone.field('Percent').fill('9');
   await phone.tap('tax-save');
   await phone.press('Apply to upcoming charges');
+  await phone.tap('confirm');
   await phone.press('Sales tax 9%');
   await phone.press('Delete');
   await phone.press('Replace it with');
   await phone.choose('City 8.875%');
+  await phone.tap('confirm');
+  await expect(phone.id('change-repriced').first()).toBeVisible();
   await phone.tap('confirm');
   await expect(phone.page.getByRole('dialog')).toHaveCount(0);
   const { taxRates, charges } = await phone.exported();

@@ -77,7 +77,8 @@ test('a gardener with 40 clients collects each Saturday, with rain, a price rise
     await phone.tap('client-edit');
     await phone.fillClient({ amount: '55' });
     await phone.tap('client-save');
-    await expect(phone.id('client-summary')).toContainText('$55.00');
+    await phone.tap('confirm');
+    await expect(phone.id('client-service-row')).toContainText('$55.00');
   }
   await expectIncomeByMonth(phone, payments);
 });
@@ -120,6 +121,7 @@ test.describe('in Spanish', () => {
           await phone.tap('client-edit');
           await phone.tap('client-active');
           await phone.tap('client-save');
+          await phone.tap('confirm');
           await expect(phone.id('client-summary')).toContainText('Inactivo');
         }
         await phone.back();

@@ -37,7 +37,7 @@ async function launchCopied() {
 function spoilIndex(bytes) {
   const [{ rootpage }] = device.databases
     .get(BOOK)
-    .all(`SELECT rootpage FROM sqlite_schema WHERE name = 'paid_by_date'`);
+    .all(`SELECT rootpage FROM sqlite_schema WHERE name = 'payments_by_date'`);
   return bytes.fill(7, (rootpage - 1) * 4096, rootpage * 4096);
 }
 

@@ -9,7 +9,7 @@ const VARIANTS = {
   body: { fontFamily: FACES.text, fontSize: 15, leading: 1.4 },
   strong: { fontFamily: FACES.strong, fontSize: 15, leading: 1.4 },
   small: { fontFamily: FACES.text, fontSize: 13, leading: 1.4 },
-  figure: { fontFamily: FACES.caption, fontSize: 15, leading: 1.4 },
+  figure: { fontFamily: FACES.caption, fontSize: 15, leading: 1.4, maxScale: 1.8 },
   caption: {
     fontFamily: FACES.caption,
     fontSize: 11,

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 import { VERSION_1 } from '@/lib/db/migrations/version1';
 import { connect } from '@/testing/sqlite';
+import { bySpec } from '@/testing/specFields';
 import { makeWorld } from '@/testing/world';
 
 // Random histories as release 1.0.0 played them: each one's backup, and what that release billed in the next 450 days.
@@ -45,20 +46,6 @@ async function migrated({ backup, today }) {
   ]);
   return makeWorld({ setUp: false, newId: randomUUID, today, bytes: connection.bytes() });
 }
-
-const SPEC_FIELDS = [
-  'id',
-  'clientId',
-  'dueDate',
-  'subtotal',
-  'taxAmount',
-  'total',
-  'taxName',
-  'status',
-  'collectedAt',
-  'note',
-];
-const bySpec = (charges) => charges.map((charge) => SPEC_FIELDS.map((field) => charge[field]).join()).sort();
 
 test.each([
   ['backup', restored],

@@ -20,7 +20,7 @@ export const wholeCycles = (dated: DatedTerms, { from, to }: DayRange): DayRange
   to: placeOf(termsOn(dated, to), to).to,
 });
 
-const dayKey = (day: Day, cadence: string) => `${day} ${isByTheMonth(cadence)}`;
+const dayKey = (day: Day, cadence: string) => (isByTheMonth(cadence) ? `${day} month` : day);
 
 /**
  * Says which charge holds which visit in a range of whole cycles. A charge on a visit's own day holds it, unless
@@ -40,8 +40,10 @@ export function pairUp(dated: DatedTerms, range: DayRange, charges: readonly Hol
   }
 
   const onSameDay = (day: Day, cadence: string) => free.get(dayKey(day, cadence));
-  const ofSameCadence = (day: Day, cadence: string) =>
-    onSameDay(day, cadence)?.cadence === cadence ? onSameDay(day, cadence) : undefined;
+  function ofSameCadence(day: Day, cadence: string) {
+    const visit = onSameDay(day, cadence);
+    return visit?.cadence === cadence ? visit : undefined;
+  }
   const onOtherDays = pairWith(onSameDay, pairWith(ofSameCadence, charges));
 
   if (onOtherDays.length > 0) {

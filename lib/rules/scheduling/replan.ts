@@ -101,7 +101,9 @@ export function replan(revision: Revision, existing: readonly Bill[], planning: 
   const isAskedFor = (day: Day) => past !== undefined && isWithin(day, past);
   const { month } = calendar(today);
   const resumesMonth =
-    revision.before !== null && visitsOf(before, month).some(({ worked, paused }) => worked && paused);
+    revision.before !== null &&
+    before.pauses.length > 0 &&
+    visitsOf(before, month).some(({ worked, paused }) => worked && paused);
   const following: Following = {
     ...planning,
     ...revision,
@@ -135,7 +137,8 @@ export function replan(revision: Revision, existing: readonly Bill[], planning: 
   const now = pairUp(after, range, bills);
   const followed = bills.flatMap((bill) => {
     const held = { was: old.visitOf.get(bill.id), visit: now.visitOf.get(bill.id) };
-    return [...[follow(bill, held, following) ?? []].flat(), ...topUp(bill, held, following, planning.newId)];
+    const [next, more] = [follow(bill, held, following), topUp(bill, held, following, planning.newId)];
+    return next ? [next, ...more] : more;
   });
 
   // A visit that the old terms had too, and that was left unbilled, stays so.

@@ -50,19 +50,28 @@ export interface Stretch {
   terms: Terms;
 }
 
+const changed = (terms: Terms, change: TermsChange): Terms => ({
+  rhythm: change.rhythm ?? terms.rhythm,
+  amount: change.amount ?? terms.amount,
+  taxRateId: change.taxRateId === undefined ? terms.taxRateId : change.taxRateId,
+  due: change.due ?? terms.due,
+});
+
 /** The terms as each change leaves them. Together the stretches cover every day. */
 export function stretchesOf({ opening, changes }: DatedTerms): Stretch[] {
   let last: Stretch = { from: FIRST_DAY, to: LAST_DAY, terms: opening };
   const stretches = [last];
-  for (const { from, setOn: _setOn, ...named } of changes) {
-    last.to = calendar(from).previous;
-    stretches.push((last = { from, to: LAST_DAY, terms: { ...last.terms, ...named } }));
+  for (const change of changes) {
+    last.to = calendar(change.from).previous;
+    stretches.push((last = { from: change.from, to: LAST_DAY, terms: changed(last.terms, change) }));
   }
   return stretches;
 }
 
 export function termsOn(dated: DatedTerms, day: Day): Terms {
-  return stretchesOf(dated).find(({ to }) => day <= to)?.terms ?? dated.opening;
+  let terms = dated.opening;
+  for (const change of dated.changes) if (change.from <= day) terms = changed(terms, change);
+  return terms;
 }
 
 /** The day of the terms that a form shows and edits: tomorrow, or the start of a new rhythm that is still to come. */

@@ -6,16 +6,19 @@ import type { Connection, SqlValue } from '@/lib/db/database';
  * those trips waits for the screen to finish drawing. Values are always bound, so the statements are few.
  */
 export function preparedConnection(database: SQLiteDatabase): Connection {
-  const prepared = new Map<string, SQLiteStatement>();
+  // A statement that is in use is out of its list, since two queries that ran on it together would mix their rows.
+  const prepared = new Map<string, SQLiteStatement[]>();
 
   async function getAllAsync<Row>(source: string, params: SqlValue[]): Promise<Row[]> {
-    const statement = prepared.get(source) ?? (await database.prepareAsync(source));
-    prepared.set(source, statement);
+    const idle = prepared.get(source) ?? [];
+    prepared.set(source, idle);
+    const statement = idle.pop() ?? (await database.prepareAsync(source));
     try {
-      return await (await statement.executeAsync<Row>(params)).getAllAsync();
+      const rows = await (await statement.executeAsync<Row>(params)).getAllAsync();
+      idle.push(statement);
+      return rows;
     } catch (error) {
       // A statement that failed reports its error again when it is finalized.
-      prepared.delete(source);
       await statement.finalizeAsync().catch(() => undefined);
       throw error;
     }

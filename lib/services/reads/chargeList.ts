@@ -23,21 +23,13 @@ export function readChargeList(app: App, query: ListQuery, limit: number) {
     const today = todayOf(app);
     const slices = slicesOf(kind, day);
     const lastDue = (kind === 'pending' && (await pendingDueDate(sql, 'max'))) || today;
-    const groups = await readGroups(
-      sql,
-      slices,
-      groupsOf(kind, day, today, lastDue),
-      filter,
-      byClient ? 0 : limit,
-    );
-    return {
-      query,
-      groups,
-      ...sumTallies(groups),
-      clientCount: await countClientsIn(sql, slices, filter),
-      lateClients: byClient ? await lateClients(sql, filter, limit) : [],
-      projection: kind === 'month' ? await readProjection(sql, day, filter) : 0,
-    };
+    const [groups, clientCount, late, projection] = await Promise.all([
+      readGroups(sql, slices, groupsOf(kind, day, today, lastDue), filter, byClient ? 0 : limit),
+      countClientsIn(sql, slices, filter),
+      byClient ? lateClients(sql, filter, limit) : [],
+      kind === 'month' ? readProjection(sql, day, filter) : 0,
+    ]);
+    return { query, groups, ...sumTallies(groups), clientCount, lateClients: late, projection };
   });
 }
 

@@ -1,38 +1,58 @@
+import type { Sql } from '@/lib/db/database';
 import { visitsDueLater } from '@/lib/db/queries/chargeRows';
 import { clientsRunningOut, lateClients } from '@/lib/db/queries/clientRows';
 import { chargesInSlice, countClientsIn, pendingDueDate } from '@/lib/db/queries/slices';
 import { clientDrafts, clients } from '@/lib/db/tables';
 import { slicesOf, upcomingGroups, upcomingSlice } from '@/lib/rules/chargeLists';
+import type { Day } from '@/lib/rules/days';
 import { type App, todayOf } from '../app';
 import { draftKey } from '../drafts';
+import { isPremium } from '../premium';
 import { withRows } from './chargeGroups';
 import { readFigures, readProjection } from './figures';
 import { readDataNotices } from './yourData';
 
 const NAMES_ON_CARD = 3;
 
+async function readLate(sql: Sql, today: Day) {
+  const late = await lateClients(sql, {}, NAMES_ON_CARD);
+  return {
+    lateNames: late.map((client) => client.name),
+    lateCount:
+      late.length < NAMES_ON_CARD ? late.length : await countClientsIn(sql, slicesOf('overdue', today), {}),
+  };
+}
+
 export function readDashboard(app: App, limit: number) {
   return app.db.read(async (sql) => {
     const today = todayOf(app);
-    const { figures, more: days } = await readFigures(app, sql, today, upcomingGroups(today));
     const week = upcomingSlice(today);
-    const upcoming = withRows(days, await chargesInSlice(sql, week, {}, limit));
-    const late = figures.overdue.count > 0 ? await lateClients(sql, {}, NAMES_ON_CARD) : [];
+    // Asked together: each round trip to SQLite costs more than its query.
+    const [{ figures, more: days }, projection, rows, late, dueLater, runningOut, notices, draft] =
+      await Promise.all([
+        readFigures(app, sql, today, upcomingGroups(today)),
+        isPremium(app, sql).then((premium) => (premium ? readProjection(sql, today) : 0)),
+        chargesInSlice(sql, week, {}, limit),
+        readLate(sql, today),
+        visitsDueLater(sql, today),
+        clientsRunningOut(sql, today, week.to),
+        readDataNotices(sql, today),
+        clientDrafts.get(sql, draftKey({ clientId: null })),
+      ]);
+    const upcoming = withRows(days, rows);
     const hasClients = figures.pending.count > 0 || (await clients.count(sql)) > 0;
     return {
       today,
       figures,
+      projection,
       upcoming,
-      dueLater: await visitsDueLater(sql, today),
-      runningOut: await clientsRunningOut(sql, today, week.to),
+      dueLater,
+      runningOut,
       hasClients,
-      lateNames: late.map((client) => client.name),
-      lateCount:
-        late.length < NAMES_ON_CARD ? late.length : await countClientsIn(sql, slicesOf('overdue', today), {}),
-      projection: figures.month ? await readProjection(sql, today) : 0,
+      ...late,
       nextDue: upcoming.length === 0 ? await pendingDueDate(sql, 'min') : null,
-      notices: hasClients ? await readDataNotices(sql, today) : null,
-      hasDraft: (await clientDrafts.get(sql, draftKey({ clientId: null }))) !== null,
+      notices: hasClients ? notices : null,
+      hasDraft: draft !== null,
     };
   });
 }

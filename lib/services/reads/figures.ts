@@ -44,9 +44,11 @@ export async function readFigures<More extends Slice>(
 /** What clients will add to the month of `day` beyond the charges made so far. In this month, only daily ones can. */
 export async function readProjection(sql: Sql, day: Day, filter: ClientFilter = {}): Promise<number> {
   const { month } = calendar(day);
-  const unfilled = await schedulesNotFilledThrough(sql, month.to, filter);
+  const [unfilled, rates] = await Promise.all([
+    schedulesNotFilledThrough(sql, month.to, filter),
+    getRates(sql),
+  ]);
   if (unfilled.length === 0) return 0;
-  const rates = await getRates(sql);
   return totalOf(
     (await findVisitsToCome(sql, unfilled, month.to)).flatMap(([schedule, visits]) =>
       visits

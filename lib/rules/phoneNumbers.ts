@@ -63,3 +63,10 @@ export function phoneNumbersIn(field: string, region: string | null): PhoneNumbe
     ({ digits }, index) => numbers.findIndex((other) => other.digits === digits) === index,
   );
 }
+
+/** A spreadsheet that takes 07700900101 for a number drops its zero. Only where the region's numbers begin with one. */
+export function withLostZero(phone: string, region: string | null): string {
+  if (!/^[1-9]\d{7,9}$/.test(phone) || !region || !isSupportedCountry(region)) return phone;
+  const national = parsePhoneNumberFromString(phone, region)?.formatNational().replace(/\D/g, '');
+  return national === `0${phone}` ? national : phone;
+}

@@ -9,7 +9,7 @@ const phone = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/testing/phone/setup.js'],
   moduleNameMapper,
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|@shopify|make-plural))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|@shopify|make-plural|@exodus))',
   ],
 });
 
@@ -20,7 +20,7 @@ module.exports = {
       displayName: 'logic',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/{lib,locales,scripts}/**/__tests__/*.test.js'],
-      transformIgnorePatterns: ['/node_modules/(?!(expo/virtual|make-plural))'],
+      transformIgnorePatterns: ['/node_modules/(?!(expo/virtual|make-plural|@exodus))'],
       moduleNameMapper,
     },
     phone('ios'),

@@ -12,6 +12,7 @@ const ICONS = {
   restoreAgain: 'rotate-ccw',
   delete: 'trash-2',
   bulk: 'layers',
+  import: 'grid',
   clock: 'calendar',
   update: 'arrow-up-circle',
   oldFile: 'database',

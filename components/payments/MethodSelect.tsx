@@ -3,16 +3,16 @@ import type { Option } from '@/components/ui/Chips';
 import { LinkRow } from '@/components/ui/Rows';
 import { useLocale } from '@/hooks/useLocale';
 import { useRead } from '@/hooks/useRead';
+import { suggestedMethods } from '@/lib/i18n/chargeText';
 import type { Locale } from '@/lib/i18n/locale';
-import { regionalMethods } from '@/lib/rules/regions';
 import { duplicateKey, tidyLine } from '@/lib/rules/text';
 import { readMethods } from '@/lib/services/reads/charges';
 
 /** The user's own words first, then suggestions for the region. Anything else that is typed can be chosen too. */
-export function methodChoice({ t, region }: Locale, inUse: readonly string[], value: string | undefined) {
-  const suggested = [t('methods.cash'), t('methods.transfer'), t('methods.card'), ...regionalMethods(region)];
+export function methodChoice(locale: Locale, inUse: readonly string[], value: string | undefined) {
+  const { t } = locale;
   const names = new Map<string, string>();
-  for (const name of [...inUse, ...suggested, value ?? ''])
+  for (const name of [...inUse, ...suggestedMethods(locale), value ?? ''])
     if (name === value || !names.has(duplicateKey(name))) names.set(duplicateKey(name), name);
   names.delete('');
   const options: Option<string>[] = [...names.values()].map((name) => ({ value: name, label: name }));

@@ -3,7 +3,7 @@ import { shareAsync } from 'expo-sharing';
 import type { Source } from '@/lib/backup/format';
 import { checkSize } from '@/lib/backup/reader';
 import { typeOf } from './fileTypes';
-import type { Files, Folder, StoredFile } from './ports';
+import type { Files, Folder, PickedFile, StoredFile } from './ports';
 
 // Small, because a piece is decoded and parsed without a break.
 const CHUNK_BYTES = 32 * 1024;
@@ -74,12 +74,12 @@ export const files: Files = {
 };
 
 /** Any type: chat apps and cloud drives often hand over JSON labelled as something else. */
-export async function pickFile(): Promise<Source | null> {
+export async function pickFile(): Promise<PickedFile | null> {
   const picked = (await File.pickFileAsync({ mimeTypes: '*/*' })).result;
   if (!picked) return null;
   checkSize(picked);
   // A cloud drive may hand over a stream, which cannot be read in pieces.
   const local = fileAt({ folder: 'drafts', name: 'picked' });
   await picked.copy(local, { overwrite: true });
-  return sourceOf(local);
+  return { ...sourceOf(local), name: picked.name };
 }

@@ -1,6 +1,6 @@
 import type { Source } from '@/lib/backup/format';
 import { typeOf } from './fileTypes';
-import type { Files, Folder, StoredFile } from './ports';
+import type { Files, Folder, PickedFile, StoredFile } from './ports';
 
 const CHUNK_BYTES = 256 * 1024;
 
@@ -61,13 +61,13 @@ export const files: Files = {
   },
 };
 
-export function pickFile(): Promise<Source | null> {
+export function pickFile(): Promise<PickedFile | null> {
   return new Promise((resolve) => {
     const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true });
     function settle() {
       const file = input.files?.[0];
       input.remove();
-      resolve(file ? sourceOf(file) : null);
+      resolve(file ? { ...sourceOf(file), name: file.name } : null);
     }
     input.addEventListener('change', settle);
     input.addEventListener('cancel', settle);

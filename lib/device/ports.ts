@@ -55,6 +55,8 @@ export interface StoredFile {
   name: string;
 }
 
+export type PickedFile = Source & { name: string };
+
 export type Content = readonly (string | Uint8Array)[] | AsyncIterable<string | Uint8Array>;
 
 export interface Files {
@@ -101,7 +103,7 @@ export interface Printer {
   share(document: PrintedDocument): Promise<void>;
 }
 
-export type LongTask = 'catchingUp' | 'checking' | 'copying' | 'exporting' | 'restoring';
+export type LongTask = 'catchingUp' | 'checking' | 'copying' | 'exporting' | 'importing' | 'restoring';
 
 /** Tells the user that long work is under way, and keeps them from acting on the book meanwhile. */
 export type ShowProgress = <Result>(

@@ -3,6 +3,7 @@ import type { Charge } from '@/lib/rules/entities';
 import type { PaidAhead } from '@/lib/rules/ledger/paidAhead';
 import { groupedBy } from '@/lib/rules/lists';
 import { type Price, taxOf, totalOf } from '@/lib/rules/money';
+import { regionalMethods } from '@/lib/rules/regions';
 import type { Locale } from './locale';
 import { joined } from './phrases';
 
@@ -71,3 +72,10 @@ export function aheadText(
   const left = visitsLeft === 0 ? t('clients.noVisitsLeft') : t('clients.visitsLeft', { count: visitsLeft });
   return joined(paidTo && t('clients.paidTo', { date: nearDate(paidTo, today) }), left);
 }
+
+export const suggestedMethods = ({ t, region }: Locale) => [
+  t('methods.cash'),
+  t('methods.transfer'),
+  t('methods.card'),
+  ...regionalMethods(region),
+];

@@ -1,7 +1,7 @@
 import { byDay, calendar, type Day } from '@/lib/rules/days';
 import type { Book, Charge, Schedule } from '@/lib/rules/entities';
 import { byId, isSame } from '@/lib/rules/lists';
-import { type Price, taxOf } from '@/lib/rules/money';
+import { type Price, type Tax, taxOf } from '@/lib/rules/money';
 import { type Revision, rhythmsSwitched } from '@/lib/rules/scheduling/revision';
 import {
   EVERY_WEEKDAY,
@@ -136,6 +136,10 @@ export function switchText(locale: Locale, revision: Revision, today: Day): stri
   };
   return locale.t('changes.untilThen', values);
 }
+
+/** "VAT 21% (included)". Import reads it back. */
+export const taxText = ({ t, taxLabel }: Locale, tax: Tax | null) =>
+  tax ? t(tax.inclusive ? 'taxes.saidIncluded' : 'taxes.saidAdded', { tax: taxLabel(tax) }) : t('taxes.none');
 
 /** "$121.00 with VAT 21%" */
 export function priceText({ t, money, taxLabel }: Locale, price: Price): string {

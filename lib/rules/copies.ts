@@ -8,7 +8,7 @@ export const MANY_CHARGES = 20;
 /** No count of later copies pushes these out: each may be the only one of a whole book. */
 const PINNED = ['restore', 'lastGood', 'oldFile'] as const;
 /** `restoreAgain` is the copy before a restore, of a book that was itself restored and never touched. */
-const BEFORE_A_CHANGE = ['restoreAgain', 'delete', 'bulk', 'clock', 'update'] as const;
+const BEFORE_A_CHANGE = ['restoreAgain', 'delete', 'bulk', 'import', 'clock', 'update'] as const;
 const COPY_REASONS = ['daily', ...PINNED, ...BEFORE_A_CHANGE] as const;
 export type CopyReason = (typeof COPY_REASONS)[number];
 

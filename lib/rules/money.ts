@@ -44,6 +44,12 @@ export function priceOf(amount: number, tax: Tax | null): Price {
   };
 }
 
+/** The price that comes to this total, whichever way its rate is quoted. */
+export const priceOfTotal = (total: number, tax: Tax | null): Price => ({
+  ...priceOf(total, tax && { ...tax, inclusive: true }),
+  taxInclusive: tax?.inclusive ?? false,
+});
+
 export function taxOf(price: Price): Tax | null {
   if (!price.taxName && price.taxAmount === 0) return null;
   return { name: price.taxName, percent: price.taxPercent, inclusive: price.taxInclusive };

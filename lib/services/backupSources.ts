@@ -13,7 +13,7 @@ import { instant } from '@/lib/rules/fields';
 import { found, Refusal } from '@/lib/rules/refusal';
 import type { Phone } from './app';
 import { type Copy, listCopies } from './copies';
-import { readBack, UnreadableFile, writeWhole } from './storedFiles';
+import { bytesOf, readBack, UnreadableFile, writeWhole } from './storedFiles';
 
 // The three things that a book can be read from: a database, a file that the user picks, and one of the copies.
 
@@ -47,13 +47,9 @@ export const salvageDatabase = (phone: Phone, db: Database) =>
 
 async function readDatabaseFile(phone: Phone, source: Source, onProgress: OnProgress): Promise<Salvage> {
   checkSize(source);
-  const bytes = new Uint8Array(source.size);
-  let offset = 0;
-  for await (const chunk of source.chunks()) {
-    bytes.set(chunk, offset);
-    onProgress((offset += chunk.length) / source.size);
-  }
-  return phone.withDatabaseFile(bytes, (db) => readDatabase(phone, db)).catch(refuseDamage);
+  return phone
+    .withDatabaseFile(await bytesOf(source, onProgress), (db) => readDatabase(phone, db))
+    .catch(refuseDamage);
 }
 
 async function isDatabaseFile(source: Source): Promise<boolean> {

@@ -32,7 +32,7 @@ export interface ClientInput {
   active?: boolean;
 }
 
-function newSchedule(app: App, clientId: string, input: ServiceInput, today: Day): Revision {
+export function newSchedule(app: App, clientId: string, input: ServiceInput, today: Day): Revision {
   const { serviceTypeId, label, startDate } = input;
   const after: Schedule = {
     ...{ id: app.newId(), clientId, serviceTypeId, label, createdAt: app.now().toISOString() },

@@ -78,7 +78,7 @@ export async function copyBefore(
   const at = new Date(instant).toISOString();
 
   const isLarge = chargeCount >= LARGE_BOOK;
-  const canWait = isLarge && (reason === 'delete' || reason === 'bulk' || reason === 'clock');
+  const canWait = isLarge && ['delete', 'bulk', 'import', 'clock'].includes(reason);
   const take = (onProgress?: OnProgress) =>
     addCopy(
       phone,

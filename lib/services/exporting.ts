@@ -3,18 +3,20 @@ import { countBook } from '@/lib/db/book';
 import { getAppState, updateAppState } from '@/lib/db/singletons';
 import type { StoredFile } from '@/lib/device/ports';
 import { chargesCsv } from '@/lib/documents/chargesCsv';
+import { clientsCsv } from '@/lib/documents/clientsCsv';
 import { paymentsCsv } from '@/lib/documents/paymentsCsv';
 import { Refusal } from '@/lib/rules/refusal';
 import { doubtedSince } from './action';
 import { type App, localeOf, todayOf } from './app';
 import { readBack, withDraft, writeWhole } from './storedFiles';
 
-const EXPORTED = /^(?:payments|charges)-[\d-]+\.(?:json|csv)$/;
+const EXPORTED = /^(?:payments|charges|clients)-[\d-]+\.(?:json|csv)$/;
 
 const FILES = {
   backup: ['payments', 'json'],
   spreadsheet: ['charges', 'csv'],
   payments: ['payments', 'csv'],
+  clients: ['clients', 'csv'],
 } as const;
 
 export type Exported = Record<keyof typeof FILES, StoredFile>;
@@ -49,6 +51,7 @@ export async function exportAll(app: App): Promise<Exported> {
         const locale = localeOf(app, book.profile);
         await writeWhole(app, exported.spreadsheet, chargesCsv(book, locale, stage(2)));
         await writeWhole(app, exported.payments, paymentsCsv(book, locale, stage(3)));
+        await writeWhole(app, exported.clients, clientsCsv(book, locale, todayOf(app)));
         await files.move(draft, exported.backup);
       });
       return stored;

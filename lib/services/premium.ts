@@ -12,10 +12,11 @@ export async function requirePremium(app: App, sql: Sql): Promise<void> {
   if (!(await isPremium(app, sql))) throw new Refusal('premiumNeeded');
 }
 
-export const hasRoomForClient = async (app: App, sql: Sql) =>
-  mayAddClient(await clients.count(sql), await isPremium(app, sql));
+export const hasRoomForClient = async (app: App, sql: Sql, howMany = 1) =>
+  mayAddClient((await clients.count(sql)) + howMany - 1, await isPremium(app, sql));
 
-export const canAddClient = (app: App) => app.db.read((sql) => hasRoomForClient(app, sql));
+export const canAddClient = (app: App, howMany?: number) =>
+  app.db.read((sql) => hasRoomForClient(app, sql, howMany));
 
 export async function buyPremium(app: App, productId: string): Promise<void> {
   // A plan bought under a wrong date could run out the moment that the date is put right.

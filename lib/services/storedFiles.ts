@@ -1,3 +1,4 @@
+import type { Source } from '@/lib/backup/format';
 import { auditBackup } from '@/lib/backup/audit';
 import { salvageBackup, textOf } from '@/lib/backup/reader';
 import type { Content, StoredFile } from '@/lib/device/ports';
@@ -46,4 +47,14 @@ export const auditFile = async (
 /** What a killed app was writing. */
 export async function clearDrafts({ files }: Phone): Promise<void> {
   for (const draft of await files.list('drafts')) await files.remove(draft);
+}
+
+export async function bytesOf(source: Source, onProgress: OnProgress): Promise<Uint8Array> {
+  const bytes = new Uint8Array(source.size);
+  let offset = 0;
+  for await (const chunk of source.chunks()) {
+    bytes.set(chunk, offset);
+    onProgress((offset += chunk.length) / source.size);
+  }
+  return bytes;
 }

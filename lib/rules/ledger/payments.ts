@@ -1,7 +1,7 @@
 import type { Day } from '../days';
 import type { DeletedPayment, Payment } from '../entities';
 import { byId } from '../lists';
-import { onlyPrice, priceOf, splitAmounts, type Tax, totalOf } from '../money';
+import { onlyPrice, priceOfTotal, splitAmounts, type Tax, totalOf } from '../money';
 import { Refusal } from '../refusal';
 import {
   type Account,
@@ -53,12 +53,7 @@ export function receive(account: Account, receiving: Receiving): Account {
     paid.push(withMoney(bill, [moneyOf({ ...rest, ...part }, source)]));
     left -= part.total;
   }
-  // The sum is a total, whichever way the rate is quoted.
-  const tax = asTip ? null : creditTax;
-  const price = {
-    ...priceOf(left, tax && { ...tax, inclusive: true }),
-    taxInclusive: tax?.inclusive ?? false,
-  };
+  const price = priceOfTotal(left, asTip ? null : creditTax);
   const spare = left > 0 ? [spareOf(moneyOf(price, source), asTip ? 'tip' : 'credit')] : [];
   return withSpare(withBills(account, paid), spare);
 }

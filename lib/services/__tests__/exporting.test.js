@@ -13,6 +13,7 @@ import { readDashboard } from '../reads/dashboard';
 const exported = (world) => [...world.files.keys()].filter((path) => !path.startsWith('copies/')).sort();
 const ON_THE_6TH = [
   'exports/charges-2027-01-06.csv',
+  'exports/clients-2027-01-06.csv',
   'exports/payments-2027-01-06.csv',
   'exports/payments-2027-01-06.json',
 ];
@@ -29,6 +30,7 @@ test('an export replaces older files only once it is whole, and leaves the userâ
   await world.exportText();
   expect(exported(world)).toEqual([
     'exports/charges-2027-01-07.csv',
+    'exports/clients-2027-01-07.csv',
     'exports/notes.csv',
     'exports/payments-2027-01-07.csv',
     'exports/payments-2027-01-07.json',
@@ -42,7 +44,7 @@ test('an export that the disk cut short is not called done', async () => {
   jest.spyOn(world.app.files, 'write').mockImplementationOnce((file) => write(file, [good.slice(0, 4096)]));
   await expect(world.exportText()).rejects.toThrow('did not read back');
   expect(exported(world)).toEqual(ON_THE_6TH);
-  expect(world.files.get(ON_THE_6TH[2]).toString()).toBe(good);
+  expect(world.files.get(ON_THE_6TH.at(-1)).toString()).toBe(good);
 });
 
 test('with one bit of the database flipped, what Export calls done Restore reads, and no charge is missing', async () => {
@@ -60,7 +62,7 @@ test('with one bit of the database flipped, what Export calls done Restore reads
     const text = await spoiled.exportText().catch(() => null);
     outcomes[text ? 'done' : 'refused'] += 1;
     if (text) expect((await readBackup(textOf(fileOf(text)))).book.charges).toHaveLength(109);
-    else expect(world.files.get(ON_THE_6TH[2]).toString()).toBe(good);
+    else expect(world.files.get(ON_THE_6TH.at(-1)).toString()).toBe(good);
     for (const { connection } of [world, spoiled]) connection.raw.close();
   }
   expect(Math.min(outcomes.done, outcomes.refused)).toBeGreaterThan(20);

@@ -1,0 +1,14 @@
+import type { Source } from '@/lib/backup/format';
+import { checkSheetSize, sheetOfText, sheetsOfFile } from '@/lib/documents/sheetFile';
+import { tablesOf } from '@/lib/rules/importing/table';
+import type { Phone } from './app';
+import { bytesOf } from './storedFiles';
+
+export async function readSheetFile(phone: Phone, source: Source) {
+  checkSheetSize(source.size);
+  return phone.showProgress('checking', async (onProgress) =>
+    tablesOf(await sheetsOfFile(await bytesOf(source, onProgress))),
+  );
+}
+
+export const readPastedCells = (text: string) => tablesOf([sheetOfText(text)]);

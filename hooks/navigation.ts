@@ -1,4 +1,4 @@
-import { type NavigationProp, useNavigation } from '@react-navigation/native';
+import { type NavigationProp, type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ListKind } from '@/lib/rules/chargeLists';
 import type { FormTarget } from '@/lib/services/drafts';
@@ -7,9 +7,18 @@ import type { ReceiptOf } from '@/lib/services/receipts';
 import { attempt } from '@/stores/attempt';
 import { useSession } from '@/stores/session';
 
+export type TabRoutes = {
+  dashboard: undefined;
+  /** A new `searchAt` puts the cursor in the search field. */
+  clients: { searchAt: number } | undefined;
+  reports: undefined;
+  settings: undefined;
+};
+
 export type Routes = {
   Onboarding: undefined;
-  Tabs: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Import: undefined;
   ClientForm: FormTarget;
   Client: { id: string };
   Charge: { id: string };

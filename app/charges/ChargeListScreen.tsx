@@ -19,12 +19,13 @@ import { usePagedRead } from '@/hooks/useRead';
 import { useServiceFilter } from '@/hooks/useServiceFilter';
 import { LIST_KINDS, type ListKind } from '@/lib/rules/chargeLists';
 import { calendar, type Day, isWithin } from '@/lib/rules/days';
+import { searchFor } from '@/lib/rules/searching';
 import { readChargeList } from '@/lib/services/reads/chargeList';
 import { useSession } from '@/stores/session';
 
 export function ChargeListScreen({ route: { params }, navigation }: ScreenProps<'Charges'>) {
   const locale = useLocale();
-  const { t, date, nearDate } = locale;
+  const { t, date, nearDate, decimals } = locale;
   const today = useToday();
   const premium = useSession((session) => session.premium);
   const [view, setView] = useState<{ kind: ListKind; day?: Day }>({ kind: params.kind });
@@ -37,8 +38,8 @@ export function ChargeListScreen({ route: { params }, navigation }: ScreenProps<
   const day = view.day ?? today;
   const byClient = kind === 'overdue' && wantsByClient;
   const query = useMemo(
-    () => ({ kind, day, byClient, filter: { search, serviceTypeId } }),
-    [kind, day, byClient, search, serviceTypeId],
+    () => ({ kind, day, byClient, filter: { ...searchFor(search, decimals), serviceTypeId } }),
+    [kind, day, byClient, search, decimals, serviceTypeId],
   );
   const { data, loadMore } = usePagedRead(
     useCallback((app, limit) => readChargeList(app, query, limit), [query]),

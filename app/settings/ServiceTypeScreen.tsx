@@ -14,7 +14,7 @@ import { Text } from '@/components/ui/Text';
 import type { ScreenProps } from '@/hooks/navigation';
 import { useLocale } from '@/hooks/useLocale';
 import { usePagedRead, useRead } from '@/hooks/useRead';
-import { readClientIds, readClients } from '@/lib/services/reads/clients';
+import { readClientIds, readClients } from '@/lib/services/reads/clientList';
 import { readServiceTypeRows } from '@/lib/services/serviceTypes';
 import { attempt } from '@/stores/attempt';
 

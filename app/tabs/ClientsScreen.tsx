@@ -1,40 +1,48 @@
-import { useCallback, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useCallback, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { SelectButton } from '@/components/charges/SelectButton';
 import { useSelection } from '@/components/charges/useSelection';
 import { ClientCard } from '@/components/clients/ClientCard';
 import { ClientsBar } from '@/components/clients/ClientsBar';
 import { FirstClientPrompt } from '@/components/clients/FirstClientPrompt';
-import { Select } from '@/components/sheets/Picker';
-import { Button } from '@/components/ui/Button';
+import { pick, Select } from '@/components/sheets/Picker';
+import { Button, IconButton } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
-import { layout } from '@/components/ui/Layout';
+import { layout, Row } from '@/components/ui/Layout';
 import { List } from '@/components/ui/List';
 import { Frame, PageTitle } from '@/components/ui/Screen';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
-import { useAddClient } from '@/hooks/navigation';
+import { type TabRoutes, useAddClient, useNavigator } from '@/hooks/navigation';
 import { useColors } from '@/hooks/useColors';
 import { useLocale } from '@/hooks/useLocale';
 import { usePagedRead } from '@/hooks/useRead';
 import { useServiceFilter } from '@/hooks/useServiceFilter';
 import { joined } from '@/lib/i18n/phrases';
-import { readClientIds, readClients } from '@/lib/services/reads/clients';
+import { CLIENT_ORDERS, type ClientOrder, searchFor } from '@/lib/rules/searching';
+import { readClientIds, readClients } from '@/lib/services/reads/clientList';
 import { attempt } from '@/stores/attempt';
 
 const MOST_CHIPS = 8;
 
-export function ClientsScreen() {
-  const { t } = useLocale();
+export function ClientsScreen({ route }: BottomTabScreenProps<TabRoutes, 'clients'>) {
+  const { t, decimals } = useLocale();
+  const navigator = useNavigator();
+  const [order, setOrder] = useState<ClientOrder>('name');
   const colors = useColors();
   const addClient = useAddClient();
   const [search, setSearch] = useState('');
   const { serviceTypeId, choose, options } = useServiceFilter();
+  const wanted = useMemo(
+    () => ({ ...searchFor(search, decimals), serviceTypeId }),
+    [search, decimals, serviceTypeId],
+  );
   const { data, loadMore } = usePagedRead(
-    useCallback((app, limit) => readClients(app, { search, serviceTypeId }, limit), [search, serviceTypeId]),
+    useCallback((app, limit) => readClients(app, wanted, limit, order), [wanted, order]),
   );
   // Under a type, only that type's services change, so the selection goes with the type.
   const selection = useSelection(serviceTypeId);
@@ -42,14 +50,16 @@ export function ClientsScreen() {
   const toggle = useCallback((id: string) => toggleAll([{ id, total: 0 }]), [toggleAll]);
   const selectAll = () =>
     attempt(
-      async (app) =>
-        toggleAll((await readClientIds(app, { search, serviceTypeId })).map((id) => ({ id, total: 0 }))),
+      async (app) => toggleAll((await readClientIds(app, wanted)).map((id) => ({ id, total: 0 }))),
       'read',
     );
   if (!data) return <Frame aboveTabs />;
 
   const { all, late } = data.counts;
   const filter = { options, value: serviceTypeId, onChange: choose };
+  const searchAt = route.params?.searchAt;
+  const orders = CLIENT_ORDERS.map((value) => ({ value, label: t(`clients.orders.${value}`) }));
+  const pickOrder = () => pick({ title: t('clients.sortBy'), options: orders, value: order }, setOrder);
   const header = (
     <>
       <PageTitle
@@ -58,10 +68,41 @@ export function ClientsScreen() {
             ? t('clients.selected', { count: chosen.size })
             : joined(t('counts.clients', { count: all }), late > 0 && t('clients.late', { count: late }))
         }
-        action={<SelectButton selection={selection} selectable={all > 1} label={t('clients.select')} />}
+        action={
+          <>
+            {!chosen && (
+              <IconButton
+                testID="client-import"
+                icon="download"
+                label={t('importing.title')}
+                onPress={() => navigator.navigate('Import')}
+              />
+            )}
+            <SelectButton selection={selection} selectable={all > 1} label={t('clients.select')} />
+          </>
+        }
         title={t('tabs.clients')}
       />
-      {all > 0 && <SearchField label={t('clients.search')} value={search} onChangeText={setSearch} />}
+      {all > 0 && (
+        <Row gap={4}>
+          <View style={layout.fill}>
+            <SearchField
+              key={searchAt}
+              autoFocus={searchAt !== undefined}
+              selectTextOnFocus
+              label={t('clients.search')}
+              value={search}
+              onChangeText={setSearch}
+            />
+          </View>
+          <IconButton
+            testID="client-sort"
+            icon="sliders"
+            label={`${t('clients.sortBy')}: ${t(`clients.orders.${order}`)}`}
+            onPress={pickOrder}
+          />
+        </Row>
+      )}
       {options.length > MOST_CHIPS ? (
         <Select bare testID="service-filter" title={t('form.serviceType')} {...filter} />
       ) : (

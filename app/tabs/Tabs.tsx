@@ -1,4 +1,5 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -6,6 +7,7 @@ import { layout } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SIZE } from '@/constants/theme';
+import type { TabRoutes } from '@/hooks/navigation';
 import { useColors } from '@/hooks/useColors';
 import { useLocale } from '@/hooks/useLocale';
 import { inScene } from '../Scene';
@@ -21,7 +23,7 @@ const TABS = [
   { name: 'settings', icon: 'settings', component: SettingsScreen },
 ] as const;
 
-const Tab = createBottomTabNavigator();
+const Tab = createBottomTabNavigator<TabRoutes>();
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useLocale();
@@ -65,7 +67,7 @@ export function Tabs() {
       screenLayout={inScene}
     >
       {TABS.map(({ name, component }) => (
-        <Tab.Screen key={name} name={name} component={component} />
+        <Tab.Screen key={name} name={name} component={component as ComponentType} />
       ))}
     </Tab.Navigator>
   );

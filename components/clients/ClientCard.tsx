@@ -1,17 +1,16 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Amount } from '@/components/ui/Amount';
 import { Badge } from '@/components/ui/Badge';
 import { useCardStyle } from '@/components/ui/Card';
 import { layout } from '@/components/ui/Layout';
 import { LinkRow } from '@/components/ui/Rows';
-import { Text } from '@/components/ui/Text';
 import { useNavigator } from '@/hooks/navigation';
-import { useColors } from '@/hooks/useColors';
-import { useLocale } from '@/hooks/useLocale';
+import { useLocale, useToday } from '@/hooks/useLocale';
 import { joined } from '@/lib/i18n/phrases';
 import { howOften } from '@/lib/i18n/termsText';
-import { initialsOf } from '@/lib/rules/text';
-import type { ClientRow } from '@/lib/services/reads/clients';
+import type { ClientRow } from '@/lib/services/reads/clientList';
+import { Initials } from './Initials';
 
 const TONES = {
   overdue: 'overdue',
@@ -34,6 +33,9 @@ interface ClientCardProps extends ClientRow {
 export const ClientCard = memo(function ClientCard({
   id,
   name,
+  address,
+  owed,
+  nextVisit,
   serviceName,
   serviceCount,
   unit,
@@ -45,28 +47,26 @@ export const ClientCard = memo(function ClientCard({
   const locale = useLocale();
   const selecting = selected !== undefined;
   const navigator = useNavigator();
-  const initials = (
-    <View aria-hidden style={[layout.center, styles.initials, { backgroundColor: useColors().well }]}>
-      <Text variant="strong" allowFontScaling={false}>
-        {initialsOf(name)}
-      </Text>
+  const today = useToday();
+  const rhythm =
+    unit && every ? howOften(locale, { unit, every }) : locale.t('counts.services', { count: serviceCount });
+  const next = nextVisit && locale.t('clients.nextOn', { date: locale.nearDate(nextVisit, today) });
+  const badge = (
+    <View style={styles.standing}>
+      {owed > 0 && <Amount testID="client-row-owed" value={owed} size={22} share={0.38} />}
+      <StandingBadge standing={standing} />
     </View>
   );
   return (
     <LinkRow
       testID="client-row"
-      leading={initials}
+      leading={<Initials name={name} />}
       title={name}
-      detail={joined(
-        serviceName,
-        unit && every
-          ? howOften(locale, { unit, every })
-          : locale.t('counts.services', { count: serviceCount }),
-      )}
+      detail={[joined(serviceName, rhythm), joined(next, address)].filter(Boolean).join('\n')}
       role={selecting ? 'checkbox' : 'button'}
       aria-checked={selected}
       endIcon={selected ? 'check-square' : 'square'}
-      badge={!selecting && <StandingBadge standing={standing} />}
+      badge={!selecting && badge}
       onPress={() => (selecting ? onToggle?.(id) : navigator.navigate('Client', { id }))}
       style={[useCardStyle(), layout.spaced, styles.card]}
     />
@@ -77,5 +77,5 @@ export const renderClient = ({ item }: { item: ClientRow }) => <ClientCard {...i
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 14, gap: 10 },
-  initials: { width: 40, height: 40, borderRadius: 20 },
+  standing: { alignItems: 'flex-end', gap: 2, maxWidth: '100%' },
 });

@@ -89,7 +89,7 @@ export function Field({ label, aside, error, ...input }: LabelledProps & InputPr
   );
 }
 
-export function AmountField(field: Omit<LabelledProps, 'label'> & InputProps) {
+export function AmountField(field: Partial<LabelledProps> & InputProps) {
   const { t, money } = useLocale();
   return <Field label={t('money.amount')} placeholder={money(0)} inputMode="decimal" {...field} />;
 }

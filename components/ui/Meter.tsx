@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '@/hooks/useColors';
 
-export function Meter({ fraction, label }: { fraction: number; label: string }) {
+export function Meter({ fraction, label, thin }: { fraction: number; label: string; thin?: boolean }) {
   const colors = useColors();
   const percent = Math.round(100 * (fraction || 0));
   return (
@@ -11,7 +11,7 @@ export function Meter({ fraction, label }: { fraction: number; label: string }) 
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.track, { backgroundColor: colors.well }]}
+      style={[styles.track, thin && styles.thin, { backgroundColor: colors.well }]}
     >
       <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.go }]} />
     </View>
@@ -20,5 +20,6 @@ export function Meter({ fraction, label }: { fraction: number; label: string }) 
 
 const styles = StyleSheet.create({
   track: { height: 6, borderRadius: 3, marginTop: 6 },
-  bar: { height: 6, borderRadius: 3 },
+  thin: { height: 3, marginTop: 2 },
+  bar: { height: '100%', borderRadius: 3 },
 });

@@ -1,5 +1,6 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Tone } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 import { useOnePress } from '@/hooks/useOnePress';
 import { useRoom } from '@/hooks/useRoom';
@@ -37,6 +38,7 @@ export function RowGroup({ children }: { children: ReactNode }) {
 interface LinkRowProps extends Omit<TouchableProps, 'onPress'> {
   title: string;
   detail?: string;
+  detailTone?: Tone;
   icon?: IconName;
   /** Takes the icon's place. */
   leading?: ReactNode;
@@ -49,6 +51,7 @@ interface LinkRowProps extends Omit<TouchableProps, 'onPress'> {
 export function LinkRow({
   title,
   detail,
+  detailTone,
   icon,
   leading,
   badge,
@@ -65,7 +68,7 @@ export function LinkRow({
       <View style={[layout.fill, styles.text]}>
         <Text style={styles.line}>{title}</Text>
         {!!detail && (
-          <Text variant="small" style={styles.line}>
+          <Text variant="small" tone={detailTone} style={styles.line}>
             {detail}
           </Text>
         )}

@@ -92,11 +92,10 @@ export function PageTitle({
           {title}
         </Text>
       </View>
-      {action}
+      <Row gap={0}>{action}</Row>{' '}
     </Row>
   );
 }
-
 const styles = StyleSheet.create({
   page: { width: '100%', maxWidth: SIZE.page, alignSelf: 'center' },
   content: { paddingHorizontal: SPACE.margin, paddingBottom: 24, gap: SPACE.gap },

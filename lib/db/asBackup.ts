@@ -49,7 +49,7 @@ function unlessDamaged<Row>(turn: Turn, query: string, params?: SqlValue[]): Pro
 /** A table as JSON arrays that SQLite writes itself. It uses no index, and steps over damaged rows. */
 async function* piecesOf(turn: Turn, table: string, onRows: (count: number | 'missed') => void) {
   const columns = await turn((sql) => columnsOf(sql, table));
-  const fields = columns.filter((column) => /^\w+$/.test(column) && column !== 'searchKey');
+  const fields = columns.filter((column) => /^\w+$/.test(column) && !column.endsWith('Key'));
   if (fields.length === 0) return onRows('missed');
   const query = `
     SELECT json_group_array(json_object(${fields.map((field) => `'${field}', ${jsonOf(field)}`).join(', ')})) AS json,

@@ -8,8 +8,8 @@ interface TableSpec<Entity> {
   name: string;
   columns: Record<keyof Entity & string, ColumnKind>;
   key?: keyof Entity & string;
-  /** Stored for SQL's sake and never read back. */
-  searchKey?: (entity: Entity) => string;
+  /** Columns for searching and sorting, which are worked out from the rest and never read back. */
+  keys?: Record<`${string}Key`, (entity: Entity) => string>;
   orderBy?: string;
 }
 
@@ -24,14 +24,17 @@ export function repository<Entity extends object>({
   name,
   columns,
   key,
-  searchKey,
+  keys = {},
   orderBy = 'rowid',
 }: TableSpec<Entity>) {
   const keyColumn = key ?? 'id';
   const fields = Object.keys(columns) as (keyof Entity & string)[];
   const flags = fields.filter((field) => columns[field] === 'flag');
   const jsons = fields.filter((field) => columns[field] === 'json');
-  const stored: string[] = searchKey ? [...fields, 'searchKey'] : fields;
+  const derived = new Map(Object.entries(keys));
+  const stored = [...fields, ...derived.keys()];
+  const valueOf = (entity: Entity, column: string) =>
+    derived.get(column)?.(entity) ?? entity[column as keyof Entity];
   const columnList = fields.map((field) => `t.${field}`).join(', ');
   const changeable = stored.filter((field) => field !== keyColumn);
   // Not INSERT OR REPLACE, which deletes the old row and cascades to a client's charges.
@@ -49,7 +52,7 @@ export function repository<Entity extends object>({
 
   function encode(entity: Entity): unknown[] {
     const values: unknown[] = fields.map((field) => entity[field]);
-    if (searchKey) values.push(searchKey(entity));
+    for (const keyOf of derived.values()) values.push(keyOf(entity));
     return values;
   }
 
@@ -92,10 +95,12 @@ export function repository<Entity extends object>({
         was === next ? '' : fields.filter((field) => !isSame(was[field], next[field])).join();
       for (const [changed, group] of groupedBy(pairs, changedIn)) {
         if (changed === '') continue;
-        const written = [keyColumn, ...changed.split(',')] as (keyof Entity)[];
+        const written = [...changed.split(','), ...derived.keys()];
         for (const batch of batchesOf(group, BATCH_SIZE))
-          await sql.run(updateOf(changed.split(',')), [
-            JSON.stringify(batch.map(([, next]) => written.map((field) => next[field]))),
+          await sql.run(updateOf(written), [
+            JSON.stringify(
+              batch.map(([, next]) => [keyColumn, ...written].map((column) => valueOf(next, column))),
+            ),
           ]);
       }
     },

@@ -12,13 +12,15 @@ import type {
   ServiceType,
   TaxRate,
 } from '@/lib/rules/entities';
+import { CLIENT_KEYS } from '@/lib/rules/searching';
 import { searchKey } from '@/lib/rules/text';
 import { repository } from './repository';
 
 const plain = <Field extends string>(...fields: Field[]) =>
   Object.fromEntries(fields.map((field) => [field, 'plain'])) as Record<Field, 'plain'>;
 
-const byName = { searchKey: ({ name }: { name: string }) => searchKey(name), orderBy: 'searchKey, id' };
+const nameKey = { searchKey: ({ name }: { name: string }) => searchKey(name) };
+const BY_NAME = 'searchKey, id';
 
 export const profiles = repository<Profile>({
   name: 'business_profile',
@@ -40,7 +42,8 @@ export const taxRates = repository<TaxRate>({
 export const serviceTypes = repository<ServiceType>({
   name: 'service_types',
   columns: { ...plain('id', 'name', 'createdAt', 'usualAmount'), usualRhythm: 'json' },
-  ...byName,
+  keys: nameKey,
+  orderBy: BY_NAME,
 });
 
 export const clients = repository<Client>({
@@ -57,7 +60,8 @@ export const clients = repository<Client>({
     'taxNumber',
     'method',
   ),
-  ...byName,
+  keys: { ...nameKey, ...CLIENT_KEYS },
+  orderBy: BY_NAME,
 });
 
 export const schedules = repository<Schedule>({
@@ -69,6 +73,7 @@ export const schedules = repository<Schedule>({
     pauses: 'json',
     cuts: 'json',
   },
+  keys: { searchKey: ({ label }) => searchKey(label) },
 });
 
 const moneyColumns = plain('id', 'clientId', 'paidAt', 'amount', 'method', 'note');

@@ -27,6 +27,8 @@ export interface Group extends Slice {
 /** Narrows a list to some clients. A null `serviceTypeId` means those without a type. */
 export interface ClientFilter {
   search?: string;
+  /** What the search is, read as money. */
+  amount?: number;
   serviceTypeId?: string | null;
 }
 

@@ -31,7 +31,11 @@ export const duplicateKey = (text: string) =>
   tidyLine(text).toLowerCase().split('ñ').map(withoutAccents).join('ñ');
 
 export function initialsOf(name: string): string {
-  const words = name.split(' ').slice(0, 2);
+  // A client can be named by an address.
+  const words = name
+    .replace(/^\d\S* (?=\D)/, '')
+    .split(' ')
+    .slice(0, 2);
   return words.map((word) => ([...word][0] ?? '').toUpperCase()).join('');
 }
 

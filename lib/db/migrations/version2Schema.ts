@@ -35,7 +35,10 @@ CREATE TABLE clients (
   notes TEXT NOT NULL,
   taxNumber TEXT NOT NULL,
   method TEXT NOT NULL,
-  searchKey TEXT NOT NULL
+  searchKey TEXT NOT NULL,
+  wordsKey TEXT NOT NULL,
+  phoneKey TEXT NOT NULL,
+  addressKey TEXT NOT NULL
 ) STRICT;
 CREATE INDEX clients_by_name ON clients (searchKey, id);
 
@@ -50,7 +53,8 @@ CREATE TABLE schedules (
   opening TEXT NOT NULL,
   changes TEXT NOT NULL,
   pauses TEXT NOT NULL,
-  cuts TEXT NOT NULL
+  cuts TEXT NOT NULL,
+  searchKey TEXT NOT NULL
 ) STRICT;
 CREATE INDEX schedules_by_client ON schedules (clientId);
 CREATE INDEX schedules_by_service ON schedules (serviceTypeId, clientId);

@@ -13,8 +13,9 @@ export interface ChargeRow extends Pick<
 > {
   clientName: string;
   serviceName: string | null;
-  /** 1 when the charge is pending and its client has another that is overdue. */
-  clientIsLate: number;
+  clientAddress: string;
+  /** What its client has overdue, where the charge itself is pending. */
+  alsoOwed: number;
   count: number;
   /** Their whole price, which is more than `total` where the rest of it is in other rows. */
   whole: number;
@@ -28,6 +29,9 @@ export const membersOf = (row: ChargeRow) =>
 export const hasOverdue = (clientId: string) =>
   `EXISTS (SELECT 1 FROM charges o INDEXED BY overdue_by_client WHERE o.clientId = ${clientId} AND o.status = 'overdue')`;
 
+export const overdueOf = (clientId: string) =>
+  `(SELECT coalesce(sum(o.total), 0) FROM charges o INDEXED BY overdue_by_client WHERE o.clientId = ${clientId} AND o.status = 'overdue')`;
+
 /** "Piano · Pablo", for a charge aliased `c`. */
 export const SERVICE_NAME = `nullif(concat_ws(' · ',
   (SELECT name FROM service_types WHERE id = c.serviceTypeId),
@@ -37,14 +41,14 @@ const WHOLE = `coalesce(c.price ->> 'total', (SELECT price ->> 'total' FROM char
 
 const OF_ONE = `
   c.id, c.clientId, c.dueDate, c.status, c.collectedAt, c.kind, c.cadence, c.cancelReason, c.note, c.paymentId,
-  c.splitFromId, k.name AS clientName`;
+  c.splitFromId, k.name AS clientName, k.address AS clientAddress`;
 
 /** For a query that groups. Its other columns are those of the first visit. */
 export const GROUPED_COLUMNS = `
   ${OF_ONE}, min(c.visitDate) AS visitDate, sum(c.total) AS total, count(*) AS count, sum(${WHOLE}) AS whole,
   json_group_array(json_array(c.id, c.total)) AS members,
   (SELECT group_concat(value, ', ' ORDER BY value) FROM json_each(json_group_array(DISTINCT ${SERVICE_NAME}))) AS serviceName,
-  c.status = 'pending' AND ${hasOverdue('c.clientId')} AS clientIsLate`;
+  iif(c.status = 'pending', ${overdueOf('c.clientId')}, 0) AS alsoOwed`;
 
 /** A one-off is not a visit, and keeps a row of its own. */
 export const BY_CLIENT_AND_DAY = `GROUP BY c.dueDate, c.clientId, iif(c.kind = 'oneOff', c.id, '')`;
@@ -97,7 +101,7 @@ export async function historyRows(sql: Sql, clientId: string, today: Day, limit:
        WHERE c.clientId = ?1 AND (part = 5) = ?4
        ORDER BY part, iif(part >= 4, '', iif(c.kind = 'credit', 'z', c.dueDate || c.visitDate)), c.dueDate DESC, c.visitDate DESC, c.rowid
        LIMIT ?3)
-     SELECT page.part, ${OF_ONE}, c.visitDate, c.total, 1 AS count, ${WHOLE} AS whole, 0 AS clientIsLate,
+     SELECT page.part, ${OF_ONE}, c.visitDate, c.total, 1 AS count, ${WHOLE} AS whole, 0 AS alsoOwed,
        json_array(json_array(c.id, c.total)) AS members, ${SERVICE_NAME} AS serviceName
      FROM page CROSS JOIN charges c ON c.rowid = page.position ${WITH_CLIENT}`,
     [clientId, today, limit, Number(dropped)],

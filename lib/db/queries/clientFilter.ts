@@ -1,5 +1,5 @@
 import type { ClientFilter } from '@/lib/rules/chargeLists';
-import { searchKey } from '@/lib/rules/text';
+import { termsOf } from '@/lib/rules/searching';
 import type { SqlValue } from '../database';
 
 export interface Condition {
@@ -7,31 +7,75 @@ export interface Condition {
   params: SqlValue[];
 }
 
-function allOf(...tests: ([string, SqlValue] | false)[]): Condition {
+type Test = [text: string, ...params: SqlValue[]];
+
+function joinedBy(word: 'AND' | 'OR', ...tests: (Test | false)[]): Test {
   const used = tests.filter((test) => test !== false);
-  return { text: used.map(([text]) => text).join(' AND ') || 'true', params: used.map(([, value]) => value) };
+  return [
+    `(${used.map(([text]) => text).join(` ${word} `) || 'true'})`,
+    ...used.flatMap(([, ...params]) => params),
+  ];
 }
 
-// instr, not LIKE, so that % and _ are ordinary characters.
-const NAME_HAS = 'instr(searchKey, ?) > 0';
+const conditionOf = ([text, ...params]: Test): Condition => ({ text, params });
 
-/** A condition on the clients table, aliased `k`. A client matches a service type by any of their services. */
-export function clientsMatching({ search = '', serviceTypeId }: ClientFilter): Condition {
-  const key = searchKey(search);
-  return allOf(
-    key !== '' && [NAME_HAS, key],
-    serviceTypeId !== undefined && [
-      'k.id IN (SELECT clientId FROM schedules WHERE serviceTypeId IS ?)',
-      serviceTypeId,
-    ],
+/** What is overdue or due on the day that the statuses were set for. */
+const OWED = `charges INDEXED BY unpaid_by_due_date
+  WHERE collectedAt IS NULL AND status IN ('overdue', 'pending') AND dueDate <= (SELECT refreshedOn FROM app_state)`;
+
+// instr, not LIKE, so that % and _ are ordinary characters.
+const HAS_WORDS = `NOT EXISTS (
+  SELECT 1 FROM json_each(?) word WHERE instr(k.wordsKey, word.value) = 0 AND NOT EXISTS (
+    SELECT 1 FROM schedules s LEFT JOIN service_types t ON t.id = s.serviceTypeId
+    WHERE s.clientId = k.id AND instr(concat_ws(' ', s.searchKey, t.searchKey), word.value) > 0))`;
+
+const OWES = `k.id IN (SELECT clientId FROM ${OWED} GROUP BY +clientId HAVING sum(total) = ? OR max(total = ?))`;
+
+function searchTest({ search = '', amount }: ClientFilter): Test | false {
+  const { words, phone } = termsOf(search);
+  return (
+    words.length > 0 &&
+    joinedBy(
+      'OR',
+      [HAS_WORDS, JSON.stringify(words)],
+      phone !== null && ['instr(k.phoneKey, ?) > 0', phone],
+      amount !== undefined && [OWES, amount, amount],
+    )
   );
 }
 
-/** A condition on a table with a client and a service type. A charge goes by the one that it was made under. */
-export function rowsMatching({ search = '', serviceTypeId }: ClientFilter, alias: string): Condition {
-  const key = searchKey(search);
-  return allOf(
-    key !== '' && [`+${alias}.clientId IN (SELECT id FROM clients WHERE ${NAME_HAS})`, key],
-    serviceTypeId !== undefined && [`${alias}.serviceTypeId IS ?`, serviceTypeId],
+/** A condition on the clients table, aliased `k`. A client matches a service type by any of their services. */
+export function clientsMatching(filter: ClientFilter): Condition {
+  const { serviceTypeId } = filter;
+  return conditionOf(
+    joinedBy(
+      'AND',
+      searchTest(filter),
+      serviceTypeId !== undefined && [
+        'k.id IN (SELECT clientId FROM schedules WHERE serviceTypeId IS ?)',
+        serviceTypeId,
+      ],
+    ),
+  );
+}
+
+/** By the alias of charges, payments and services. */
+const AMOUNTS = { c: 'c.total', p: 'p.amount', t: `t.opening ->> 'amount'` };
+
+/** A charge goes by the service type that it was made under. */
+export function rowsMatching(filter: ClientFilter, alias: keyof typeof AMOUNTS): Condition {
+  const { amount, serviceTypeId } = filter;
+  const [ofClient, ...params] = searchTest(filter) || [];
+  return conditionOf(
+    joinedBy(
+      'AND',
+      ofClient !== undefined &&
+        joinedBy(
+          'OR',
+          [`+${alias}.clientId IN (SELECT id FROM clients k WHERE ${ofClient})`, ...params],
+          amount !== undefined && [`${AMOUNTS[alias]} = ?`, amount],
+        ),
+      serviceTypeId !== undefined && [`${alias}.serviceTypeId IS ?`, serviceTypeId],
+    ),
   );
 }

@@ -2,19 +2,38 @@ import type { ClientFilter } from '@/lib/rules/chargeLists';
 import type { Day } from '@/lib/rules/days';
 import type { Client, ServiceType } from '@/lib/rules/entities';
 import type { Tally } from '@/lib/rules/money';
+import type { ClientOrder } from '@/lib/rules/searching';
 import type { Sql } from '../database';
 import { serviceTypes } from '../tables';
-import { hasOverdue } from './chargeRows';
+import { hasOverdue, overdueOf } from './chargeRows';
 import { clientsMatching, rowsMatching } from './clientFilter';
 
-export function clientsWithFlags(sql: Sql, filter: ClientFilter, today: Day, limit: number) {
+export interface ListedClient
+  extends Pick<Client, 'id' | 'name' | 'address'>, Record<'isLate' | 'isAhead' | 'owed', number> {
+  /** Among their charges. Null unless the list is in that order. */
+  nextVisit: Day | null;
+}
+
+const ORDERS: Record<ClientOrder, string> = {
+  name: '',
+  owed: 'owed DESC,',
+  nextVisit: '',
+  address: `k.addressKey = '', k.addressKey,`,
+};
+
+const NEXT_VISIT = `(SELECT min(visitDate) FROM charges INDEXED BY charges_by_client
+  WHERE clientId = k.id AND dueDate >= ?1 AND visitDate >= ?1 AND kind IN ('scheduled', 'oneOff') AND status <> 'cancelled')`;
+
+export function clientsListed(sql: Sql, filter: ClientFilter, order: ClientOrder, today: Day, limit: number) {
   const { text, params } = clientsMatching(filter);
-  return sql.all<Pick<Client, 'id' | 'name'> & Record<'isLate' | 'isAhead', number>>(
-    `SELECT k.id, k.name, ${hasOverdue('k.id')} AS isLate,
+  return sql.all<ListedClient>(
+    `SELECT k.id, k.name, k.address, ${hasOverdue('k.id')} AS isLate, ${order === 'nextVisit' ? NEXT_VISIT : 'NULL'} AS nextVisit,
+       ${overdueOf('k.id')} + (SELECT total(total) FROM charges INDEXED BY charges_by_client
+         WHERE clientId = k.id AND dueDate = ?1 AND status = 'pending') AS owed,
        EXISTS (SELECT 1 FROM charges INDEXED BY credit_by_client WHERE clientId = k.id AND kind = 'credit')
        OR EXISTS (SELECT 1 FROM charges INDEXED BY charges_by_client
          WHERE clientId = k.id AND dueDate > ?1 AND visitDate > ?1 AND paymentId IS NOT NULL) AS isAhead
-     FROM clients k WHERE ${text} ORDER BY k.searchKey, k.id LIMIT ?`,
+     FROM clients k WHERE ${text} ORDER BY ${ORDERS[order]} k.searchKey, k.id LIMIT ?`,
     [today, ...params, limit],
   );
 }

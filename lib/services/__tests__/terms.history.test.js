@@ -66,7 +66,12 @@ function expectEachVisitBilledOnce(schedule, charges, before, today) {
       rhythm ? rhythm.every * (rhythm.unit === 'month' ? 31 : 7) : 0,
     ),
   );
-  const cycles = visitsByCycle(schedule, shift(today, -30 - longest), shift(today, 60 + longest));
+  // A date that ran a few days ahead leaves charges past the horizon.
+  const furthest = holders.reduce(
+    (last, { scheduledFor }) => (scheduledFor > last ? scheduledFor : last),
+    shift(today, 60),
+  );
+  const cycles = visitsByCycle(schedule, shift(today, -30 - longest), shift(furthest, longest));
 
   for (const made of holders.filter(
     ({ id, scheduledFor }) => !known.has(id) && scheduledFor > shift(today, -30),

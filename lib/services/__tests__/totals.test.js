@@ -9,7 +9,7 @@ import { runs } from '@/testing/runs';
 import { makeWorld } from '@/testing/world';
 import { collect } from '../collecting';
 import { readChargeList } from '../reads/chargeList';
-import { readClients } from '../reads/clients';
+import { readClients } from '../reads/clientList';
 import { readDashboard } from '../reads/dashboard';
 import { readReports } from '../reads/reports';
 

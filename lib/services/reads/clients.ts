@@ -1,56 +1,16 @@
 import { HISTORY_PARTS, historyRows, tallyHistory } from '@/lib/db/queries/chargeRows';
-import { clientIdsMatching, clientsWithFlags, countClients } from '@/lib/db/queries/clientRows';
 import { deletedPaymentsOf, paymentRowsOf, refundsOf, tallyPaymentsOf } from '@/lib/db/queries/paymentRows';
 import { schedulesOf } from '@/lib/db/queries/scheduling';
 import { clientDrafts, clients, serviceTypes, taxRates } from '@/lib/db/tables';
-import type { ClientFilter } from '@/lib/rules/chargeLists';
 import type { ClientDraft } from '@/lib/rules/clientForm';
 import { paidAheadOf } from '@/lib/rules/ledger/paidAhead';
-import { byId, groupedBy } from '@/lib/rules/lists';
+import { byId } from '@/lib/rules/lists';
 import { found } from '@/lib/rules/refusal';
 import { outlookOf } from '@/lib/rules/scheduling/outlook';
-import { termsOn } from '@/lib/rules/scheduling/terms';
 import { standingOf } from '@/lib/rules/standing';
 import { type App, todayOf } from '../app';
 import { draftKey, type FormTarget } from '../drafts';
 import { openForMoney } from '../payments';
-
-export function readClients(app: App, filter: ClientFilter, limit: number) {
-  return app.db.read(async (sql) => {
-    const today = todayOf(app);
-    const page = await clientsWithFlags(sql, filter, today, limit);
-    const schedules = groupedBy(
-      await schedulesOf(
-        sql,
-        page.map(({ id }) => id),
-      ),
-      ({ clientId }) => clientId,
-    );
-    const types = byId(await serviceTypes.list(sql));
-    const rows = page.map(({ id, name, isLate, isAhead }) => {
-      const own = schedules.get(id) ?? [];
-      const [only] = own.length === 1 ? own : [];
-      const { unit, every } = only ? termsOn(only, today).rhythm : {};
-      return {
-        id,
-        name,
-        serviceName: [
-          ...new Set(own.flatMap(({ serviceTypeId }) => types.get(serviceTypeId)?.name ?? [])),
-        ].join(', '),
-        serviceCount: own.length,
-        unit,
-        every,
-        standing: standingOf({ isLate: isLate === 1, isAhead: isAhead === 1 }, own, today),
-      };
-    });
-    return { rows, counts: await countClients(sql) };
-  });
-}
-
-export type ClientRow = Awaited<ReturnType<typeof readClients>>['rows'][number];
-
-export const readClientIds = (app: App, filter: ClientFilter) =>
-  app.db.read((sql) => clientIdsMatching(sql, filter));
 
 export type ClientView = 'charges' | 'payments' | 'dropped';
 

@@ -94,7 +94,7 @@ test('days worked shape the preview and the month’s projection', async ({ phon
   for (const name of ['Saturday', 'Sunday']) await phone.page.getByRole('checkbox', { name }).click();
   await expect(phone.id('client-preview')).toContainText('Jan 8 · Jan 11 · Jan 12');
   await phone.tap('client-save');
-  await expect(phone.id('card-month')).toContainText(/\$90\.00.*will add \$70\.00 more/);
+  await expect(phone.id('card-month')).toContainText(/\$90\.00.*\+\$70\.00 to come/);
 });
 
 test('the toast names the method and changes it, and never stands over a tick', async ({ garden: phone }) => {

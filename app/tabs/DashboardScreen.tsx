@@ -9,7 +9,7 @@ import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Frame, PageTitle } from '@/components/ui/Screen';
-import { useAddClient } from '@/hooks/navigation';
+import { useAddClient, useNavigator } from '@/hooks/navigation';
 import { useLocale } from '@/hooks/useLocale';
 import { usePagedRead } from '@/hooks/useRead';
 import { totalOf } from '@/lib/rules/money';
@@ -20,6 +20,9 @@ export function DashboardScreen() {
   const locale = useLocale();
   const { t, date } = locale;
   const addClient = useAddClient();
+  const navigator = useNavigator();
+  const search = () =>
+    navigator.navigate('Tabs', { screen: 'clients', params: { searchAt: performance.now() } });
   const businessName = useSession((session) => session.profile?.name);
   const { data, loadMore } = usePagedRead(readDashboard);
   if (!data) return <Frame aboveTabs />;
@@ -30,7 +33,17 @@ export function DashboardScreen() {
         caption={date(data.today, 'heading')}
         title={businessName || t('tabs.dashboard')}
         action={
-          <IconButton testID="client-add" icon="user-plus" label={t('clients.add')} onPress={addClient} />
+          <>
+            {data.hasClients && (
+              <IconButton
+                testID="dashboard-search"
+                icon="search"
+                label={t('common.search')}
+                onPress={search}
+              />
+            )}
+            <IconButton testID="client-add" icon="user-plus" label={t('clients.add')} onPress={addClient} />
+          </>
         }
       />
       <DateBanner misdated={data.notices?.misdated ?? false} />

@@ -1,6 +1,6 @@
 import { Line } from '@/components/ui/PriceLines';
 import { LateClientCard } from '@/components/clients/LateClientCard';
-import { FigureCard, LockedCard, MonthProgress } from '@/components/dashboard/FigureCards';
+import { FigureCard, LockedCard, MonthProgress } from '@/components/dashboard/FigureCard';
 import { IncomeChart } from '@/components/reports/IncomeChart';
 import { Amount } from '@/components/ui/Amount';
 import { Block, Card } from '@/components/ui/Card';

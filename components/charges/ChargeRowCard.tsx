@@ -69,7 +69,7 @@ function Card({ row, context, selected, leaving, onPress, onCollect }: ChargeRow
             <View style={layout.fill}>
               <Text>{title}</Text>
               {detail !== '' && (
-                <Text variant="small" numberOfLines={context === 'ofClient' ? 3 : undefined}>
+                <Text variant="small" numberOfLines={context === 'ofClient' ? 3 : cramped ? undefined : 2}>
                   {detail}
                 </Text>
               )}

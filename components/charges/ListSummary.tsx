@@ -49,21 +49,26 @@ export function ListSummary({ data, onStep }: ListSummaryProps) {
   const { month } = calendar(useToday());
   const { kind, day } = data.query;
   const payments = sumTallies(data.groups.filter(({ status }) => status === 'collected')).count;
+  // A later month has few charges yet, or none, so they alone are no estimate.
+  const isLater = day > month.to;
   const charges = data.count - payments;
   return (
     <Block testID="list-summary">
       <Text variant="caption">
         {joined(
-          kind !== 'week' && t('counts.charges', { count: charges }),
+          isLater && data.projection > 0 && t('lists.estimate'),
+          kind !== 'week' &&
+            (data.count > 0 || data.projection === 0) &&
+            t('counts.charges', { count: charges }),
           (payments > 0 || kind === 'week') && t('counts.payments', { count: payments }),
-          t('counts.clients', { count: data.clientCount }),
+          (data.count > 0 || data.projection === 0) && t('counts.clients', { count: data.clientCount }),
         )}
       </Text>
-      <Amount testID="list-total" value={data.total} size={48} />
+      <Amount testID="list-total" value={data.total + (isLater ? data.projection : 0)} size={48} />
       {kind === 'pending' && <Text variant="small">{t('lists.looksAhead')}</Text>}
       {data.projection > 0 && (
         <Text variant="small">
-          {t(day > month.to ? 'lists.notYetScheduled' : 'dashboard.projection', {
+          {t(isLater ? 'lists.notYetScheduled' : 'dashboard.projection', {
             amount: money(data.projection),
           })}
         </Text>

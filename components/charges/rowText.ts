@@ -44,9 +44,9 @@ function standing(
     text: joined(
       context === 'dated' && due,
       context === 'dueLater' && t('charges.dueOn', { date: due }),
-      row.clientIsLate === 1 && t('charges.alsoLate'),
+      row.alsoOwed > 0 && t('charges.alsoOwes', { amount: locale.money(row.alsoOwed) }),
     ),
-    tone: row.clientIsLate ? 'overdue' : 'muted',
+    tone: row.alsoOwed > 0 ? 'overdue' : 'muted',
   };
 }
 
@@ -55,20 +55,22 @@ export function rowText(row: ChargeRow, locale: Locale, today: Day, context: Cha
   const { total, whole, count, cadence, serviceName } = row;
   const partPaid = total < whole && partPaidText(locale, row.collectedAt ? total : whole - total, whole);
   const kind = row.kind === 'oneOff' && kindText(locale, row);
+  const [firstLine] = row.note.split('\n');
   const day = capitalised(locale.date(row.visitDate, 'full'));
   const text =
     context !== 'ofClient'
       ? {
           title: row.clientName,
           detail: joined(
-            serviceName,
-            count > 1 ? t('counts.visits', { count }) : kind || (cadence && cadenceText(locale, cadence)),
+            (kind && firstLine) || joined(serviceName, kind),
+            count > 1 && t('counts.visits', { count }),
             partPaid,
+            row.clientAddress || (count === 1 && cadence && cadenceText(locale, cadence)),
           ),
         }
       : {
           title: isSpare(row) ? kindText(locale, row) : day,
-          detail: joined(serviceName, kind, partPaid, row.note.split('\n')[0]),
+          detail: joined(serviceName, kind, partPaid, firstLine),
         };
   return { ...text, standing: standing(row, locale, today, context) };
 }

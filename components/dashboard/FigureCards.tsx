@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Amount } from '@/components/ui/Amount';
 import { Badge } from '@/components/ui/Badge';
-import { Block, Card } from '@/components/ui/Card';
-import { Icon, type IconName } from '@/components/ui/Icon';
-import { Columns, layout, Row, Spread } from '@/components/ui/Layout';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Columns, layout, Spread } from '@/components/ui/Layout';
 import { Meter } from '@/components/ui/Meter';
 import { Text } from '@/components/ui/Text';
 import { useNavigator } from '@/hooks/navigation';
@@ -12,58 +13,25 @@ import { useRoom } from '@/hooks/useRoom';
 import { joined } from '@/lib/i18n/phrases';
 import type { ListKind } from '@/lib/rules/chargeLists';
 import type { Dashboard } from '@/lib/services/reads/dashboard';
-import type { MonthFigures } from '@/lib/services/reads/figures';
+import { FigureCard } from './FigureCard';
 
-function CardTitle({ text, icon = 'chevron-right' }: { text: string; icon?: IconName }) {
-  return (
-    <Row>
-      <Text variant="caption" style={layout.fill}>
-        {text}
-      </Text>
-      <Icon name={icon} size={15} tone="muted" />
-    </Row>
-  );
-}
-
-export function FigureCard({ kind, children }: { kind: ListKind; children: ReactNode }) {
+/** A third of the width, so that today's visits are in view below. With no total it is locked. */
+function SmallCard({ kind, total, children }: { kind: ListKind; total?: number; children: ReactNode }) {
   const { t } = useLocale();
   const navigator = useNavigator();
-  const Surface = kind === 'overdue' ? Block : Card;
+  const share = useRoom().cramped ? 1 : 0.28;
+  const open = () =>
+    total === undefined ? navigator.navigate('Paywall') : navigator.navigate('Charges', { kind });
   return (
-    <Surface
-      testID={`card-${kind}`}
-      style={layout.grow}
-      onPress={() => navigator.navigate('Charges', { kind })}
-    >
-      <CardTitle text={t(`cards.${kind}`)} />
-      {children}
-    </Surface>
-  );
-}
-
-export function LockedCard({ title, testID }: { title: string; testID?: string }) {
-  const { t } = useLocale();
-  const navigator = useNavigator();
-  return (
-    <Card testID={testID} onPress={() => navigator.navigate('Paywall')}>
-      <CardTitle text={title} icon="lock" />
-      <Text>{t('paywall.unlock')}</Text>
-    </Card>
-  );
-}
-
-export function MonthProgress({ month, projection }: { month: MonthFigures; projection: number }) {
-  const { t, money } = useLocale();
-  const collected = t('dashboard.collectedSoFar', { amount: money(month.collected) });
-  return (
-    <>
-      <Amount value={month.total} size={30} />
-      <Text variant="small">{collected}</Text>
-      {projection > 0 && (
-        <Text variant="small">{t('dashboard.projection', { amount: money(projection) })}</Text>
+    <Card testID={`card-${kind}`} style={[layout.grow, styles.small]} onPress={open}>
+      <Text variant="tag">{t(kind === 'month' ? 'cards.monthShort' : `cards.${kind}`)}</Text>
+      {total === undefined ? (
+        <Icon name="lock" size={22} />
+      ) : (
+        <Amount value={total} size={22} share={share} />
       )}
-      <Meter label={collected} fraction={month.collected / month.total} />
-    </>
+      {children}
+    </Card>
   );
 }
 
@@ -73,14 +41,19 @@ export function FigureCards({
   lateCount,
   projection,
 }: Dashboard) {
-  const { t } = useLocale();
-  const share = useRoom().cramped ? 1 : 0.44;
+  const { t, money } = useLocale();
   const unnamed = lateCount - lateNames.length;
+  const percent = month?.total ? Math.floor((100 * month.collected) / month.total) : 0;
+  const progress =
+    projection > 0
+      ? t('dashboard.toCome', { amount: money(projection) })
+      : t('dashboard.percentIn', { percent });
   return (
     <>
-      <FigureCard kind="overdue">
+      {' '}
+      <FigureCard kind="overdue" style={styles.overdue}>
         <Spread>
-          <Amount value={overdue.total} size={48} />
+          <Amount value={overdue.total} size={40} />
           {overdue.count > 0 && (
             <Badge tone="overdue" label={t('counts.charges', { count: overdue.count })} />
           )}
@@ -92,22 +65,28 @@ export function FigureCards({
         </Text>
       </FigureCard>
       <Columns>
-        <FigureCard kind="pending">
-          <Amount value={pending.total} size={30} share={share} />
+        <SmallCard kind="pending" total={pending.total}>
           <Text variant="small">{t('dashboard.comingUp', { count: pending.count })}</Text>
-        </FigureCard>
-        <FigureCard kind="week">
-          <Amount value={week.total} size={30} share={share} />
+        </SmallCard>
+        <SmallCard kind="week" total={week.total}>
           <Text variant="small">{t('dashboard.collected', { count: week.count })}</Text>
-        </FigureCard>
+        </SmallCard>
+        <SmallCard kind="month" total={month?.total}>
+          <Text variant="small">{month ? progress : t('dashboard.premium')}</Text>
+          {month && (
+            <Meter
+              thin
+              label={t('dashboard.collectedSoFar', { amount: money(month.collected) })}
+              fraction={month.collected / month.total}
+            />
+          )}
+        </SmallCard>
       </Columns>
-      {month ? (
-        <FigureCard kind="month">
-          <MonthProgress month={month} projection={projection} />
-        </FigureCard>
-      ) : (
-        <LockedCard testID="card-month" title={t('cards.month')} />
-      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  overdue: { paddingVertical: 14, gap: 0 },
+  small: { paddingHorizontal: 11, paddingVertical: 10, gap: 1 },
+});

@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useEffect, useState } from 'react';
+import { lazy, type ReactNode, Suspense, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useDateQuestion } from '@/components/clock/DateQuestion';
@@ -10,6 +10,7 @@ import { useColors } from '@/hooks/useColors';
 import { dismissSheets } from '@/lib/feedback/sheets';
 import { readNotified } from '@/lib/services/reads/charges';
 import { attempt } from '@/stores/attempt';
+import { useOfferedFile } from '@/stores/offeredFile';
 import { currentApp, useSession } from '@/stores/session';
 import { ChargeListScreen } from './charges/ChargeListScreen';
 import { ChargeScreen } from './charges/ChargeScreen';
@@ -33,6 +34,11 @@ import { Tabs } from './tabs/Tabs';
 
 const Stack = createStackNavigator<Routes>();
 
+// Loaded when needed: the readers of spreadsheets would slow every launch.
+const ImportScreen = lazy(() => import('./importing/ImportScreen'));
+const whenLoaded = ({ children }: { children: ReactNode }) =>
+  inScene({ children: <Suspense>{children}</Suspense> });
+
 const byId = ({ params }: { params: { id: string } }) => params.id;
 
 export function Navigator() {
@@ -54,6 +60,11 @@ export function Navigator() {
       }, 'read');
     });
   }, [container, mounted, setUp]);
+
+  const hasOfferedFile = useOfferedFile(({ file }) => file !== null);
+  useEffect(() => {
+    if (mounted && setUp && hasOfferedFile) container.navigate('Import');
+  }, [container, mounted, setUp, hasOfferedFile]);
 
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
   return (
@@ -89,6 +100,7 @@ export function Navigator() {
             <Stack.Screen name="ServiceType" component={ServiceTypeScreen} />
             <Stack.Screen name="TaxRates" component={TaxRatesScreen} />
             <Stack.Screen name="YourData" component={YourDataScreen} />
+            <Stack.Screen name="Import" component={ImportScreen} layout={whenLoaded} />
             <Stack.Screen name="Copies" component={CopiesScreen} />
             <Stack.Screen name="FellDue" component={FellDueScreen} />
             <Stack.Screen name="Paywall" component={PaywallScreen} />

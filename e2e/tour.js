@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { translatorFor } from '@/lib/i18n/translator';
+import { sample } from '@/testing/importing';
 import { spoil, untilCopied } from './storage';
 
 /** Visits every screen and sheet with the garden round, calling `look` with a name at each. */
@@ -141,6 +142,24 @@ export async function tour(phone, backup, language, look) {
     start: '2026-11-01',
   });
   await see('client-form', phone.id('past-charges'));
+  await phone.back();
+
+  await phone.tap('client-import');
+  await see('import', phone.id('import-file'));
+  await phone.tap('import-paste');
+  await seeSheet('import-paste');
+  await phone.pickFile('import-file', `${sample('round-uk.csv')}Ms Lee,5 Ash Way,,Windows,,,,,`, 'round.csv');
+  await see('import-preview', phone.id('import-summary'));
+  await phone.tap('import-columns');
+  await see('import-columns', phone.id('import-column'));
+  await phone.press(t('common.done'));
+  await (await phone.scrollTo(phone.id('import-needHelp'))).click();
+  await see('import-question', phone.id('confirm'));
+  await phone.press(t('importing.editRow'));
+  await see('import-row', phone.id('row-name'));
+  await phone.press(t('common.cancel'));
+  await phone.scrollTo(phone.id('import-ready').filter({ hasText: '11 Oak Road' }));
+  await see('import-ready', phone.id('import-ready'));
   await phone.back();
 
   await phone.tap('tab-reports');

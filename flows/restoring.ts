@@ -7,6 +7,7 @@ import { capitalised } from '@/lib/i18n/phrases';
 import { checkBacklog } from '@/lib/rules/catchUpLimit';
 import { dayOf } from '@/lib/rules/days';
 import { type BookCounts, countsOf } from '@/lib/rules/entities';
+import { keepRefusal, Refusal } from '@/lib/rules/refusal';
 import type { App, Phone } from '@/lib/services/app';
 import {
   deleteCopy,
@@ -22,6 +23,7 @@ import { attempt } from '@/stores/attempt';
 import { copiesChanged } from '@/stores/copyKeeper';
 import { offerReminders } from '@/stores/reminderSync';
 import { followDatabase, useSession } from '@/stores/session';
+import { offerImport } from './offeringImport';
 
 /** A book that the user has agreed to restore. */
 export interface Chosen {
@@ -64,9 +66,20 @@ export async function confirmRestore(
   return sure ? { backup, origin } : null;
 }
 
-export async function chooseFile(phone: Phone, here: BookCounts | null): Promise<Chosen | null> {
+const NOT_A_BACKUP = ['backupIsCsv', 'backupForeign', 'backupNotText'];
+
+/** `otherwise` may take a file that is no backup, and says whether it did. */
+export async function chooseFile(
+  phone: Phone,
+  here: BookCounts | null,
+  otherwise?: typeof offerImport,
+): Promise<Chosen | null> {
   const picked = await pickFile();
-  return picked && confirmRestore(await readPickedFile(phone, picked), 'file', here);
+  if (!picked) return null;
+  const backup = await readPickedFile(phone, picked).catch(keepRefusal);
+  if (!(backup instanceof Refusal)) return confirmRestore(backup, 'file', here);
+  if (NOT_A_BACKUP.includes(backup.code) && (await otherwise?.(phone, picked))) return null;
+  throw backup;
 }
 
 /** The copy's name told what it holds. Only one that turns out to hold less needs a second question. */
@@ -123,9 +136,10 @@ async function restoreChosen(app: App, chosen: Chosen | null, step?: 'restore' |
 }
 
 export const restoreFromFile = () =>
-  attempt(async (app) =>
-    restoreChosen(app, await chooseFile(app, useSession.getState().profile && (await countStored(app)))),
-  );
+  attempt(async (app) => {
+    const here = useSession.getState().profile && (await countStored(app));
+    await restoreChosen(app, await chooseFile(app, here, offerImport));
+  });
 
 export const openCopy = (copy: Copy, onFellDue: () => void) =>
   attempt(async (app) => {

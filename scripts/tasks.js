@@ -9,7 +9,13 @@ const UNATTENDED = {
   BROWSER: 'none',
 };
 const TIME_ZONES = ['Europe/Madrid', 'America/Los_Angeles', 'America/Santiago', 'Pacific/Auckland'];
-const BENCHMARKS = { services: {}, largest: {}, screens: { inBrowser: true }, copying: { inBrowser: true } };
+const BENCHMARKS = {
+  services: {},
+  largest: {},
+  screens: { inBrowser: true },
+  copying: { inBrowser: true },
+  importing: { inBrowser: true },
+};
 
 function run(command, env = UNATTENDED) {
   console.log(`\n> ${command}`);

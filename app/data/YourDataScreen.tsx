@@ -1,10 +1,10 @@
-import { StyleSheet, View } from 'react-native';
 import { FellDueBanner } from '@/components/data/DataBanners';
 import { FolderRow } from '@/components/data/FolderRow';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Block } from '@/components/ui/Card';
-import { layout, Spread } from '@/components/ui/Layout';
+import { Counts } from '@/components/ui/Counts';
+import { Spread } from '@/components/ui/Layout';
 import { Caption, LinkRow, RowGroup } from '@/components/ui/Rows';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -25,6 +25,7 @@ const EXPORTED = [
   { which: 'backup', testID: 'data-share-json', icon: 'archive' },
   { which: 'spreadsheet', testID: 'data-share-csv', icon: 'grid' },
   { which: 'payments', testID: 'data-share-payments', icon: 'grid' },
+  { which: 'clients', testID: 'data-share-clients', icon: 'users' },
 ] as const;
 
 export function YourDataScreen({ navigation }: ScreenProps<'YourData'>) {
@@ -45,14 +46,7 @@ export function YourDataScreen({ navigation }: ScreenProps<'YourData'>) {
           <Text variant="caption">{t('data.savedHere')}</Text>
           {state.savedAt && <Badge tone="collected" label={when(state.savedAt)} />}
         </Spread>
-        <View style={[layout.wrap, styles.counts]}>
-          {COUNTED.map((kind) => (
-            <View key={kind} accessible>
-              <Text variant="title">{number(counts[kind])}</Text>
-              <Text variant="caption">{t(`data.${kind}`)}</Text>
-            </View>
-          ))}
-        </View>
+        <Counts counts={COUNTED.map((kind) => ({ label: t(`data.${kind}`), value: number(counts[kind]) }))} />
       </Block>
       <FellDueBanner count={summary.fellDue} />
       <Button testID="data-export" icon="share" label={t('data.export')} onPress={exportAndShare} />
@@ -64,7 +58,7 @@ export function YourDataScreen({ navigation }: ScreenProps<'YourData'>) {
               <LinkRow
                 key={which}
                 {...row}
-                title={t(which === 'payments' ? 'data.paymentsCsv' : `data.${which}`)}
+                title={t(which === 'payments' || which === 'clients' ? `data.${which}Csv` : `data.${which}`)}
                 detail={t(`data.${which}Hint`)}
                 endIcon="share"
                 onPress={() => shareExported(which)}
@@ -99,6 +93,13 @@ export function YourDataScreen({ navigation }: ScreenProps<'YourData'>) {
           detail={t('data.showsFirst')}
           onPress={restoreFromFile}
         />
+        <LinkRow
+          testID="data-import"
+          icon="grid"
+          title={t('importing.title')}
+          detail={t('importing.fromSheet')}
+          onPress={() => navigation.navigate('Import')}
+        />
         {undo && (
           <LinkRow
             icon="rotate-ccw"
@@ -116,7 +117,3 @@ export function YourDataScreen({ navigation }: ScreenProps<'YourData'>) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  counts: { columnGap: 32 },
-});

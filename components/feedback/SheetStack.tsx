@@ -13,14 +13,14 @@ import { SHEET_FRAME, SheetInput } from './sheetPlatform';
 
 function SheetContent({ content, dismiss }: OpenSheet) {
   if ('node' in content) return content.node;
-  const { title, message, answers } = content.question;
+  const { title, message, answers, equal } = content.question;
   return (
     <SheetBody title={title} message={message} onCancel={dismiss}>
       {answers.map(({ value, label, destructive }, index) => (
         <Button
           key={value}
           testID={index === 0 ? 'confirm' : undefined}
-          kind={destructive ? 'destructive' : index === 0 ? 'main' : 'second'}
+          kind={destructive ? 'destructive' : index === 0 && !equal ? 'main' : 'second'}
           label={label}
           onPress={() => content.answer(value)}
         />

@@ -14,6 +14,8 @@ export interface Question<Value = string> {
   message?: string;
   /** The first is the main one. Cancel is always offered too. */
   answers: Answer<Value>[];
+  /** None of them is the main one. */
+  equal?: boolean;
 }
 
 export interface OpenSheet {

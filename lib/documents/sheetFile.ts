@@ -3,7 +3,7 @@ import { strFromU8, unzipSync, zipSync } from 'fflate';
 import isUtf8 from 'isutf8';
 import { parse } from 'papaparse';
 import readXlsxFile from 'read-excel-file/universal';
-import { MOST_ROWS, separatorOf, type Sheet } from '@/lib/rules/importing/table';
+import { separatorOf, type Sheet, tooManyRows } from '@/lib/rules/importing/table';
 import { Refusal } from '@/lib/rules/refusal';
 
 const MOST_MEGABYTES = { file: 10, unpacked: 30 };
@@ -16,7 +16,11 @@ export function checkSheetSize(bytes: number, max = MOST_MEGABYTES.file): void {
 export function sheetOfText(text: string): Sheet {
   checkSheetSize(text.length);
   if (/[\u0000-\u0008]/.test(text) || /^\s*(?:[{<]|%PDF)/.test(text)) throw new Refusal('sheetUnreadable');
-  const { data, errors } = parse<string[]>(text, { delimiter: separatorOf });
+  // Papa takes one kind of line end, and would join the rows that have another.
+  const { data, errors } = parse<string[]>(text.replace(/\r\n?/g, '\n'), {
+    delimiter: separatorOf,
+    newline: '\n',
+  });
   // An open quote would swallow the rows after it.
   const open = errors.find(({ type }) => type === 'Quotes');
   if (open) throw new Refusal('sheetOpenQuote', { name: String((open.row ?? 0) + 1) });
@@ -46,7 +50,7 @@ async function sheetsOfWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   if (
     Object.entries(parts).some(([name, xml]) => name.includes('worksheets/') && FAR_CELL.test(strFromU8(xml)))
   )
-    throw new Refusal('tooManyRows', { max: MOST_ROWS });
+    throw tooManyRows();
   // Handed over uncompressed: the reader would unpack a large part in a Worker, which Hermes does not have.
   const sheets = await readXlsxFile(zipSync(parts, { level: 0 }).buffer as ArrayBuffer);
   return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data.map((row) => row.map(textOf)) }));

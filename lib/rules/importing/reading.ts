@@ -56,9 +56,10 @@ export interface ReadRow {
 
 /** Gives a function that spells a name as the book does, or else as the file first did. */
 function oneSpelling(known: readonly string[]) {
-  const spellings = new Map([...known].reverse().map((name) => [duplicateKey(name), name]));
+  const keyOf = (name: string) => duplicateKey(name.normalize('NFKC')).replace(/\.$/, '');
+  const spellings = new Map([...known].reverse().map((name) => [keyOf(name), name]));
   return remembering((typed) => {
-    const key = duplicateKey(typed);
+    const key = keyOf(typed);
     spellings.set(key, spellings.get(key) ?? typed);
     return spellings.get(key) ?? typed;
   });
@@ -67,8 +68,7 @@ function oneSpelling(known: readonly string[]) {
 /** Gives a function that reads a row by the rules of the form. */
 export function rowReader(reading: Reading) {
   const { today, decimals, meanings } = reading;
-  const types = new Map(reading.serviceTypes.map((type) => [duplicateKey(type.name), type]));
-  const typeNamed = remembering((name) => types.get(duplicateKey(name)));
+  const types = new Map(reading.serviceTypes.map((type) => [type.name, type]));
   const [methodNamed, typeSpelt] = [
     oneSpelling(reading.methods),
     oneSpelling(reading.serviceTypes.map(({ name }) => name)),
@@ -95,7 +95,7 @@ export function rowReader(reading: Reading) {
       return undefined;
     }
 
-    const type = typeNamed(text.service);
+    const type = types.get(typeSpelt(text.service));
     const typeName = checked('service', () => readLabel(typeSpelt(text.service))) ?? '';
     const label = checked('label', () => readLabel(text.label)) ?? '';
     const usualAmount =

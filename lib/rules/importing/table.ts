@@ -7,6 +7,8 @@ const MOST_COLUMNS = 200;
 const ROWS_ABOVE_HEADER = 30;
 const SEPARATORS = ['\t', ';', ',', '|'];
 
+export const tooManyRows = () => new Refusal('tooManyRows', { max: MOST_ROWS });
+
 /** One page of a file, as text. */
 export interface Sheet {
   name: string;
@@ -80,6 +82,8 @@ function isTotal({ cells }: Row, index: number, rows: readonly Row[]): boolean {
 }
 
 export function tableOf({ name, rows: lines }: Sheet): Table {
+  if (lines.filter((cells) => cells.some(Boolean)).length > MOST_ROWS + 2 * ROWS_ABOVE_HEADER)
+    throw tooManyRows();
   const filled = lines.flatMap((cells, index) =>
     cells.some((cell) => cell.trim())
       ? { number: index + 1, cells: cells.slice(0, MOST_COLUMNS).map(plain) }
@@ -92,7 +96,7 @@ export function tableOf({ name, rows: lines }: Sheet): Table {
   const rows = filled
     .filter(({ number, cells }) => number > (found?.number ?? 0) && cells.join() !== repeated)
     .filter((...row) => !isTotal(...row));
-  if (rows.length > MOST_ROWS) throw new Refusal('tooManyRows', { max: MOST_ROWS });
+  if (rows.length > MOST_ROWS) throw tooManyRows();
   const width = rows.reduce((most, { cells }) => Math.max(most, cells.length), header?.length ?? 0);
   const columns = Array.from({ length: width }, (_, index) => rows.map(({ cells }) => cells[index] ?? ''));
   return { name, header, rows, fields: recognise(header, columns) };

@@ -105,6 +105,7 @@ describe.each(SAMPLES)('$file', ({ file, encoding = 'utf-8', phone, asks, client
     ['pasted', saved('\t', '\n')],
     ['with commas', saved(',', '\r\n')],
     ['with semicolons and old Mac line ends', saved(';', '\r')],
+    ['with mixed line ends', saved('\t', '\n').replace('\n', '\r\n')],
     ['as Excel’s Unicode text', Buffer.from(`\ufeff${saved('\t', '\r\n')}`, 'utf16le')],
     [
       'with ISO dates',

@@ -4,7 +4,8 @@ import { parse } from 'papaparse';
 import { calendar } from '@/lib/rules/days';
 import { previewImport } from '@/lib/rules/importing/preview';
 import { rowTextsOf } from '@/lib/rules/importing/rowTexts';
-import { importClients, readDestination } from '@/lib/services/importing';
+import { importClients } from '@/lib/services/importing';
+import { readDestination } from '@/lib/services/reads/destination';
 import { readSheetFile } from '@/lib/services/sheets';
 import { fileOf } from './files';
 

@@ -8,7 +8,7 @@ import { useLocale, useToday } from '@/hooks/useLocale';
 import { useRead } from '@/hooks/useRead';
 import { pickFile } from '@/lib/device/files';
 import { MOST_ROWS } from '@/lib/rules/importing/table';
-import { readDestination } from '@/lib/services/importing';
+import { readDestination } from '@/lib/services/reads/destination';
 import { readSheetFile } from '@/lib/services/sheets';
 import { attempt } from '@/stores/attempt';
 import { useOfferedFile } from '@/stores/offeredFile';

@@ -11,7 +11,14 @@ import { howOften, priceText, rhythmText } from './termsText';
 export const rowTitle = ({ t }: Locale, { text }: ReadRow) =>
   joined(t('importing.row', { number: text.number }), text.name.slice(0, 100));
 
-const NAMES_ITS_FIELD = ['unknownRhythm', 'unknownTax', 'noPrice', 'repeatedRow', 'nameMissing'];
+const NAMES_ITS_FIELD = [
+  'unknownRhythm',
+  'unknownTax',
+  'noPrice',
+  'repeatedRow',
+  'extraCells',
+  'nameMissing',
+];
 
 export function problemsText({ t, refusal }: Locale, { problems }: ReadRow): string {
   return ROW_FIELDS.flatMap((field) => {

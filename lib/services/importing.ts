@@ -1,30 +1,25 @@
 import type { Sql } from '@/lib/db/database';
-import { methodsInUse } from '@/lib/db/queries/paymentRows';
 import { getAppState, getProfile } from '@/lib/db/singletons';
 import { clients, serviceTypes, taxRates } from '@/lib/db/tables';
-import { suggestedMethods } from '@/lib/i18n/chargeText';
 import { batchesOf, pacer } from '@/lib/pace';
 import { checkBacklog } from '@/lib/rules/catchUpLimit';
 import type { Day } from '@/lib/rules/days';
-import type { Payment, Schedule, ServiceType, TaxRate } from '@/lib/rules/entities';
+import type { ServiceType, TaxRate } from '@/lib/rules/entities';
+import { withBalance } from '@/lib/rules/importing/openingBalance';
 import type { ImportedClient } from '@/lib/rules/importing/plan';
-import type { Destination } from '@/lib/rules/importing/preview';
 import type { ImportedService } from '@/lib/rules/importing/reading';
 import { indexOfClients } from '@/lib/rules/importing/sameClient';
 import { readPaidDay } from '@/lib/rules/inputs';
-import { type Account, accountOf } from '@/lib/rules/ledger/account';
-import { newBill } from '@/lib/rules/ledger/bills';
-import { receive, sourceOf } from '@/lib/rules/ledger/payments';
+import { accountOf } from '@/lib/rules/ledger/account';
 import { byId } from '@/lib/rules/lists';
-import { priceOfTotal, sameTax, type Tax } from '@/lib/rules/money';
+import { sameTax, type Tax } from '@/lib/rules/money';
 import { FREE_CLIENT_LIMIT } from '@/lib/rules/plans';
 import { found, Refusal } from '@/lib/rules/refusal';
-import { standardTax } from '@/lib/rules/regions';
 import { planAccount } from '@/lib/rules/scheduling/accountPlan';
 import { horizonsOf } from '@/lib/rules/scheduling/filling';
 import { duplicateKey } from '@/lib/rules/text';
 import { act } from './action';
-import { type App, localeOf, todayOf } from './app';
+import { type App, localeOf } from './app';
 import { newSchedule } from './clients';
 import { instantPaid } from './collecting';
 import { copyBefore } from './copies';
@@ -32,26 +27,6 @@ import { openLedger } from './ledger';
 import { hasRoomForClient } from './premium';
 
 const CLIENTS_PER_BATCH = 100;
-
-export function readDestination(app: App): Promise<Destination> {
-  return app.db.read(async (sql) => {
-    const profile = found(await getProfile(sql));
-    const locale = localeOf(app, profile);
-    const rates = await taxRates.list(sql);
-    const defaultTax = rates.find(({ id }) => id === profile.defaultTaxId) ?? null;
-    return {
-      today: todayOf(app),
-      region: app.region,
-      decimals: locale.decimals,
-      methods: [...(await methodsInUse(sql)), ...suggestedMethods(locale)],
-      clients: await clients.list(sql),
-      serviceTypes: await serviceTypes.list(sql),
-      rates: [...new Set([defaultTax ?? [], rates].flat())],
-      defaultTax,
-      usualName: defaultTax?.name ?? standardTax(app.region)?.name ?? locale.t('columns.tax'),
-    };
-  });
-}
 
 /** Stores the service types and tax rates that the book lacks, and gives the ids for a service. */
 async function storeKinds(app: App, sql: Sql, services: readonly ImportedService[]) {
@@ -86,46 +61,6 @@ async function storeKinds(app: App, sql: Sql, services: readonly ImportedService
   return { made, rates: byId(rates), idsFor };
 }
 
-interface Opening {
-  balance: number;
-  day: Day;
-  today: Day;
-  tax: Tax | null;
-  note: string;
-  method: string;
-}
-
-/** A debt becomes a charge, and credit a payment that pays the first visits. Either sum has its tax in it. */
-function withBalance(
-  app: App,
-  account: Account,
-  first: Schedule,
-  { balance, day, today, tax, note, method }: Opening,
-) {
-  const { clientId, serviceTypeId } = first;
-  if (balance === 0) return { account, payments: [] };
-  if (balance > 0) {
-    const fields = { id: app.newId(), clientId, scheduleId: first.id, serviceTypeId, cadence: null };
-    const bill = {
-      ...newBill({ ...fields, visitDate: day, dueDate: day }, priceOfTotal(balance, tax)),
-      note,
-    };
-    return { account: { ...account, bills: [bill, ...account.bills] }, payments: [] };
-  }
-  const payment: Payment = {
-    id: app.newId(),
-    clientId,
-    paidAt: instantPaid(app, day, today),
-    amount: -balance,
-    method,
-    note,
-  };
-  return {
-    account: receive(account, { source: sourceOf(payment), amount: -balance, creditTax: tax, today }),
-    payments: [payment],
-  };
-}
-
 export interface Imported {
   clientIds: string[];
   typeIds: string[];
@@ -145,8 +80,14 @@ export function importClients(
       const added = wanted.filter(({ contact }) => !inBook.find(contact));
       if (!(await hasRoomForClient(app, sql, added.length)))
         throw new Refusal('clientLimit', { max: FREE_CLIENT_LIMIT });
-      const day = readPaidDay(balanceDay, today);
+
       const note = localeOf(app, found(await getProfile(sql))).t('importing.openingBalance');
+      const opening = {
+        day: readPaidDay(balanceDay, today),
+        paidAt: instantPaid(app, balanceDay, today),
+        today,
+        note,
+      };
       await copyBefore(app, sql, 'import');
       const { made, rates, idsFor } = await storeKinds(
         app,
@@ -189,8 +130,11 @@ export function importClients(
             now,
             method,
           });
-          const opening = { balance, day, today, tax: services[0]?.tax ?? null, note, method };
-          return { schedules, ...withBalance(app, account, found(schedules[0]), opening) };
+          const first = { schedule: found(schedules[0]), tax: services[0]?.tax ?? null };
+          return {
+            schedules,
+            ...withBalance(account, { ...opening, ...first, id: app.newId(), balance, method }),
+          };
         });
         await clients.save(
           sql,

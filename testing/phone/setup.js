@@ -31,6 +31,14 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+// It takes Node's Buffer as proof of a full TextDecoder. A phone has neither, and the library then uses its own.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const { Buffer } = global;
+  global.Buffer = undefined;
+  const library = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  global.Buffer = Buffer;
+  return library;
+});
 // It runs in a web view. e2e/phonePreview.spec.js runs its real bundle.
 jest.mock('@/components/documents/PhonePreview', () => ({ __esModule: true, default: 'PhonePreview' }));
 

@@ -135,6 +135,6 @@ test.each([
 ])('the columns of %s', (_, columns) => {
   const pairs = columns.split('|').map((column) => column.split(':'));
   const header = pairs.map(([text]) => text);
-  const { fields } = tableOf({ name: '', rows: [header, header.map(() => 'x')] });
+  const { fields } = tableOf({ name: '', rows: [header, ['Ana']] });
   expect(header.map((text, index) => [text, fields[index] ?? ''])).toEqual(pairs);
 });

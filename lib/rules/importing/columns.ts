@@ -49,7 +49,7 @@ const PATTERNS = FIELDS.map((field) => [field, anyOf(HEADERS[field])] as const);
 /** What contacts and invoicing apps put beside the columns that matter. */
 const BESIDE = anyOf(
   '\\d (?:label|type)|phonetic|yomi|nick ?name|prefix|suffix|fax|web|website|(?<!tax |vat )id|ref|(?:customer|client) (?:no|number|type|code)|' +
-    'title|department|account|bank|created|modified|updated|birthday|po box|address [2-9] [a-z]+|file as|mail (?:type|display)|due date (?:bill|sales)|last pa(?:id|yment)|ultimo pago',
+    'title|department|account|bank|created|modified|updated|birthday|po box|address [2-9] [a-z]+|file as|mail (?:type|display)|due date (?:bill|sales)|last payment|paid(?! by)|pagado|cobrado|ultimo pago',
 );
 
 /** The field that a header names. */
@@ -101,14 +101,34 @@ function fieldOfColumn(header: string, cells: readonly string[]): Field | null {
 /** The fields that a row would name, were it the header. */
 export const fieldsNamedBy = (row: readonly string[]) => new Set(row.flatMap((cell) => fieldOf(cell) ?? []));
 
-/** With no header, the first column of plain words is the name, and the second the service. */
+const ONE_COLUMN: Field[] = [
+  'service',
+  'label',
+  'price',
+  'tax',
+  'frequency',
+  'day',
+  'due',
+  'start',
+  'next',
+  'last',
+  'balance',
+  'method',
+  'status',
+];
+
+/** With no header, the first column of plain words is the name, and the second the service. Any other is notes. */
 export function recognise(header: readonly string[] | null, columns: readonly string[][]): (Field | null)[] {
-  if (header) return columns.map((cells, index) => fieldOfColumn(header[index] ?? '', cells));
-  const wordy: Field[] = ['name', 'service'];
-  const looks = columns.map((cells) =>
-    cells.some(Boolean) ? (lookOf(cells) ?? wordy.shift() ?? 'notes') : null,
-  );
-  return looks.map((field, index) => (field === 'notes' || looks.indexOf(field) === index ? field : null));
+  const wordy: Field[] = header ? [] : ['name', 'service'];
+  const fields = columns.map((cells, index) => {
+    if (header?.[index]) return fieldOfColumn(header[index], cells);
+    return cells.some(Boolean) ? ((header ? null : lookOf(cells)) ?? wordy.shift() ?? 'notes') : null;
+  });
+  // A second price would be passed over with no word, were it shown as recognised.
+  const isSpare = (field: Field, index: number) =>
+    ONE_COLUMN.includes(field) &&
+    fields.slice(0, index).some((other, before) => other === field && columns[before]?.some(Boolean));
+  return fields.map((field, index) => (field && isSpare(field, index) ? null : field));
 }
 
 /** This app's own lists of charges and of payments, in either language. */

@@ -60,6 +60,8 @@ export function planImport(
 
   function add(row: ReadRow, service: ImportedService): ReadRow['problems'] | null {
     const { contact, balance, text } = row;
+    const isLookedAt = fixes[text.number]?.text !== undefined;
+    if (text.overflows && !isLookedAt) return { notes: new Refusal('extraCells') };
     const client = inFile.find(contact);
     if (!client) {
       const made = { rows: [row], contact, services: [service], balance, jobs: new Map<string, number>() };
@@ -71,8 +73,7 @@ export function planImport(
       for (const first of client.rows) client.jobs.set(jobOf(first), first.text.number);
     // A row that was pasted twice would bill twice. One that the user has looked at and kept is meant.
     const twin = client.jobs.get(jobOf(row));
-    if (twin && !fixes[text.number]?.text)
-      return { label: new Refusal('repeatedRow', { name: String(twin) }) };
+    if (twin && !isLookedAt) return { label: new Refusal('repeatedRow', { name: String(twin) }) };
     const together = orRefusal(() => merged(client.contact, contact));
     if (together instanceof Refusal) return { notes: together };
     client.jobs.set(jobOf(row), text.number);

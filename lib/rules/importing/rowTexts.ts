@@ -28,7 +28,11 @@ export const ROW_FIELDS = [
 ] as const satisfies readonly Field[];
 
 export type RowField = (typeof ROW_FIELDS)[number];
-export type RowText = Record<RowField, string> & { number: number };
+export type RowText = Record<RowField, string> & {
+  number: number;
+  /** It has more cells than the header, as when an unquoted comma has pushed the rest along. */
+  overflows: boolean;
+};
 
 /** Leaves out a part that the text already has, as a whole address has its town. */
 const withParts = (parts: readonly (string | undefined)[], separator: string) =>
@@ -80,11 +84,15 @@ export function rowTextsOf(
       person && company !== person ? company : '',
       ...phones.slice(phoneCount),
       ...otherEmails,
+      ...all('address')
+        .slice(1)
+        .filter((other) => withParts([address, other], ' ') !== address),
     ];
     const [tax, frequency] = [first('tax'), firstSaid('frequency')];
 
     return {
       number,
+      overflows: header !== null && cells.slice(header.length).some(Boolean),
       name: person || company || tidyLine(address),
       address,
       phone: phones.slice(0, phoneCount).join(' / '),

@@ -1,6 +1,6 @@
 import { Refusal } from '../refusal';
 import { type Field, fieldsNamedBy, listsMoney, recognise } from './columns';
-import { wordsOf } from './words';
+import { anyOf, wordsOf } from './words';
 
 export const MOST_ROWS = 10_000;
 const MOST_COLUMNS = 200;
@@ -33,8 +33,14 @@ export interface Table {
 /** Takes off what keeps a spreadsheet from reading text as a formula or a number: `'+34 600`, `="0770"`. */
 const plain = (cell: string) => cell.replace(/^'(?=\s*[=+\-@\d])|^="(.*)"$/s, '$1').trim();
 
-const TOTAL =
-  /^(?:(?:grand|sub|gran) ?)?(?:total(?:s|es)?|suma?)(?: (?:owed|due|general|mensual|adeudado))?$/;
+const OF_A_TOTAL = anyOf(
+  'grand|sub|gran|owed|due|general|adeudado|per|por|al|(?:week|month|year)(?:ly)?|semanal?|mes|mensual|anual',
+  'g',
+);
+const saysTotal = (cell: string, isLast: boolean) =>
+  (isLast ? /^(?:(?:sub)?total(?:s|es)?|suma?)$/ : /^(?:sub)?total(?:s|es)?$/).test(
+    wordsOf(cell).replace(OF_A_TOTAL, '').trim(),
+  );
 
 const NAMING: Field[] = ['name', 'firstName', 'lastName', 'company'];
 
@@ -68,17 +74,14 @@ function headerAmong(rows: readonly Row[]): Row | undefined {
   return most > 2 || (most > 0 && isUnderTitles && (most > 1 || index === 0)) ? top[index] : undefined;
 }
 
-/** A last row of sums has no words, where the others have. */
+/** It says so, or it is last and has only sums. */
 function isTotal({ cells }: Row, index: number, rows: readonly Row[]): boolean {
   const wordy = cells.filter((cell) =>
     /\p{L}{2}/u.test(cell.replace(/\b[A-Z]{3}(?=\s?\d)|(?<=\d\s?)[A-Z]{3}\b/, '')),
   );
-  if (wordy.length > 0) return wordy.length === 1 && TOTAL.test(wordsOf(wordy[0] ?? ''));
-  return (
-    index > 0 &&
-    index === rows.length - 1 &&
-    cells.every((cell) => !/\p{L}|(?:\d\D?){7}\d/u.test(cell.replace(/[A-Z]{3}/, '')))
-  );
+  const isLast = index > 0 && index === rows.length - 1;
+  if (wordy[0]) return (isLast || wordy.length === 1) && saysTotal(wordy[0], isLast);
+  return isLast && cells.every((cell) => !/\p{L}|(?:\d\D?){7}\d/u.test(cell.replace(/[A-Z]{3}/, '')));
 }
 
 export function tableOf({ name, rows: lines }: Sheet): Table {

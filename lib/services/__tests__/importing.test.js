@@ -123,6 +123,13 @@ test('cells pasted with no header lose no row, and any column can be corrected',
     expect((await previewOf(world, names, { amount: '1' })).clients).toHaveLength(2);
 });
 
+test('a row that a stray comma has pushed along asks, a second price is shown as not used, and a column with no header is notes', async () => {
+  const world = await makeWorld();
+  expect(problemsOf(await previewOf(world, 'Name,Price\nAna,12,50\nBo,12'))).toEqual([[2, 'extraCells']]);
+  const preview = await previewOf(world, 'Name,Amount paid,Window price,Gutter price,\nAna,5,12,40,dog');
+  expect(preview.table.fields).toEqual(['name', null, 'price', null, 'notes']);
+});
+
 test('a totals row goes with or without its label, and a client called Total stays', async () => {
   const world = await makeWorld();
   const namesIn = async (rows) => {
@@ -131,6 +138,8 @@ test('a totals row goes with or without its label, and a client called Total sta
   };
   expect(await namesIn(',,$10.00')).toEqual(['Ana']);
   expect(await namesIn(',Grand total:,USD 10')).toEqual(['Ana']);
+  expect(await namesIn('Monthly total,1 client,10')).toEqual(['Ana']);
+  expect(await namesIn('Suma,,10\nBo,,10')).toEqual(['Ana', 'Suma', 'Bo']);
   expect(await namesIn('Total,1 High St,10\nTotal Gardens,,10')).toEqual(['Ana', 'Total', 'Total Gardens']);
 });
 

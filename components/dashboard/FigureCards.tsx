@@ -72,7 +72,7 @@ export function FigureCards({
           <Text variant="small">{t('dashboard.collected', { count: week.count })}</Text>
         </SmallCard>
         <SmallCard kind="month" total={month?.total}>
-          <Text variant="small">{month ? progress : t('dashboard.premium')}</Text>
+          <Text variant="small">{month ? progress : t('dashboard.unlock')}</Text>
           {month && (
             <Meter
               thin

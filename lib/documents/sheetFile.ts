@@ -3,7 +3,8 @@ import { strFromU8, unzipSync, zipSync } from 'fflate';
 import isUtf8 from 'isutf8';
 import { parse } from 'papaparse';
 import readXlsxFile from 'read-excel-file/universal';
-import { separatorOf, type Sheet, tooManyRows } from '@/lib/rules/importing/table';
+import { separatorOf } from '@/lib/rules/importing/header';
+import { type Sheet, tooManyRows } from '@/lib/rules/importing/table';
 import { Refusal } from '@/lib/rules/refusal';
 
 const MOST_MEGABYTES = { file: 10, unpacked: 30 };

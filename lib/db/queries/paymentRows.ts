@@ -17,7 +17,7 @@ export interface PaymentRow extends Omit<Payment, 'amount'> {
   receiptNumber: number | null;
 }
 
-export const ROWS_OF_PAYMENT = 'charges c INDEXED BY charges_by_payment WHERE c.paymentId = p.id';
+const ROWS_OF_PAYMENT = 'charges c INDEXED BY charges_by_payment WHERE c.paymentId = p.id';
 
 /** Describes the payments that `page` selects with a `total`, in its order. */
 export const describedPayments = (page: string) => `

@@ -13,6 +13,7 @@ test.each(
     'day 1': 'Daily|every day|Diario|todos los días',
     'day 1 1,2,3,4,5': 'daily Mon-Fri|Diario: lun, mar, mié, jue y vie',
     'week 1': 'Weekly|SEMANAL|every week|once a week|1w|una vez a la semana|cada semana|7 days',
+    'week 1 5': 'weekly - Fri',
     'week 1 1,3': 'Mon, Wed|Mondays & Wednesdays|lunes y miércoles|twice a week Mon/Wed|weekly mon wed',
     'week 1 1,2,3,4,5': 'weekdays|Mon–Fri|de lunes a viernes',
     'week 2':
@@ -33,7 +34,7 @@ test.each(
     'month 3': 'quarterly|cada 3 meses|Trimestral|3m',
     'month 6': '6 monthly|twice a year|semestral',
     'month 12': 'yearly|Annually|anual|once a year|cada año',
-    asks: 'now and then|quincenal|cada 15 días|bimonthly|every second Tuesday|1st and 3rd Monday|twice a week|monthly Tuesday|weekly 5|3 times a month|every 10 days|60 weeks|one off|once|weekly in summer|L-X-V|2 years',
+    asks: 'now and then|quincenal|cada 15 días|bimonthly|every second Tuesday|1st and 3rd Monday|twice a week|monthly Tuesday|weekly 5|3 times a month|every 10 days|60 weeks|one off|once|weekly in summer|L-X-V|weekly W|M|Tue-Thu|2 years',
   }),
 )('“%s” is %s', (text, meaning) => {
   const rhythm = readRhythmWords(text);

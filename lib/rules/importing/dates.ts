@@ -1,8 +1,8 @@
 import * as z from 'zod/mini';
 import { addDays, type Day, daysBetween } from '../days';
 import { Refusal } from '../refusal';
+import { WEEKDAY_NAMES } from './rhythmSpellings';
 import { anyOf, wordsOf } from './words';
-import { WEEKDAY_NAMES } from './rhythmWords';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 

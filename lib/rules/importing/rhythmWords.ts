@@ -1,5 +1,6 @@
 import { faultOf, LAST_WEEKDAY, type Rhythm } from '../scheduling/rhythm';
-import { anyOf, wordsOf } from './words';
+import { inPlainWords } from './rhythmSpellings';
+import { anyOf } from './words';
 
 // Reads how often, in English or Spanish. Every word must be understood, so that nothing is guessed.
 
@@ -8,68 +9,10 @@ export interface SaidRhythm extends Rhythm {
   twice?: boolean;
 }
 
-export const WEEKDAY_NAMES = [
-  'mon(?:days?)?|lun(?:es)?',
-  'tues?(?:days?)?|mar(?:tes)?',
-  'weds?|wednesdays?|mier?(?:coles)?',
-  'thu(?:rs?)?(?:days?)?|jue(?:ves|v)?',
-  'fri(?:days?)?|vier?(?:nes)?',
-  'sat(?:urdays?)?|sab(?:ados?)?',
-  'sun(?:days?)?|dom(?:ingos?)?',
-];
-
-const NUMBERS =
-  'one|once|una?,two|twice|dos,three|tres,four|cuatro,five|cinco,six|seis,seven|siete,eight|ocho,nine|nueve,ten|diez,eleven,twelve|doce';
-const ORDINALS = 'first|primer[oa]?,second|segund[oa],third|tercer[oa]?,fourth|cuart[oa]';
-
-/** Each turns some words into the few that `parse` knows: `2 weeks`, `1 months`, `3 th`, `d4` for Thursday. */
-const SPELLINGS: [RegExp, string][] = [
-  ['once', '1 times'],
-  ['twice', '2 times'],
-  ['vez|veces|x|days? (?=(?:a|per) week)|dias? (?=(?:a la|por) semana)', 'times '],
-  ['semi ?monthly', '2 times month'],
-  ['(?<=\\d )(?:st|nd|rd|o|er|ro|do|to)', 'th'],
-  ...NUMBERS.split(',').map((words, index) => [words, `${index + 1}`]),
-  ['quince', '15'],
-  ...ORDINALS.split(',').map((words, index) => [words, `${index + 1} th`]),
-  [
-    '(?:last day|ultimo dia|end|fin|final(?:es)?) (?:of )?(?:the |del? )?(?:month|mes)|month end|last day|ultimo dia',
-    '31 th',
-  ],
-  ['ultim[oa]', 'last'],
-  ['cada|each|tod[oa]s l[oa]s', 'every'],
-  ['(?<!\\d th )weekdays?|working days|(?:dias )?laborables|entre semana', 'd1 to d5'],
-  ['weekends?|fin(?:es)? de semana', 'd6 d7'],
-  ...WEEKDAY_NAMES.map((words, index) => [words, `d${index + 1}`]),
-  ['quincenal(?:mente)?|quincena|15 (?:days|dias)', 'fortnightorhalf'],
-  ['(?:other|alternate) months?|bimestral', '2 months'],
-  [
-    'fortnight(?:ly)?|bi ?weekly|eow|(?:other|alternate)(?: weeks?)?|semana si(?: y)?(?: semana| otra) no|(?:semanas )?altern[oa]s',
-    '2 weeks',
-  ],
-  ['quarter(?:ly)?|trimestr(?:e|al(?:mente)?)', '3 months'],
-  ['cuatrimestr(?:e|al)', '4 months'],
-  ['half yearly|semi ?annual(?:ly)?|2 times (?:a |per |al )?(?:year|ano)|semestr(?:e|al)', '6 months'],
-  ['(?:1 (?:times (?:a |per |al )?)?)?(?:year(?:ly)?|ano)|ann?ual(?:ly|mente)?', '12 months'],
-  ['every (?:day|dias?)(?! \\d)|diari[oa]|diariamente|1 day', 'daily'],
-  ['w|wks?|wkly|week(?:ly)?|sem|semanas?', 'weeks'],
-  ['m|mos?|mths?|mthly|month(?:ly)?|mes(?:es)?', 'months'],
-  ['semanal(?:mente)?', 'every weeks'],
-  ['mensual(?:mente)?', 'every months'],
-  ['every (\\d+) th (?=weeks|months)', '$1 '],
-].map(([words = '', plain = '']) => [anyOf(words, 'g'), plain]);
-
 const FILLERS = anyOf('every|an?|per|on|the|of|and|days?|el|la|los|las|al|del?|por|y|e|en|dias?|th', 'g');
 
 function parse(text: string) {
-  const spaced = text.replace(
-    /(?<=[a-z]\.?)\s*[-–]\s*(?=(?:fri|sat|sun|thu|wed|vie|s[aá]b|dom|jue|mi[eé]))/gi,
-    ' to ',
-  );
-  let rest = SPELLINGS.reduce(
-    (words, [from, to]) => words.replace(from, to).replace(/ +/g, ' '),
-    wordsOf(spaced),
-  );
+  let rest = inPlainWords(text);
   function take(pattern: RegExp): string[] {
     const [, ...groups] = pattern.exec(rest) ?? [];
     rest = rest.replace(pattern, ' ');
@@ -88,7 +31,7 @@ function parse(text: string) {
   const [bare] = counted ? [] : take(/\b(daily|weeks|months|fortnightorhalf)\b/);
   const [nth] = take(/\b(last|[1-4] th) (?=d\d)/);
   rest = rest.replace(
-    /d(\d) (?:to|a|through|thru) d(\d)(?! to)/g,
+    /d(\d) (?:to|a|through|thru) d(\d)/g,
     (_, from: string, to: string) =>
       [1, 2, 3, 4, 5, 6, 7]
         .flatMap((day) => (day >= Number(from) && day <= Number(to) ? `d${day}` : []))
@@ -97,13 +40,8 @@ function parse(text: string) {
   const [weekdays, dates] = [takeAll(/\bd(\d)\b/g), takeAll(/\b(\d+)\b/g)];
   const unit = counted ?? bare ?? timesIn;
   // "Every 3 months, on the 5th of the month" names its unit twice.
-  if (
-    rest
-      .replace(FILLERS, '')
-      .replace(anyOf(unit ?? 'months', 'g'), '')
-      .trim() !== ''
-  )
-    return null;
+  const unknown = rest.replace(FILLERS, '').replace(anyOf(unit ?? 'months', 'g'), '');
+  if (unknown.trim() !== '') return null;
   const isDays = unit === 'days' || unit === 'dias';
   return {
     unit: isDays ? 'weeks' : unit,

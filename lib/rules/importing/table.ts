@@ -1,11 +1,10 @@
 import { Refusal } from '../refusal';
-import { type Field, fieldsNamedBy, listsMoney, recognise } from './columns';
+import { type Field, listsMoney, recognise } from './columns';
+import { headerAmong, ROWS_ABOVE_HEADER } from './header';
 import { anyOf, wordsOf } from './words';
 
 export const MOST_ROWS = 10_000;
 const MOST_COLUMNS = 200;
-const ROWS_ABOVE_HEADER = 30;
-const SEPARATORS = ['\t', ';', ',', '|'];
 
 export const tooManyRows = () => new Refusal('tooManyRows', { max: MOST_ROWS });
 
@@ -41,38 +40,6 @@ const saysTotal = (cell: string, isLast: boolean) =>
   (isLast ? /^(?:(?:sub)?total(?:s|es)?|suma?)$/ : /^(?:sub)?total(?:s|es)?$/).test(
     wordsOf(cell).replace(OF_A_TOTAL, '').trim(),
   );
-
-const NAMING: Field[] = ['name', 'firstName', 'lastName', 'company'];
-
-/** How much a row looks like a header. "Sam Price, Oak Road, 16" names two fields too, and is a client. */
-function headerScore(cells: readonly string[]): number {
-  const named = fieldsNamedBy(cells);
-  const hasNumber = cells.some((cell) => /^\W*\d[\d\W]*$/.test(cell));
-  const isLikely =
-    named.size > 3 || (!hasNumber && (named.size > 2 || NAMING.some((field) => named.has(field))));
-  return isLikely ? named.size : 0;
-}
-
-/** The one that the header is written with, or else that most lines have. Papa's own guess is thrown by a title. */
-export function separatorOf(text: string): string {
-  const lines = text.slice(0, 20_000).split(/[\r\n]+/, ROWS_ABOVE_HEADER);
-  const scores = SEPARATORS.map((separator) => {
-    const parted = lines.map((line) => line.split(separator)).filter((cells) => cells.length > 1);
-    return ROWS_ABOVE_HEADER * Math.max(0, ...parted.map(headerScore)) + parted.length;
-  });
-  return SEPARATORS[scores.indexOf(Math.max(...scores))] ?? ',';
-}
-
-/** The likeliest row that has only titles above it. */
-function headerAmong(rows: readonly Row[]): Row | undefined {
-  const top = rows.slice(0, ROWS_ABOVE_HEADER);
-  const widths = top.map(({ cells }) => cells.filter(Boolean).length);
-  const scores = top.map(({ cells }) => headerScore(cells));
-  const most = Math.max(0, ...scores);
-  const index = scores.indexOf(most);
-  const isUnderTitles = widths.slice(0, index).every((width) => width < (widths[index] ?? 0));
-  return most > 2 || (most > 0 && isUnderTitles && (most > 1 || index === 0)) ? top[index] : undefined;
-}
 
 /** It says so, or it is last and has only sums. */
 function isTotal({ cells }: Row, index: number, rows: readonly Row[]): boolean {

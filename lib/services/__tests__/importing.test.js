@@ -119,7 +119,7 @@ test('cells pasted with no header lose no row, and any column can be corrected',
   expect([table.fields, clients.length]).toEqual([['name', 'address', 'price', 'frequency', 'phone'], 2]);
   const corrected = await previewOf(world, cells, { fields: ['notes', 'name', 'price', null, null] });
   expect(contactsOf(corrected)[0]).toMatchObject({ name: '4 Mill Lane', notes: 'Sam Price', phone: '' });
-  for (const names of ['Name\nAna\nBo', 'Sam Price\nBo'])
+  for (const names of ['Bo\tLeeds\tPiano\nSam Price\tOak Road\tLessons', 'Name\nAna\nBo', 'Sam Price\nBo'])
     expect((await previewOf(world, names, { amount: '1' })).clients).toHaveLength(2);
 });
 

@@ -10,6 +10,9 @@ export type ClientOrder = (typeof CLIENT_ORDERS)[number];
 /** Fewer digits are in almost everyone's phone number. */
 const FEWEST_PHONE_DIGITS = 4;
 
+/** Each word is a part of the query, and a paste can hold hundreds. */
+const MOST_WORDS = 12;
+
 const withNumbersApart = (text: string) => searchKey(text.replace(/\d+/g, ' $& ').replace(/[’‘]/g, "'"));
 const digitsOf = (text: string) => text.replace(/\D/g, '');
 
@@ -37,7 +40,7 @@ export function termsOf(search: string): { words: string[]; phone: string | null
   const text = withNumbersApart(search.replace(/,/g, ' '));
   const isPhone = /^[\d\s()+.\-–]+$/.test(search) && digitsOf(search).length >= FEWEST_PHONE_DIGITS;
   return {
-    words: /^\d{1,3}$/.test(text) ? [` ${text} `] : text.split(' ').filter(Boolean),
+    words: /^\d{1,3}$/.test(text) ? [` ${text} `] : text.split(' ').filter(Boolean).slice(0, MOST_WORDS),
     // Without its first zero, a number is found in its international form too.
     phone: isPhone ? digitsOf(search).replace(/^0(?=\d{4})/, '') : null,
   };

@@ -24,10 +24,9 @@ const OWED = `charges INDEXED BY unpaid_by_due_date
   WHERE collectedAt IS NULL AND status IN ('overdue', 'pending') AND dueDate <= (SELECT refreshedOn FROM app_state)`;
 
 // instr, not LIKE, so that % and _ are ordinary characters.
-const HAS_WORDS = `NOT EXISTS (
-  SELECT 1 FROM json_each(?) word WHERE instr(k.wordsKey, word.value) = 0 AND NOT EXISTS (
-    SELECT 1 FROM schedules s LEFT JOIN service_types t ON t.id = s.serviceTypeId
-    WHERE s.clientId = k.id AND instr(concat_ws(' ', s.searchKey, t.searchKey), word.value) > 0))`;
+const HAS_WORD = `(instr(k.wordsKey, ?) > 0 OR k.id IN (
+  SELECT clientId FROM schedules
+  WHERE instr(searchKey, ?) > 0 OR serviceTypeId IN (SELECT id FROM service_types WHERE instr(searchKey, ?) > 0)))`;
 
 const OWES = `k.id IN (SELECT clientId FROM ${OWED} GROUP BY +clientId HAVING sum(total) = ? OR max(total = ?))`;
 
@@ -37,7 +36,7 @@ function searchTest({ search = '', amount }: ClientFilter): Test | false {
     words.length > 0 &&
     joinedBy(
       'OR',
-      [HAS_WORDS, JSON.stringify(words)],
+      joinedBy('AND', ...words.map((word): Test => [HAS_WORD, word, word, word])),
       phone !== null && ['instr(k.phoneKey, ?) > 0', phone],
       amount !== undefined && [OWES, amount, amount],
     )

@@ -110,18 +110,22 @@ test('killed while it copies or restores, the app has the old book or the new, a
     const current = chargesOf.indexOf(JSON.stringify((await phone.exported()).charges));
     expect(current).not.toBe(-1);
     const copies = async () => (await filesIn(phone.page, 'copies')).filter((name) => name.includes('_'));
-expect(await copies()).toContainEqual(expect.stringContaining('_daily_'));
+    expect(await copies()).toContainEqual(expect.stringContaining('_daily_'));
     if (!next) {
       // Listed again if the app renames or drops one meanwhile.
-let texts;
-await expect(async () => {
-texts = await phone.page.evaluate(async (names) => {
-const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('copies');
-const read = async (name) => (await (await folder.getFileHandle(name)).getFile()).text();
-return Promise.all(names.map(read));
-}, await copies());
-}).toPass();
-for (const text of texts) expect(chargesOf.includes(JSON.stringify(JSON.parse(text).charges))).toBe(true);
+      let texts;
+      await expect(async () => {
+        texts = await phone.page.evaluate(
+          async (names) => {
+            const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('copies');
+            const read = async (name) => (await (await folder.getFileHandle(name)).getFile()).text();
+            return Promise.all(names.map(read));
+          },
+          await copies(),
+        );
+      }).toPass();
+      for (const text of texts)
+        expect(chargesOf.includes(JSON.stringify(JSON.parse(text).charges))).toBe(true);
       await context.close();
       break;
     }

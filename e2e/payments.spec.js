@@ -232,8 +232,9 @@ test('more than a charge can be a tip, a lower price makes credit, and credit pa
   await phone.choose('A tip');
   await expect(phone.id('payment-preview')).toContainText('Tip$5.00');
   await phone.tap('payment-save');
-await expect(phone.id('charge-summary')).toContainText('Collected');
-await phone.press('Adjust amount or date'); await phone.id('charge-amount').fill('100');
+  await expect(phone.id('charge-summary')).toContainText('Collected');
+  await phone.press('Adjust amount or date');
+  await phone.id('charge-amount').fill('100');
   await expect(phone.text('$20.00 of what was paid becomes credit')).toBeVisible();
   await phone.tap('charge-save');
   await phone.press('Tom Becker');

@@ -65,6 +65,11 @@ const SYNTAX_MISSING_ON_HERMES = [
   ],
 ].map(([selector, message]) => ({ selector, message }));
 
+const TEXT_IN_JSX = {
+  selector: `JSXElement[openingElement.name.name=/^[A-Z]/] > JSXText[value=/\\S|^ +$/], JSXExpressionContainer > Literal[value=' ']`,
+  message: 'Words come from the locales, and a phone cannot draw even a space outside a Text.',
+};
+
 module.exports = defineConfig([
   { ignores: ['dist', '.cache', '.expo', 'test-results', 'android', 'ios'] },
   expo,
@@ -77,7 +82,7 @@ module.exports = defineConfig([
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones: layerZones }],
       'no-restricted-properties': ['error', ...MISSING_ON_HERMES, ...SLOW_ON_HERMES, ...STALE_ON_HERMES],
-      'no-restricted-syntax': ['error', ...SYNTAX_MISSING_ON_HERMES],
+      'no-restricted-syntax': ['error', ...SYNTAX_MISSING_ON_HERMES, TEXT_IN_JSX],
     },
   },
   {

@@ -50,7 +50,6 @@ export function FigureCards({
       : t('dashboard.percentIn', { percent });
   return (
     <>
-      {' '}
       <FigureCard kind="overdue" style={styles.overdue}>
         <Spread>
           <Amount value={overdue.total} size={40} />

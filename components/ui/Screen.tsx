@@ -92,7 +92,7 @@ export function PageTitle({
           {title}
         </Text>
       </View>
-      <Row gap={0}>{action}</Row>{' '}
+      <Row gap={0}>{action}</Row>
     </Row>
   );
 }

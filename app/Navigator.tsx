@@ -24,6 +24,8 @@ import { HistoryScreen } from './documents/HistoryScreen';
 import { ReceiptScreen } from './documents/ReceiptScreen';
 import { ReceiptsScreen } from './documents/ReceiptsScreen';
 import { OnboardingScreen } from './onboarding/OnboardingScreen';
+import { AccountantScreen } from './reports/AccountantScreen';
+import { ReportRowsScreen } from './reports/ReportRowsScreen';
 import { inScene } from './Scene';
 import { BusinessScreen } from './settings/BusinessScreen';
 import { PaywallScreen } from './settings/PaywallScreen';
@@ -95,6 +97,8 @@ export function Navigator() {
             <Stack.Screen name="Receipt" component={ReceiptScreen} />
             <Stack.Screen name="Receipts" component={ReceiptsScreen} />
             <Stack.Screen name="History" component={HistoryScreen} />
+            <Stack.Screen name="ReportRows" component={ReportRowsScreen} />
+            <Stack.Screen name="Accountant" component={AccountantScreen} />
             <Stack.Screen name="Business" component={BusinessScreen} />
             <Stack.Screen name="ServiceTypes" component={ServiceTypesScreen} />
             <Stack.Screen name="ServiceType" component={ServiceTypeScreen} />

@@ -251,7 +251,7 @@ test('a bad debt is written off, named in Reports, and reopened', async ({ garde
   await expect(phone.id('charge-summary')).toContainText('Written off');
   await phone.open();
   await phone.tap('tab-reports');
-  await expect(phone.id('report-losses')).toHaveText('Written off this month$150.00');
+  await expect(phone.id('report-others')).toContainText('Written off$150.00');
   await phone.openClient('Oak Street');
   await (await phone.scrollTo(phone.rows('Written off'))).click();
   await phone.press('Reopen this charge');

@@ -80,9 +80,9 @@ test('Reports are locked for free users, and lock again when premium lapses', as
   await expect(phone.button('Unlock with Premium')).toHaveCount(4);
   await phone.press('Delinquent clients');
   await phone.tap('paywall-buy');
-  await expect(phone.id('report-month')).toContainText(/\$870\.00\$45\.00 collected/);
-  await expect(phone.id('report-taxes')).toHaveText('Sales tax$3.33');
-  await expect(phone.id('income-chart')).toContainText('December 2026$885.00');
+  await expect(phone.id('report-expected')).toContainText(/Collected\$45\.00.*Expected\$870\.00/);
+  await expect(phone.id('report-taxes')).toContainText('Sales tax 8%$41.67$3.33');
+  await expect(phone.button('December 2026: $885.00')).toBeVisible();
 
   await phone.reopenOn('2027-02-07');
   await expect(phone.id('card-month')).toContainText('Unlock');

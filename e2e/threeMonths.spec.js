@@ -24,7 +24,7 @@ async function expectIncomeByMonth(phone, payments) {
     ['03', 'March'],
   ]) {
     const total = sum(payments.filter(({ day }) => day.slice(5, 7) === month).map(({ amount }) => amount));
-    await expect(phone.id('income-chart')).toContainText(`${name} 2027${dollars(total)}`);
+    await expect(phone.button(`${name} 2027: ${dollars(total)}`)).toBeVisible();
   }
 }
 

@@ -2,8 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { addDays } from '@/lib/rules/days';
 import { RHYTHMS } from '@/lib/rules/scheduling/rhythm';
 import { saveNote } from '@/lib/services/adjusting';
+import { writeOff } from '@/lib/services/callingOff';
 import { collect } from '@/lib/services/collecting';
+import { refundCredit } from '@/lib/services/credit';
+import { endEdit } from '@/lib/services/edits';
 import { recordPayment } from '@/lib/services/payments';
+import { makeReceipt, reissueReceipt } from '@/lib/services/receipts';
+import { saveEdit } from '@/lib/services/revising';
 import { saveServiceType } from '@/lib/services/serviceTypes';
 import { saveTaxRate } from '@/lib/services/taxRates';
 import { makeWorld } from './world';
@@ -157,4 +162,52 @@ export async function seededBook({ seed, clientCount, chargeCount, today = '2027
       });
   }
   return world;
+}
+
+/**
+ * A tutor on Monday 5 April 2027. The first quarter took 3 × 121.00 at IVA 21%, 110.00 at IVA 10%, 30.00 with no
+ * tax and a tip of 5.00, and refunded 11.00 of the 10%. One lesson of 30.00 is written off, and receipt 1 is void.
+ */
+export async function tutorsQuarter(language = 'en') {
+  const world = await makeWorld({
+    today: '2027-01-04',
+    language,
+    region: language === 'es' ? 'ES' : 'US',
+    currency: 'EUR',
+    name: 'Clases Soler',
+  });
+  const { app } = world;
+  const rate = async (percent) =>
+    (await saveTaxRate(app, null, { name: 'IVA', percent, inclusive: false })).id;
+  const add = async (name, amount, taxRateId, method, type) =>
+    world.add({
+      name,
+      amount,
+      taxRateId,
+      method,
+      frequency: 'monthly',
+      collectionDay: 10,
+      serviceTypeId: type && (await addType(world, type)).id,
+    });
+  const carmen = await add('Carmen Núñez', 10000, await rate(21), 'Bizum', 'Piano');
+  const inigo = await add('Íñigo Peña', 5000, await rate(10), 'Cash', 'Guitarra');
+  const lucia = await add('=Lucía', 3000, null, '', null);
+  async function pay(day, { id, method }, amount, more) {
+    await world.openOn(day);
+    return (await recordPayment(app, id, { amount, day, method, note: 'gate code 4411', ...more }))
+      .payments[0];
+  }
+  const { id: paymentId } = await pay('2027-01-10', carmen, 12100);
+  await reissueReceipt(app, (await makeReceipt(app, { paymentId })).receipt.id);
+  await makeReceipt(app, { paymentId });
+  await pay('2027-01-10', lucia, 3500, { asTip: true });
+  await saveEdit(app, endEdit({ clientIds: [inigo.id] }, '2027-01-31'));
+  await pay('2027-01-15', inigo, 11000);
+  await pay('2027-02-20', carmen, 12100);
+  await writeOff(app, [(await world.on('2027-02-10', lucia)).id]);
+  await refundCredit(app, inigo.id, { amount: 1100, day: '2027-02-20', method: 'Cash', note: '' });
+  await pay('2027-03-10', carmen, 12100);
+  await pay('2027-04-01', carmen, 12100);
+  await world.openOn('2027-04-05');
+  return Object.assign(world, { carmen, inigo, lucia });
 }

@@ -1,4 +1,6 @@
+import { NEW_YEAR, periodAround } from '@/lib/rules/periods';
 import { collect } from '@/lib/services/collecting';
+import { readReports } from '@/lib/services/reads/reports';
 import { previewEdit } from '@/lib/services/revising';
 import { makeWorld } from './world';
 
@@ -41,3 +43,10 @@ export async function clientOn(madeOn, terms, today = madeOn) {
         .map(({ visitDate, total }) => `${visitDate.slice(5)} ${total}`),
   };
 }
+
+/** This month's, unless a period is given. */
+export const reportOf = (world, period = periodAround(world.today(), 'month'), more) =>
+  readReports(world.app, { period, yearStart: NEW_YEAR, breakdown: 'method', ...more }, 10_000);
+
+/** What a document says, without its markup. */
+export const wordsOf = (html) => html.replace(/<style>.*<\/style>|<[^>]+>/gs, ' ').replace(/\s+/g, ' ');

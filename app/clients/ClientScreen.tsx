@@ -17,7 +17,7 @@ import { type ClientView, readClient } from '@/lib/services/reads/clients';
 export function ClientScreen({ route, navigation }: ScreenProps<'Client'>) {
   const { id } = route.params;
   const { t } = useLocale();
-  const [view, setView] = useState<ClientView>('charges');
+  const [view, setView] = useState<ClientView>(route.params.view ?? 'charges');
   const { data, loadMore } = usePagedRead(
     useCallback((app, limit) => readClient(app, id, limit, view), [id, view]),
   );

@@ -1,80 +1,102 @@
-import { Line } from '@/components/ui/PriceLines';
+import { useCallback, useState } from 'react';
 import { LateClientCard } from '@/components/clients/LateClientCard';
-import { FigureCard, LockedCard, MonthProgress } from '@/components/dashboard/FigureCard';
+import { FigureCard, LockedCard } from '@/components/dashboard/FigureCard';
 import { IncomeChart } from '@/components/reports/IncomeChart';
+import { PeriodChips, PeriodStepper } from '@/components/reports/PeriodPicker';
+import { Expected, Headline, IncomeLines, OtherFigures, TaxTable } from '@/components/reports/ReportFigures';
+import { YearStartRow } from '@/components/reports/YearStartRow';
 import { Amount } from '@/components/ui/Amount';
+import { Button, IconButton } from '@/components/ui/Button';
 import { Block, Card } from '@/components/ui/Card';
+import { Chips } from '@/components/ui/Chips';
 import { List } from '@/components/ui/List';
 import { Caption } from '@/components/ui/Rows';
 import { Frame, PageTitle } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useNavigator } from '@/hooks/navigation';
 import { useLocale } from '@/hooks/useLocale';
+import { usePeriod } from '@/hooks/usePeriod';
 import { usePagedRead } from '@/hooks/useRead';
-import { readReports, type Reports } from '@/lib/services/reads/reports';
+import { BREAKDOWNS, type Breakdown } from '@/lib/rules/reports';
+import { readReports } from '@/lib/services/reads/reports';
 
-const LOCKED = ['expected', 'taxes', 'income', 'late'] as const;
-
-function PremiumReports({
-  month,
-  projection,
-  taxes,
-  income,
-  lateClients,
-  refunded,
-  writtenOff,
-}: NonNullable<Reports['premium']>) {
-  const { t, money } = useLocale();
-  return (
-    <>
-      <Block testID="report-month">
-        <Text variant="caption">{t('reports.expected')}</Text>
-        <MonthProgress month={month} projection={projection} />
-      </Block>
-      {refunded + writtenOff > 0 && (
-        <Card testID="report-losses">
-          {refunded > 0 && <Line label={t('reports.refunded')} value={money(refunded)} />}
-          {refunded > 0 && (
-            <Line label={t('reports.afterRefunds')} value={money(month.collected - refunded)} />
-          )}
-          {writtenOff > 0 && <Line label={t('reports.writtenOff')} value={money(writtenOff)} />}
-        </Card>
-      )}
-      <Caption text={t('reports.taxes')} />
-      <Card testID="report-taxes">
-        {taxes.map(({ name, total }) => (
-          <Line key={name} label={name} value={money(total)} />
-        ))}
-        {taxes.length === 0 && <Text variant="small">{t('reports.noTax')}</Text>}
-      </Card>
-      <Caption text={t('reports.income')} />
-      <IncomeChart months={income} />
-      <Caption text={t('reports.late')} />
-      {lateClients.length === 0 && (
-        <Card>
-          <Text variant="small">{t('dashboard.nobodyLate')}</Text>
-        </Card>
-      )}
-    </>
-  );
-}
+const LOCKED = ['againstExpected', 'taxes', 'chart', 'late'] as const;
 
 export function ReportsScreen() {
-  const { t, date } = useLocale();
-  const { data, loadMore } = usePagedRead(readReports);
+  const { t } = useLocale();
+  const navigator = useNavigator();
+  const choice = usePeriod('month');
+  const { period, yearStart } = choice;
+  const [breakdown, setBreakdown] = useState<Breakdown>('method');
+  const { data, loadMore } = usePagedRead(
+    useCallback(
+      (app, limit) => readReports(app, { period, yearStart, breakdown }, limit),
+      [period, yearStart, breakdown],
+    ),
+  );
   if (!data) return <Frame aboveTabs />;
 
-  const late = data.premium?.lateClients ?? [];
+  const { week, premium: report } = data;
+  const late = report?.lateClients ?? [];
+  const toAccountant = {
+    label: t('accountant.send'),
+    onPress: () => navigator.navigate('Accountant', { period }),
+  };
+  const weekCard = (
+    <FigureCard kind="week">
+      <Amount value={week.total} size={30} />
+      <Text variant="small">{t('dashboard.collected', { count: week.count })}</Text>
+    </FigureCard>
+  );
   const header = (
     <>
-      <PageTitle caption={date(data.today, 'month')} title={t('tabs.reports')} />
-      <FigureCard kind="week">
-        <Amount value={data.week.total} size={30} />
-        <Text variant="small">{t('dashboard.collected', { count: data.week.count })}</Text>
-      </FigureCard>
-      {data.premium ? (
-        <PremiumReports {...data.premium} />
+      <PageTitle
+        caption={t('reports.caption')}
+        title={t('tabs.reports')}
+        action={report && <IconButton testID="report-accountant" icon="share" {...toAccountant} />}
+      />
+      {report ? (
+        <>
+          <PeriodChips {...choice} />
+          <Block>
+            <PeriodStepper {...choice} period={report.period} />
+            <Headline {...report} />
+          </Block>
+          {(period.unit === 'quarter' || period.unit === 'year') && <YearStartRow {...choice} />}
+          <IncomeChart {...report} />
+          <Caption text={t('reports.taxes')} />
+          <TaxTable {...report} />
+          {report.lines.length > 0 && (
+            <>
+              <Chips
+                label={t('reports.incomeBy')}
+                testIDPrefix="by"
+                options={BREAKDOWNS.map((value) => ({ value, label: t(`columns.${value}`) }))}
+                value={breakdown}
+                onChange={setBreakdown}
+              />
+              <IncomeLines {...report} />
+            </>
+          )}
+          <Caption text={t('reports.againstExpected')} />
+          <Expected {...report} />
+          <OtherFigures {...report} />
+          <Button kind="second" icon="share" {...toAccountant} />
+          {weekCard}
+          <Caption text={t('reports.late')} aside={t('groups.today')} />
+          {late.length === 0 && (
+            <Card>
+              <Text variant="small">{t('dashboard.nobodyLate')}</Text>
+            </Card>
+          )}
+        </>
       ) : (
-        LOCKED.map((report) => <LockedCard key={report} title={t(`reports.${report}`)} />)
+        <>
+          {weekCard}
+          {LOCKED.map((name) => (
+            <LockedCard key={name} title={t(`reports.${name}`)} />
+          ))}
+        </>
       )}
     </>
   );

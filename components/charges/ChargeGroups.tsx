@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 import { LateClientCard } from '@/components/clients/LateClientCard';
 import { runCollect } from '@/components/payments/announcing';
-import { PaymentCard } from '@/components/payments/PaymentCard';
+import { PaymentCard, type RowContext } from '@/components/payments/PaymentCard';
 import { Button } from '@/components/ui/Button';
 import { layout, Spread } from '@/components/ui/Layout';
 import { List } from '@/components/ui/List';
@@ -15,15 +15,14 @@ import type { ListRow } from '@/lib/db/queries/slices';
 import { isOpen, isSpare } from '@/lib/rules/charges';
 import { collectFromClient, type PaidAs } from '@/lib/services/collecting';
 import { ChargeRowCard } from './ChargeRowCard';
-import type { ChargeContext } from './rowText';
 import { useCollectRow } from './useCollectRow';
 import type { Selection } from './useSelection';
 
 export interface ShownGroup {
   title: string;
-  total: number;
+  total?: number;
   rows: ListRow[];
-  context: ChargeContext;
+  context: RowContext;
   onSelectAll?: () => unknown;
 }
 
@@ -89,8 +88,7 @@ export function ChargeGroups({
     ({ item }: { item: Item }) => {
       if (!('group' in item)) return <LateClientCard onCollect={collectLate} {...item} />;
       const { group, row } = item;
-      if (row && 'paidAt' in row)
-        return <PaymentCard {...row} context={group.context === 'dueLater' ? 'dated' : group.context} />;
+      if (row && 'paidAt' in row) return <PaymentCard {...row} context={group.context} />;
       if (row) {
         const selected = chosen && isOpen(row) ? membersOf(row).every(({ id }) => chosen.has(id)) : undefined;
         const onPress = selected !== undefined ? toggle : open;
@@ -105,7 +103,9 @@ export function ChargeGroups({
           />
         );
       }
-      const caption = <Caption text={group.title} aside={money(group.total)} />;
+      const caption = (
+        <Caption text={group.title} aside={group.total === undefined ? '' : money(group.total)} />
+      );
       if (!chosen || !group.onSelectAll) return <View style={layout.spaced}>{caption}</View>;
       return (
         <Spread style={layout.spaced}>

@@ -13,12 +13,13 @@ import { useLocale, useToday } from '@/hooks/useLocale';
 import { useRoom } from '@/hooks/useRoom';
 import type { ChargeRow } from '@/lib/db/queries/chargeRows';
 import { isOpen } from '@/lib/rules/charges';
-import { type ChargeContext, rowText } from './rowText';
+import type { RowContext } from '../payments/PaymentCard';
+import { rowText } from './rowText';
 import { SwipeToCollect } from './SwipeToCollect';
 
 interface ChargeRowCardProps {
   row: ChargeRow;
-  context: ChargeContext;
+  context: RowContext;
   /** Undefined unless the list is selecting. */
   selected: boolean | undefined;
   leaving: boolean;

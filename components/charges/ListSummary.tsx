@@ -1,45 +1,35 @@
 import { Amount } from '@/components/ui/Amount';
-import { IconButton } from '@/components/ui/Button';
 import { Block } from '@/components/ui/Card';
-import { layout, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useLocale, useToday } from '@/hooks/useLocale';
 import { capitalised, joined } from '@/lib/i18n/phrases';
 import { addDays, addMonths, calendar, type Day } from '@/lib/rules/days';
 import { sumTallies } from '@/lib/rules/money';
 import type { ChargeListData } from '@/lib/services/reads/chargeList';
+import { Stepper } from '../ui/Stepper';
 
 interface ListSummaryProps {
   data: ChargeListData;
   onStep: (day: Day) => void;
 }
 
-function Stepper({ data: { query }, onStep }: ListSummaryProps) {
+function ListStepper({ data: { query }, onStep }: ListSummaryProps) {
   const { t, date, nearDate } = useLocale();
   const today = useToday();
   const { week } = calendar(query.day);
   const weekly = query.kind === 'week';
-  const step = (count: number) =>
-    onStep(weekly ? addDays(query.day, 7 * count) : addMonths(query.day, count));
   return (
-    <Row>
-      <IconButton
-        icon="chevron-left"
-        label={t(weekly ? 'lists.earlierWeek' : 'lists.earlierMonth')}
-        onPress={() => step(-1)}
-      />
-      <Text style={[layout.fill, layout.centerText]}>
-        {weekly
+    <Stepper
+      text={
+        weekly
           ? `${nearDate(week.from, today)} – ${nearDate(week.to, today)}`
-          : capitalised(date(query.day, 'month'))}
-      </Text>
-      <IconButton
-        icon="chevron-right"
-        label={t(weekly ? 'lists.laterWeek' : 'lists.laterMonth')}
-        disabled={weekly && week.to >= today}
-        onPress={() => step(1)}
-      />
-    </Row>
+          : capitalised(date(query.day, 'month'))
+      }
+      earlier={t(weekly ? 'lists.earlierWeek' : 'lists.earlierMonth')}
+      later={t(weekly ? 'lists.laterWeek' : 'lists.laterMonth')}
+      isLast={weekly && week.to >= today}
+      onStep={(count) => onStep(weekly ? addDays(query.day, 7 * count) : addMonths(query.day, count))}
+    />
   );
 }
 
@@ -73,7 +63,7 @@ export function ListSummary({ data, onStep }: ListSummaryProps) {
           })}
         </Text>
       )}
-      {(kind === 'week' || kind === 'month') && <Stepper data={data} onStep={onStep} />}
+      {(kind === 'week' || kind === 'month') && <ListStepper data={data} onStep={onStep} />}
     </Block>
   );
 }

@@ -9,9 +9,6 @@ import type { Group } from '@/lib/rules/chargeLists';
 import { isSpare } from '@/lib/rules/charges';
 import { calendar, type Day, dayOf, daysBetween } from '@/lib/rules/days';
 
-/** `dueLater`: the group's caption gives the day of the visit. */
-export type ChargeContext = RowContext | 'dueLater';
-
 export const lateText = ({ t }: Locale, dueDate: Day, today: Day) =>
   t('charges.daysLate', { count: daysBetween(dueDate, today) });
 
@@ -19,17 +16,20 @@ function standing(
   row: ChargeRow,
   locale: Locale,
   today: Day,
-  context: ChargeContext,
+  context: RowContext,
 ): { text: string; tone: Tone } {
   const { t, nearDate } = locale;
   const isApart = row.visitDate !== row.dueDate;
   const due = nearDate(row.dueDate, today);
-  if (row.collectedAt)
-    return {
-      text: t('charges.paidOn', { date: nearDate(dayOf(new Date(row.collectedAt)), today) }),
-      tone: 'collected',
-    };
-  if (row.status === 'cancelled') return { text: statusText(locale, row), tone: 'muted' };
+  if (row.collectedAt) {
+    const paidOn = dayOf(new Date(row.collectedAt));
+    const text = t('charges.paidOn', { date: nearDate(paidOn, today) });
+    return context === 'paidLate'
+      ? { text: joined(text, lateText(locale, row.dueDate, paidOn)), tone: 'pending' }
+      : { text, tone: 'collected' };
+  }
+  if (row.status === 'cancelled')
+    return { text: joined(context === 'dated' && due, statusText(locale, row)), tone: 'muted' };
   if (row.status === 'overdue')
     return {
       text: joined(
@@ -50,7 +50,7 @@ function standing(
   };
 }
 
-export function rowText(row: ChargeRow, locale: Locale, today: Day, context: ChargeContext) {
+export function rowText(row: ChargeRow, locale: Locale, today: Day, context: RowContext) {
   const { t } = locale;
   const { total, whole, count, cadence, serviceName } = row;
   const partPaid = total < whole && partPaidText(locale, row.collectedAt ? total : whole - total, whole);

@@ -1,15 +1,12 @@
 import type { ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
-import { Amount } from '@/components/ui/Amount';
 import { Block, Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { layout, Row } from '@/components/ui/Layout';
-import { Meter } from '@/components/ui/Meter';
 import { Text } from '@/components/ui/Text';
 import { useNavigator } from '@/hooks/navigation';
 import { useLocale } from '@/hooks/useLocale';
 import type { ListKind } from '@/lib/rules/chargeLists';
-import type { MonthFigures } from '@/lib/services/reads/figures';
 
 function CardTitle({ text, icon = 'chevron-right' }: { text: string; icon?: IconName }) {
   return (
@@ -50,20 +47,5 @@ export function LockedCard({ title }: { title: string }) {
       <CardTitle text={title} icon="lock" />
       <Text>{t('paywall.unlock')}</Text>
     </Card>
-  );
-}
-
-export function MonthProgress({ month, projection }: { month: MonthFigures; projection: number }) {
-  const { t, money } = useLocale();
-  const collected = t('dashboard.collectedSoFar', { amount: money(month.collected) });
-  return (
-    <>
-      <Amount value={month.total} size={30} />
-      <Text variant="small">{collected}</Text>
-      {projection > 0 && (
-        <Text variant="small">{t('dashboard.projection', { amount: money(projection) })}</Text>
-      )}
-      <Meter label={collected} fraction={month.collected / month.total} />
-    </>
   );
 }

@@ -12,6 +12,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useRoom } from '@/hooks/useRoom';
 import { joined } from '@/lib/i18n/phrases';
 import type { ListKind } from '@/lib/rules/chargeLists';
+import { percentIn } from '@/lib/rules/reports';
 import type { Dashboard } from '@/lib/services/reads/dashboard';
 import { FigureCard } from './FigureCard';
 
@@ -43,7 +44,7 @@ export function FigureCards({
 }: Dashboard) {
   const { t, money } = useLocale();
   const unnamed = lateCount - lateNames.length;
-  const percent = month?.total ? Math.floor((100 * month.collected) / month.total) : 0;
+  const percent = month ? percentIn(month.collected, month.total) : 0;
   const progress =
     projection > 0
       ? t('dashboard.toCome', { amount: money(projection) })

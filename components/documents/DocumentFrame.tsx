@@ -17,6 +17,7 @@ interface DocumentFrameProps<Document> {
   /** It must be stable: a new one makes the document again. Null waits. */
   make: ((app: App) => Promise<Document>) | null;
   share: (app: App, document: Document) => Promise<void>;
+  shareLabel?: string;
   /** Stands beside Share. */
   other?: (document: Document) => ReactNode;
 }
@@ -26,6 +27,7 @@ export function DocumentFrame<Document extends PrintedDocument>({
   title,
   make,
   share,
+  shareLabel,
   other,
 }: DocumentFrameProps<Document>) {
   const { t } = useLocale();
@@ -62,7 +64,7 @@ export function DocumentFrame<Document extends PrintedDocument>({
       <Button
         testID="document-share"
         icon="share"
-        label={t('common.share')}
+        label={shareLabel ?? t('common.share')}
         onPress={() => attempt((app) => share(app, document), 'file')}
       />
     </Columns>

@@ -12,26 +12,35 @@ import type { PaymentRow } from '@/lib/db/queries/paymentRows';
 import { capitalised, joined } from '@/lib/i18n/phrases';
 import { dayOf } from '@/lib/rules/days';
 
-/** `byDay`: the group's caption gives the date. `ofClient`: the screen gives the client. */
-export type RowContext = 'byDay' | 'dated' | 'ofClient';
+/**
+ * What a row's surroundings say already. `byDay`: its caption gives the date. `dueLater`: it gives the day of the
+ * visit. `ofClient`: the screen gives the client.
+ */
+export type RowContext = 'byDay' | 'dated' | 'dueLater' | 'ofClient' | 'paidLate';
 
 export const PaymentCard = memo(function PaymentCard({
   context,
   ...row
-}: PaymentRow & { context: RowContext }) {
-  const { t, date, nearDate } = useLocale();
+}: PaymentRow & { context: RowContext; taxAmount?: number }) {
+  const { t, date, nearDate, money } = useLocale();
   const today = useToday();
   const navigator = useNavigator();
   const { cramped } = useRoom();
   const paidOn = dayOf(new Date(row.paidAt));
+  const isRefund = row.total < 0;
   const paidFor =
     row.count > 1
       ? t('counts.charges', { count: row.count })
       : row.firstDay && t('payments.forDay', { date: nearDate(row.firstDay, today) });
-  const detail = joined(row.serviceName, paidFor, context === 'ofClient' && row.note.split('\n')[0]);
+  const detail = joined(
+    row.serviceName,
+    paidFor,
+    !!row.taxAmount && `${t('columns.tax')} ${money(row.taxAmount)}`,
+    context === 'ofClient' && row.note.split('\n')[0],
+  );
   const standing = joined(
     context === 'dated'
-      ? t('charges.paidOn', { date: nearDate(paidOn, today) })
+      ? t(isRefund ? 'refunds.on' : 'charges.paidOn', { date: nearDate(paidOn, today) })
       : context === 'byDay' && row.method === '' && t('status.collected'),
     row.method,
     row.receiptNumber !== null && t('documents.receiptTitle', { number: row.receiptNumber }),
@@ -40,7 +49,11 @@ export const PaymentCard = memo(function PaymentCard({
   return (
     <Touchable
       testID="payment-row"
-      onPress={() => navigator.navigate('Payment', { id: row.id })}
+      onPress={() =>
+        isRefund
+          ? navigator.navigate('Client', { id: row.clientId, view: 'payments' })
+          : navigator.navigate('Payment', { id: row.id })
+      }
       style={[useCardStyle(), layout.row, layout.spaced, styles.card]}
     >
       <View style={layout.fill}>
@@ -51,7 +64,7 @@ export const PaymentCard = memo(function PaymentCard({
           </Text>
         )}
         {standing !== '' && (
-          <Text variant="tag" tone="collected">
+          <Text variant="tag" tone={isRefund ? 'pending' : 'collected'}>
             {standing}
           </Text>
         )}

@@ -1,36 +1,77 @@
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { Line } from '@/components/ui/PriceLines';
-import { Card } from '@/components/ui/Card';
+import { SPACE } from '@/constants/theme';
+import { useNavigator } from '@/hooks/navigation';
 import { useColors } from '@/hooks/useColors';
 import { useLocale } from '@/hooks/useLocale';
-import { capitalised } from '@/lib/i18n/phrases';
-import type { Day } from '@/lib/rules/days';
+import { useRoom } from '@/hooks/useRoom';
+import { rangeText } from '@/lib/i18n/reportText';
+import { daysBetween, type DayRange } from '@/lib/rules/days';
+import { isWholeMonths } from '@/lib/rules/periods';
+import type { PeriodFigures } from '@/lib/rules/reports';
+import { Amount } from '../ui/Amount';
+import { Card } from '../ui/Card';
+import { layout } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
-const BAR_HEIGHT = 12;
+const BAR = { width: 28, tallest: 72, least: 3 };
 
-/** The bars lie on their side, so each has room for its full amount at any text size. */
-export function IncomeChart({ months }: { months: readonly { from: Day; total: number }[] }) {
-  const { date, money } = useLocale();
+/** The bars of the period itself are green. Each opens its payments. */
+export function IncomeChart({ bars, period }: Pick<PeriodFigures, 'bars' | 'period'>) {
+  const locale = useLocale();
+  const { t, date, money } = locale;
   const colors = useColors();
-  const best = Math.max(1, ...months.map((month) => month.total));
+  const navigator = useNavigator();
+  // More in a row would be too narrow for a thumb.
+  const perRow = useRoom().cramped ? 3 : 6;
+  const best = Math.max(1, ...bars.map(({ total }) => total));
+
+  function nameOf({ from, to }: DayRange): string {
+    if (daysBetween(period.from, period.to) > 366) return `${date(from, 'monthShort')} ${from.slice(0, 4)}`;
+    return date(from, isWholeMonths({ from, to }) ? 'monthShort' : 'short');
+  }
+
   return (
-    <Card testID="income-chart">
-      {months.map(({ from, total }, index) => (
-        <View key={from} accessible>
-          <Line label={capitalised(date(from, 'month'))} value={money(total)} />
-          <Svg width="100%" height={BAR_HEIGHT + 6} aria-hidden>
-            <Rect y={2} width="100%" height={BAR_HEIGHT} rx={4} fill={colors.well} />
-            <Rect
-              y={2}
-              width={`${(100 * Math.max(0, total)) / best}%`}
-              height={BAR_HEIGHT}
-              rx={4}
-              fill={index === months.length - 1 ? colors.go : colors.ink}
-            />
-          </Svg>
-        </View>
-      ))}
+    <Card testID="income-chart" style={styles.chart}>
+      {bars.map(({ total, ...range }) => {
+        const height = Math.max(BAR.least, (BAR.tallest * total) / best);
+        const standsOut = range.from >= period.from && total > 0;
+        return (
+          <Touchable
+            key={range.from}
+            aria-label={`${rangeText(locale, range)}: ${money(total)}`}
+            style={[styles.bar, { width: `${99.9 / perRow}%` }]}
+            onPress={() =>
+              navigator.navigate('ReportRows', {
+                title: t('reports.income'),
+                range,
+                subject: { of: 'income', filter: {} },
+              })
+            }
+          >
+            <Svg width={BAR.width} height={BAR.tallest} aria-hidden>
+              <Rect
+                y={BAR.tallest - height}
+                width={BAR.width}
+                height={height}
+                rx={Math.min(6, height / 2)}
+                fill={standsOut ? colors.go : colors.muted}
+                opacity={standsOut ? 1 : 0.35}
+              />
+            </Svg>
+            <Text variant="tag" style={layout.centerText}>
+              {nameOf(range)}
+            </Text>
+            <Amount value={total} size={15} share={0.95 / perRow} />
+          </Touchable>
+        );
+      })}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  chart: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: 8, gap: 0, rowGap: SPACE.gap },
+  bar: { alignItems: 'center', gap: 2 },
+});

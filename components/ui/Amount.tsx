@@ -7,7 +7,7 @@ import { useRoom } from '@/hooks/useRoom';
 interface AmountProps {
   /** Minor units. */
   value: number;
-  size: 48 | 40 | 30 | 22;
+  size: 48 | 40 | 30 | 22 | 15;
   /** The share of the page's width that it may take. */
   share?: number;
   tone?: Tone;

@@ -26,7 +26,7 @@ export const profiles = repository<Profile>({
   name: 'business_profile',
   columns: {
     ...plain('id', 'name', 'currency', 'defaultTaxId', 'language', 'reminderHour', 'reminderDaysBefore'),
-    ...plain('taxNumber', 'address', 'phone', 'footer'),
+    ...plain('taxNumber', 'address', 'phone', 'footer', 'yearStart'),
   },
 });
 

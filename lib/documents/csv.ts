@@ -5,10 +5,11 @@ import { batchesOf, type OnProgress, pacer } from '@/lib/pace';
 import { plainAmount } from '@/lib/rules/money';
 import { regionalDecimalMark } from '@/lib/rules/regions';
 
-/** A column holds what the user typed, an amount in minor units, or the app's own words, dates and numbers. */
+/** A column holds what the user typed, an amount in minor units, another number, or the app's own words and dates. */
 export type Column<Row> = { header: TextKey } & (
   | { typed: (row: Row) => string | undefined }
-  | { amount: (row: Row) => number }
+  | { amount: (row: Row) => number | undefined }
+  | { number: (row: Row) => number | undefined }
   | { plain: (row: Row) => string | number | null | undefined }
 );
 
@@ -25,15 +26,13 @@ export async function* csvOf<Row>(
   onProgress?: OnProgress,
 ): AsyncGenerator<string> {
   const decimalMark = region ? regionalDecimalMark(region) : locale.decimalMark;
-  const signed = (minor: number) =>
-    (minor < 0 ? '-' : '') + plainAmount(Math.abs(minor), decimals, decimalMark);
-  const cells = columns.map((column) =>
-    'amount' in column
-      ? (row: Row) => signed(column.amount(row))
-      : 'typed' in column
-        ? column.typed
-        : column.plain,
-  );
+  const signed = (minor?: number) =>
+    minor === undefined ? '' : (minor < 0 ? '-' : '') + plainAmount(Math.abs(minor), decimals, decimalMark);
+  const cells = columns.map((column) => {
+    if ('amount' in column) return (row: Row) => signed(column.amount(row));
+    if ('number' in column) return (row: Row) => column.number(row)?.toString().replace('.', decimalMark);
+    return 'typed' in column ? column.typed : column.plain;
+  });
   const isTyped = columns.map((column) => 'typed' in column);
   const linesOf = (lines: unknown[][]) =>
     unparse(lines, {

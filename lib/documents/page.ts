@@ -25,7 +25,7 @@ const STYLES = new Html(`
   tbody, tr { break-inside: avoid; }
   th, td { padding: 8px 12px 8px 0; text-align: left; vertical-align: top; }
   .amount { padding-right: 0; padding-left: 12px; text-align: right; white-space: nowrap; font-variant-numeric: tabular-nums; }
-  .lines tbody, .ledger tbody, .totals .strong { border-top: 1px solid #d8d8d4; }
+  .lines tbody, .ledger tbody, .figures tbody, .totals .strong { border-top: 1px solid #d8d8d4; }
   .lines { border-bottom: 1px solid #1a1a18; }
   .lines .day { width: 1%; white-space: nowrap; }
   .totals { width: 55%; margin: 8px 0 24px auto; break-inside: avoid; }
@@ -33,6 +33,7 @@ const STYLES = new Html(`
   .totals .strong td { padding-top: 8px; font-weight: bold; font-size: 19px; }
   .message, footer { margin-top: 20px; white-space: pre-wrap; break-inside: avoid; }
   footer { padding-top: 12px; border-top: 1px solid #d8d8d4; font-size: 11px; color: #66645d; }
+  .figures { margin-bottom: 24px; }
   .ledger { font-size: 11px; }
   .ledger td { overflow-wrap: normal; }
   .ledger .note { padding-top: 0; color: #66645d; white-space: pre-wrap; overflow-wrap: anywhere; }
@@ -42,6 +43,10 @@ const STYLES = new Html(`
     dl { gap: 12px 24px; }
     dl > div:first-child { flex-basis: 100%; }
     .totals { width: 100%; }
+    .figures { font-size: 12px; }
+    .figures th { letter-spacing: 0; text-transform: none; }
+    .figures tr > * { padding-right: 6px; }
+    .figures .amount { padding: 8px 0 8px 6px; }
     .ledger, .ledger thead, .ledger tbody { display: block; font-size: 12px; }
     .ledger th { letter-spacing: 0; text-transform: none; }
     .ledger tr { display: grid; grid-template-columns: repeat(12, 1fr); padding: 4px 0; }
@@ -56,7 +61,8 @@ interface Page {
   /** Under the title. */
   subtitles: string[];
   business: ReceiptFacts['business'];
-  client: ReceiptFacts['client'];
+  /** Whom it is for. The business's footer is for clients too. */
+  client?: ReceiptFacts['client'];
   logo: string | null;
   /** Those with an empty value are left out. */
   facts: PriceLine[];
@@ -71,6 +77,22 @@ export const totalsTable = (totals: readonly PriceLine[]) =>
       markup`<tr class="${index === totals.length - 1 && 'strong'}"><td>${label}</td><td class="amount">${value}</td></tr>`,
   )}</table>`;
 
+/** Its last columns are amounts. With no rows there is no table. */
+export function figuresTable(
+  headings: readonly string[],
+  rows: readonly (readonly string[])[],
+  amountColumns = 1,
+) {
+  const kindOf = (column: number) => column >= headings.length - amountColumns && 'amount';
+  return (
+    rows.length > 0 &&
+    markup`<table class="figures">
+      <thead><tr>${headings.map((text, column) => markup`<th class="${kindOf(column)}">${text}</th>`)}</tr></thead>
+      ${rows.map((row) => markup`<tbody><tr>${row.map((text, column) => markup`<td class="${kindOf(column)}">${text}</td>`)}</tr></tbody>`)}
+    </table>`
+  );
+}
+
 const lines = (texts: readonly string[]) =>
   texts.map((text) => text !== '' && markup`<p class="quiet">${text}</p>`);
 
@@ -81,7 +103,9 @@ export function page(
 ): string {
   const taxNumber = (number: string) => number && t('documents.taxNumber', { number });
   const details = [business.address, business.phone, taxNumber(business.taxNumber)];
-  const payer = [client.name, client.address, taxNumber(client.taxNumber)].filter(Boolean).join('\n');
+  const payer = client
+    ? [client.name, client.address, taxNumber(client.taxNumber)].filter(Boolean).join('\n')
+    : '';
   const shown = [{ label: t('columns.client'), value: payer }, ...facts].filter(({ value }) => value !== '');
   return markup`<!doctype html>
 <html lang="${language}">
@@ -98,7 +122,7 @@ export function page(
 ${banner ? markup`<p class="void">${banner}</p>` : null}
 <dl>${shown.map(({ label, value }) => markup`<div><dt>${label}</dt><dd>${value}</dd></div>`)}</dl>
 ${body}
-${business.footer !== '' && markup`<footer>${business.footer}</footer>`}
+${!!client && business.footer !== '' && markup`<footer>${business.footer}</footer>`}
 </body>
 </html>`.text;
 }

@@ -37,12 +37,21 @@ const DAYS_ON_DASHBOARD = 7;
 /** Beyond this, Pending is one group: a file can hold a charge that is centuries away. */
 const DAYS_IN_WEEKS = 366;
 
+export type ExpectedGroup = Group & { title: 'overdue' | 'toCome' | 'collected' };
+
+/** What is open and due in some days, and what was collected in them. */
+export const expectedGroups = ({ from, to }: DayRange): ExpectedGroup[] => [
+  { title: 'overdue', status: 'overdue', from, to },
+  { title: 'toCome', status: 'pending', from, to },
+  { title: 'collected', status: 'collected', from, to },
+];
+
 /** The one definition behind a card, its list and the reports. `day` picks the week or month. */
 export function slicesOf(kind: ListKind, day: Day): Slice[] {
   const { week, month } = calendar(day);
   if (kind === 'week') return [{ status: 'collected', ...week }];
   if (kind !== 'month') return [{ status: kind, ...ALWAYS }];
-  return (['overdue', 'pending', 'collected'] as const).map((status) => ({ status, ...month }));
+  return expectedGroups(month);
 }
 
 function eachDay({ status, from, to }: Slice): Group[] {
@@ -78,8 +87,6 @@ function pendingGroups(today: Day, lastDue: Day): Group[] {
   return groups;
 }
 
-const MONTH_TITLES = { overdue: 'overdue', pending: 'toCome', collected: 'collected' } as const;
-
 /** Cuts a list's slices into groups, in the order of its rows: due dates rising, dates paid falling. */
 export function groupsOf(kind: ListKind, day: Day, today: Day, lastDue: Day): Group[] {
   switch (kind) {
@@ -94,6 +101,6 @@ export function groupsOf(kind: ListKind, day: Day, today: Day, lastDue: Day): Gr
     case 'week':
       return slicesOf(kind, day).flatMap(eachDay).reverse();
     case 'month':
-      return slicesOf(kind, day).map((slice) => ({ ...slice, title: MONTH_TITLES[slice.status] }));
+      return expectedGroups(calendar(day).month);
   }
 }

@@ -3,7 +3,7 @@ import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { getISODay } from 'date-fns/getISODay';
-import { instantOf, wallClockAt } from './localTime';
+import { clockChanges, instantOf, wallClockAt } from './localTime';
 
 /** A calendar day as `YYYY-MM-DD`. Days compare as text, and no time zone moves one. */
 export type Day = string;
@@ -114,3 +114,14 @@ export function daysInReach(today: Day): DayRange {
 export const isWithin = (day: Day, range: DayRange) => day >= range.from && day <= range.to;
 
 export const byDay = (a: Day, b: Day) => (a < b ? -1 : Number(a > b));
+
+/** Cuts a range at its clock changes. Within each piece, local days begin `offset` seconds before those of UTC. */
+export function byClockOffset(range: DayRange): { from: string; before: string; offset: number }[] {
+  const { from, before } = instantsOf(range);
+  const starts = [from, ...clockChanges(Date.parse(from), Date.parse(before)).map((at) => at.toISOString())];
+  return starts.map((start, index) => ({
+    from: start,
+    before: starts[index + 1] ?? before,
+    offset: (wallClockAt(new Date(start)).getTime() - Date.parse(start)) / 1000,
+  }));
+}

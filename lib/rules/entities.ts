@@ -1,5 +1,6 @@
 import type { Day } from './days';
 import type { Price, Tax } from './money';
+import { NEW_YEAR, type YearStart } from './periods';
 import type { Rhythm } from './scheduling/rhythm';
 import type { DatedTerms } from './scheduling/terms';
 
@@ -24,7 +25,11 @@ export interface Profile extends BusinessDetails {
   language: Language;
   reminderHour: number;
   reminderDaysBefore: number;
+  yearStart: YearStart;
 }
+
+/** What a profile holds until the user says otherwise. */
+export const BLANK_DETAILS = { taxNumber: '', address: '', phone: '', footer: '', yearStart: NEW_YEAR };
 
 export interface ServiceType {
   id: string;

@@ -55,3 +55,11 @@ export function instantOf(wallClock: number): Date {
   const shows = (instant: number) => instant + offsetAt(instant) === wallClock;
   return new Date(before === after || shows(before) || !shows(after) ? before : after);
 }
+
+/** The instants in a stretch of time at which the clocks change. No zone changes them twice in a week. */
+export function clockChanges(from: number, to: number): Date[] {
+  if (to - from <= 7 * DAY_MS && offsetAt(from) === offsetAt(to)) return [];
+  if (to - from === 1) return [new Date(to)];
+  const middle = Math.floor((from + to) / 2);
+  return [...clockChanges(from, middle), ...clockChanges(middle, to)];
+}

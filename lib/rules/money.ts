@@ -63,7 +63,8 @@ export function sameTax(a: Tax | null, b: Tax | null): boolean {
 }
 
 /** Equal for two prices that are taxed alike, however the rate is quoted. */
-export const rateKeyOf = ({ taxName, taxPercent }: Price) => `${taxPercent} ${taxName}`;
+export const rateKeyOf = ({ taxName, taxPercent }: Pick<Price, 'taxName' | 'taxPercent'>) =>
+  `${taxPercent} ${taxName}`;
 
 export const samePrice = (a: Price, b: Price) =>
   a.total === b.total &&

@@ -1,3 +1,5 @@
+import { NEW_YEAR, type YearStart } from './periods';
+
 const REGIONS_BY_CURRENCY = {
   EUR: 'AD AT BE BG CY DE EE ES FI FR GR HR IE IT LT LU LV MT NL PT SI SK',
   ARS: 'AR',
@@ -80,3 +82,13 @@ const LOCAL_METHODS: Record<string, string[]> = {
 
 /** Ways to pay that are common in a region, beside cash, transfer and card. */
 export const regionalMethods = (region: string | null) => LOCAL_METHODS[region ?? ''] ?? [];
+
+const TAX_YEAR_STARTS: Record<string, YearStart> = {
+  AU: '07-01',
+  GB: '04-06',
+  IN: '04-01',
+  NZ: '04-01',
+  ZA: '03-01',
+};
+
+export const usualYearStart = (region: string | null) => TAX_YEAR_STARTS[region ?? ''] ?? NEW_YEAR;

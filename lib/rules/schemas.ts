@@ -26,6 +26,7 @@ export const profileSchema = z.object({
   address: text(TEXT_LIMITS.address),
   phone: text(TEXT_LIMITS.phone),
   footer: note,
+  yearStart: z.string().check(z.refine((value) => day.safeParse(`2000-${value}`).success)),
 });
 
 const rhythm = {

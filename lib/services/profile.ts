@@ -9,7 +9,7 @@ import {
 } from '@/lib/db/singletons';
 import { clients, profiles, taxRates } from '@/lib/db/tables';
 import { decimalsOf } from '@/lib/rules/currencies';
-import type { BusinessDetails, Profile } from '@/lib/rules/entities';
+import { BLANK_DETAILS, type BusinessDetails, type Profile } from '@/lib/rules/entities';
 import { readLine, readNote } from '@/lib/rules/inputs';
 import { MAX_AMOUNT, type Tax } from '@/lib/rules/money';
 import { found, Refusal } from '@/lib/rules/refusal';
@@ -55,10 +55,7 @@ export function completeOnboarding(app: App, { tax, ...choices }: Setup): Promis
         defaultTaxId: rates[0]?.id ?? null,
         reminderHour: 9,
         reminderDaysBefore: 1,
-        taxNumber: '',
-        address: '',
-        phone: '',
-        footer: '',
+        ...BLANK_DETAILS,
       }),
     ]);
     await updateAppState(sql, { firstUsedOn: today });

@@ -67,8 +67,6 @@ export interface OldBook extends Pick<Book, 'profile' | 'taxRates' | 'logo' | 'n
   charges: OldCharge[];
 }
 
-export const NO_BUSINESS_DETAILS = { taxNumber: '', address: '', phone: '', footer: '' };
-
 export type Occupying = OldCharge & { scheduledFor: Day; scheduledFrequency: Frequency };
 
 /** Open, collected, skipped and moved charges held their period. Those the app cancelled let it go. */

@@ -1,24 +1,18 @@
 import * as z from 'zod/mini';
 import { dayOf } from '@/lib/rules/days';
+import { BLANK_DETAILS } from '@/lib/rules/entities';
 import { type Checker, idsOrNone, isRepeat, type Loose, loosely, type Report } from '../checking';
 import type { Backup } from '../format';
 import { STAND_IN_CLIENT, STAND_IN_TERMS } from '../standIns';
 import { fromVersion1 } from './convert';
 import { withDefaults } from './defaults';
-import {
-  type FileCharge,
-  fileCharge,
-  type FileClient,
-  fileClient,
-  fileServiceType,
-  NO_BUSINESS_DETAILS,
-} from './format';
+import { type FileCharge, fileCharge, type FileClient, fileClient, fileServiceType } from './format';
 
 const HARMLESS_TO_MEND = ['serviceTypeId', ...Object.keys(STAND_IN_CLIENT)];
 
 export async function readVersion1(json: Loose, checker: Checker): Promise<Backup> {
   const { clientNames, listReader } = checker;
-  const businessProfile = { ...loosely(json.businessProfile), ...NO_BUSINESS_DETAILS };
+  const businessProfile = { ...loosely(json.businessProfile), ...BLANK_DETAILS };
   const { exportedAt, settings } = await checker.readSettings({ ...json, businessProfile });
   const serviceTypes = await listReader('serviceType', fileServiceType)(json.serviceTypes);
   const [serviceTypeIds, taxRateIds] = [idsOrNone(serviceTypes), idsOrNone(settings.taxRates)];

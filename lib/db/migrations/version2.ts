@@ -1,13 +1,8 @@
 import { fromVersion1 } from '@/lib/backup/version1/convert';
-import {
-  NO_BUSINESS_DETAILS,
-  type OldBook,
-  type OldCharge,
-  type OldClient,
-} from '@/lib/backup/version1/format';
+import type { OldBook, OldCharge, OldClient } from '@/lib/backup/version1/format';
 import { rhythmOf } from '@/lib/backup/version1/schedule';
 import { calendar, type Day } from '@/lib/rules/days';
-import type { Profile } from '@/lib/rules/entities';
+import { BLANK_DETAILS, type Profile } from '@/lib/rules/entities';
 import { EVERY_WEEKDAY } from '@/lib/rules/scheduling/rhythm';
 import { replaceBook } from '../book';
 import type { Sql } from '../database';
@@ -31,7 +26,7 @@ async function readOldBook(sql: Sql, nextReceiptNumber: number): Promise<OldBook
       `SELECT *, ${unlessBroken(json)} FROM ${table} ORDER BY rowid`,
     );
   return {
-    profile: { ...profile, ...NO_BUSINESS_DETAILS },
+    profile: { ...profile, ...BLANK_DETAILS },
     nextReceiptNumber,
     logo: await getLogo(sql),
     taxRates: await taxRates.list(sql),

@@ -8,10 +8,15 @@ CREATE TABLE ${name} (
   note TEXT NOT NULL CHECK (length(note) <= 500)
 ) STRICT;
 CREATE INDEX ${name}_by_date ON ${name} (paidAt, clientId, amount);
-CREATE INDEX ${name}_by_client ON ${name} (clientId, paidAt);`;
+CREATE INDEX ${name}_by_client ON ${name} (clientId, paidAt, amount);`;
+
+/** From the start of its due date in UTC until a charge was paid in full. A query must spell it as its index does. */
+export const SECONDS_LATE = `CASE WHEN kind = 'scheduled' OR kind = 'oneOff' THEN unixepoch(collectedAt) - unixepoch(dueDate) END`;
 
 export const BOOK_TABLES = `
 ${['taxNumber', 'address', 'phone', 'footer'].map((column) => `ALTER TABLE business_profile ADD COLUMN ${column} TEXT NOT NULL DEFAULT '';`).join('\n')}
+
+ALTER TABLE business_profile ADD COLUMN yearStart TEXT NOT NULL DEFAULT '01-01';
 
 CREATE TABLE past_logos (id TEXT PRIMARY KEY NOT NULL, dataUri TEXT NOT NULL) STRICT;
 
@@ -60,6 +65,7 @@ CREATE INDEX schedules_by_client ON schedules (clientId);
 CREATE INDEX schedules_by_service ON schedules (serviceTypeId, clientId);
 
 ${moneyTable('payments')}
+CREATE INDEX payments_by_method ON payments (method, paidAt, amount);
 ${moneyTable('refunds')}
 
 CREATE TABLE deleted_payments (
@@ -121,7 +127,11 @@ CREATE INDEX charges_by_client ON charges (clientId, dueDate);
 CREATE INDEX charges_by_payment ON charges (paymentId) WHERE paymentId IS NOT NULL;
 CREATE INDEX unpaid_by_due_date ON charges (status, dueDate, clientId, total, collectedAt) WHERE collectedAt IS NULL;
 CREATE INDEX overdue_by_client ON charges (clientId, dueDate, total, status) WHERE status = 'overdue';
+CREATE INDEX income_by_rate
+  ON charges (taxName, taxPercent, serviceTypeId, collectedAt, total, taxAmount, kind, ${SECONDS_LATE})
+  WHERE collectedAt IS NOT NULL;
 -- The rest hold few rows, or none.
+CREATE INDEX tips_by_date ON charges (collectedAt) WHERE kind = 'tip';
 CREATE INDEX parts_by_charge ON charges (splitFromId) WHERE splitFromId IS NOT NULL;
 CREATE INDEX credit_by_client ON charges (clientId) WHERE kind = 'credit';
 CREATE INDEX charges_by_refund ON charges (refundId) WHERE refundId IS NOT NULL;

@@ -43,6 +43,10 @@ const OF_ONE = `
   c.id, c.clientId, c.dueDate, c.status, c.collectedAt, c.kind, c.cadence, c.cancelReason, c.note, c.paymentId,
   c.splitFromId, k.name AS clientName, k.address AS clientAddress`;
 
+export const SINGLE_COLUMNS = `
+  ${OF_ONE}, c.visitDate, c.total, 1 AS count, ${WHOLE} AS whole, 0 AS alsoOwed,
+  json_array(json_array(c.id, c.total)) AS members, ${SERVICE_NAME} AS serviceName`;
+
 /** For a query that groups. Its other columns are those of the first visit. */
 export const GROUPED_COLUMNS = `
   ${OF_ONE}, min(c.visitDate) AS visitDate, sum(c.total) AS total, count(*) AS count, sum(${WHOLE}) AS whole,
@@ -101,8 +105,7 @@ export async function historyRows(sql: Sql, clientId: string, today: Day, limit:
        WHERE c.clientId = ?1 AND (part = 5) = ?4
        ORDER BY part, iif(part >= 4, '', iif(c.kind = 'credit', 'z', c.dueDate || c.visitDate)), c.dueDate DESC, c.visitDate DESC, c.rowid
        LIMIT ?3)
-     SELECT page.part, ${OF_ONE}, c.visitDate, c.total, 1 AS count, ${WHOLE} AS whole, 0 AS alsoOwed,
-       json_array(json_array(c.id, c.total)) AS members, ${SERVICE_NAME} AS serviceName
+     SELECT page.part, ${SINGLE_COLUMNS}
      FROM page CROSS JOIN charges c ON c.rowid = page.position ${WITH_CLIENT}`,
     [clientId, today, limit, Number(dropped)],
   );

@@ -17,12 +17,12 @@ export interface PaymentRow extends Omit<Payment, 'amount'> {
   receiptNumber: number | null;
 }
 
-const ROWS_OF_PAYMENT = 'charges c INDEXED BY charges_by_payment WHERE c.paymentId = p.id';
+export const ROWS_OF_PAYMENT = 'charges c INDEXED BY charges_by_payment WHERE c.paymentId = p.id';
 
 /** Describes the payments that `page` selects with a `total`, in its order. */
-export const describedPayments = (page: string) => `
+export const describedPayments = (page: string, moreColumns = '') => `
   WITH p AS MATERIALIZED (${page})
-  SELECT p.id, p.clientId, p.paidAt, p.method, p.note, p.total, k.name AS clientName,
+  SELECT ${moreColumns} p.id, p.clientId, p.paidAt, p.method, p.note, p.total, k.name AS clientName,
     (SELECT count(c.scheduleId) FROM ${ROWS_OF_PAYMENT}) AS count,
     (SELECT min(c.visitDate) FROM ${ROWS_OF_PAYMENT} AND c.scheduleId IS NOT NULL) AS firstDay,
     (SELECT group_concat(name, ', ' ORDER BY name) FROM (SELECT DISTINCT ${SERVICE_NAME} AS name FROM ${ROWS_OF_PAYMENT})) AS serviceName,

@@ -1,3 +1,4 @@
+import { reportOf } from '@/testing/service';
 import { makeWorld } from '@/testing/world';
 import { addOneOff, adjustCharge, moveCharges, saveNote } from '../adjusting';
 import { reopen, skip, writeOff } from '../callingOff';
@@ -7,7 +8,6 @@ import { makeHistoryCsv } from '../documents';
 import { recordPayment, setUsualMethod } from '../payments';
 import { readChargeList } from '../reads/chargeList';
 import { readDashboard } from '../reads/dashboard';
-import { readReports } from '../reads/reports';
 import { saveTaxRate } from '../taxRates';
 import { undo } from '../undo';
 
@@ -107,7 +107,7 @@ test('P8: a write-off keeps what was paid, is named apart from a skip, and can b
   await writeOff(app, [owed[0].id]);
   await skip(app, [owed[1].id]);
   expect(await figures()).toMatchObject({ overdue: { total: 4000 }, week: { total: 1500 } });
-  expect((await readReports(app, 0)).premium.writtenOff).toBe(2500);
+  expect((await reportOf(world)).premium.writtenOff).toBe(2500);
   const csv = world.textOf(await makeHistoryCsv(app, client.id));
   expect(csv).toMatch(/2026-12-16,Written off,,25.00[^]*2026-12-23,Skipped/);
   await world.openOn('2027-01-07');

@@ -1,4 +1,5 @@
 import { totalOf } from '@/lib/rules/money';
+import { reportOf } from '@/testing/service';
 import { makeWorld } from '@/testing/world';
 import { addOneOff, adjustCharge, moveCharges, saveNote } from '../adjusting';
 import { reopen, skip } from '../callingOff';
@@ -11,7 +12,6 @@ import { readChargeList } from '../reads/chargeList';
 import { readCharge, readPayment } from '../reads/charges';
 import { readClient } from '../reads/clients';
 import { readDashboard } from '../reads/dashboard';
-import { readReports } from '../reads/reports';
 import { saveEdit } from '../revising';
 import { listTaxRates, saveTaxRate } from '../taxRates';
 import { undo } from '../undo';
@@ -278,13 +278,13 @@ test('P9: a refund comes off reports on its own day, and leaves the cards and th
   await expect(refundCredit(app, client.id, input(24201))).rejects.toMatchObject({ code: 'moreThanCredit' });
   await refundCredit(app, client.id, input(12100));
 
-  const { premium } = await readReports(app, 0);
+  const { premium } = await reportOf(world);
   expect(premium).toMatchObject({
     refunded: 12100,
-    taxes: [{ name: 'VAT', total: -2100 }],
-    month: { total: 0 },
+    rates: [{ taxName: 'VAT', taxAmount: -2100 }],
+    expected: 0,
   });
-  expect(premium.income.slice(-2).map(({ total }) => total)).toEqual([36300, -12100]);
+  expect(premium.bars.slice(-2).map(({ total }) => total)).toEqual([36300, -12100]);
   expect([await week(), await week('2027-02-02'), (await ahead()).credit]).toEqual([36300, 0, 12100]);
   for (const change of [
     () => deletePayment(app, payment.id),

@@ -6,12 +6,12 @@ import { totalOf } from '@/lib/rules/money';
 import { gardenRound } from '@/testing/books';
 import { histories, play } from '@/testing/histories';
 import { runs } from '@/testing/runs';
+import { reportOf } from '@/testing/service';
 import { makeWorld } from '@/testing/world';
 import { collect } from '../collecting';
 import { readChargeList } from '../reads/chargeList';
 import { readClients } from '../reads/clientList';
 import { readDashboard } from '../reads/dashboard';
-import { readReports } from '../reads/reports';
 
 const ALL = 100_000;
 const list = (world, kind, more = {}, limit = ALL) =>
@@ -66,9 +66,12 @@ test('each card equals the sum of its list and of its groups, on random books an
           ofType.total,
         ]);
       }
-      const reports = await readReports(world.app, ALL);
+      const reports = await reportOf(world);
       expect(totalOf(reports.premium.lateClients)).toBe(figures.overdue.total);
-      expect(reports.premium.income.at(-1).total).toBe(figures.month.collected - reports.premium.refunded);
+      expect(reports.premium).toMatchObject({
+        collected: figures.month.collected,
+        expected: figures.month.total,
+      });
     }),
     runs(30),
   );
@@ -95,10 +98,10 @@ test('weeks and months are local', async () => {
   await world.add({ amount: 5000 });
   await collect(world.app, [(await world.charges())[0].id]);
   await world.openOn('2028-03-05T23:59');
-  const { week, premium } = await readReports(world.app, 0);
-  expect([week.total, ...premium.income.slice(-2).map((month) => month.total)]).toEqual([5000, 5000, 0]);
+  const { week, premium } = await reportOf(world);
+  expect([week.total, ...premium.bars.slice(-2).map((month) => month.total)]).toEqual([5000, 5000, 0]);
   await world.openOn('2028-03-06T00:00');
-  expect((await readReports(world.app, 0)).week.total).toBe(0);
+  expect((await reportOf(world)).week.total).toBe(0);
 });
 
 test('the dashboard lists today through today + 7, and projects daily clients apart', async () => {

@@ -22,13 +22,13 @@ export function withRows<G extends Group & Tally>(
 }
 
 /** Every group's full count and amount, and the first `limit` rows of the list. */
-export async function readGroups(
+export async function readGroups<G extends Group>(
   sql: Sql,
   slices: readonly Slice[],
-  groups: readonly Group[],
+  groups: readonly G[],
   filter: ClientFilter,
   limit: number,
-): Promise<Filled<Group>[]> {
+): Promise<Filled<G>[]> {
   const rows: ListRow[] = [];
   for (const slice of slices) {
     if (rows.length < limit) rows.push(...(await rowsInSlice(sql, slice, filter, limit - rows.length)));

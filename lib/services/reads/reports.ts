@@ -1,42 +1,69 @@
+import type { Sql } from '@/lib/db/database';
 import { lateClients } from '@/lib/db/queries/clientRows';
-import { refundsIn, taxByName, writtenOffIn } from '@/lib/db/queries/reports';
+import { incomeBy, ratesAndLateness, refundsIn, tipsAndWriteOffs } from '@/lib/db/queries/income';
 import { tallySlices } from '@/lib/db/queries/slices';
-import type { Slice } from '@/lib/rules/chargeLists';
-import { addMonths, calendar, type Day, type DayRange, dayOf, isWithin } from '@/lib/rules/days';
-import { totalOf } from '@/lib/rules/money';
-import { type App, todayOf } from '../app';
-import { readFigures, readProjection } from './figures';
+import { slicesOf, type Slice } from '@/lib/rules/chargeLists';
+import { dayOf, isWithin, type DayRange } from '@/lib/rules/days';
+import { sumTallies, totalOf } from '@/lib/rules/money';
+import { barsOf, type Period, type YearStart } from '@/lib/rules/periods';
+import type { Breakdown, PeriodFigures } from '@/lib/rules/reports';
+import { todayOf, type App } from '../app';
+import { isPremium } from '../premium';
+import { readProjection } from './figures';
 
-const MONTHS_IN_CHART = 6;
+/** What the screen and the accountant's summary both show. */
+export async function figuresOf(sql: Sql, period: Period, yearStart: YearStart): Promise<PeriodFigures> {
+  const { from, to } = period;
+  const ranges = barsOf(period, yearStart);
+  const [[overdue, pending, ...received], refunds, taxes, others] = await Promise.all([
+    tallySlices(sql, [
+      { status: 'overdue', from, to },
+      { status: 'pending', from, to },
+      ...ranges.map((range): Slice => ({ status: 'collected', ...range })),
+    ]),
+    refundsIn(sql, { from: ranges[0]?.from ?? from, to }),
+    ratesAndLateness(sql, period),
+    tipsAndWriteOffs(sql, period),
+  ]);
+  const refundedIn = (range: DayRange) =>
+    totalOf(refunds.filter(({ paidAt }) => isWithin(dayOf(new Date(paidAt)), range)));
+  const collected = totalOf(received.filter((bar) => bar.from >= from));
+  const open = { overdue: overdue?.total ?? 0, pending: pending?.total ?? 0 };
+  return {
+    period,
+    ...taxes,
+    ...others,
+    ...open,
+    collected,
+    expected: collected + open.overdue + open.pending,
+    refunded: refundedIn(period),
+    income: collected - refundedIn(period),
+    bars: received.map((bar) => ({ from: bar.from, to: bar.to, total: bar.total - refundedIn(bar) })),
+  };
+}
 
-const collectedInMonth = (day: Day): Slice => ({ status: 'collected', ...calendar(day).month });
+interface ReportQuery {
+  period: Period;
+  yearStart: YearStart;
+  breakdown: Breakdown;
+}
 
-export function readReports(app: App, limit: number) {
+export function readReports(app: App, { period, yearStart, breakdown }: ReportQuery, limit: number) {
   return app.db.read(async (sql) => {
     const today = todayOf(app);
-    const { week, month } = (await readFigures(app, sql, today)).figures;
-    if (!month) return { today, week, premium: null };
-    const months = Array.from({ length: MONTHS_IN_CHART }, (_, index) =>
-      collectedInMonth(addMonths(today, index + 1 - MONTHS_IN_CHART)),
-    );
-    const thisMonth = calendar(today).month;
-    const refunds = await refundsIn(sql, { from: months[0]?.from ?? today, to: thisMonth.to });
-    const refundedIn = (range: DayRange) =>
-      totalOf(refunds.filter(({ paidAt }) => isWithin(dayOf(new Date(paidAt)), range)));
-    const premium = {
-      refunded: refundedIn(thisMonth),
-      writtenOff: await writtenOffIn(sql, thisMonth),
-      month,
-      projection: await readProjection(sql, today),
-      taxes: await taxByName(sql, thisMonth),
-      income: (await tallySlices(sql, months)).map((slice) => ({
-        ...slice,
-        total: slice.total - refundedIn(slice),
-      })),
-      lateClients: await lateClients(sql, {}, limit),
-    };
-    return { today, week, premium };
+    const [week, isUnlocked] = await Promise.all([
+      tallySlices(sql, slicesOf('week', today)).then(sumTallies),
+      isPremium(app, sql),
+    ]);
+    if (!isUnlocked) return { week, premium: null };
+    const [figures, lines, late, projection] = await Promise.all([
+      figuresOf(sql, period, yearStart),
+      incomeBy(sql, breakdown, period),
+      lateClients(sql, {}, limit),
+      period.unit === 'month' && period.to > today ? readProjection(sql, period.from) : 0,
+    ]);
+    return { week, premium: { ...figures, lines, lateClients: late, projection } };
   });
 }
 
-export type Reports = Awaited<ReturnType<typeof readReports>>;
+export type PeriodReport = NonNullable<Awaited<ReturnType<typeof readReports>>['premium']>;

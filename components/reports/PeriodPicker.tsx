@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { useLocale, useToday } from '@/hooks/useLocale';
+import type { PeriodChoice } from '@/hooks/usePeriod';
+import { useShortForm } from '@/hooks/useShortForm';
+import { showSheet, type Close } from '@/lib/feedback/sheets';
+import { rangeText } from '@/lib/i18n/reportText';
+import type { DayRange } from '@/lib/rules/days';
+import { readDay, readLastDay } from '@/lib/rules/inputs';
+import { PERIOD_UNITS, type PeriodUnit } from '@/lib/rules/periods';
+import { SheetBody } from '../sheets/SheetBody';
+import { Button } from '../ui/Button';
+import { Chips } from '../ui/Chips';
+import { DateField } from '../ui/DateField';
+import { Columns } from '../ui/Layout';
+import { Stepper } from '../ui/Stepper';
+
+function RangeSheet({ initial, close }: { initial: DayRange; close: Close<DayRange> }) {
+  const { t } = useLocale();
+  const today = useToday();
+  const [from, setFrom] = useState(initial.from);
+  const [to, setTo] = useState(initial.to);
+  const { errors, submit } = useShortForm({
+    from: () => readDay(from, today),
+    to: () => readLastDay(to, from, today),
+  });
+  return (
+    <SheetBody title={t('periods.pickDays')} onCancel={close}>
+      <Columns>
+        <DateField
+          testID="period-from"
+          label={t('periods.from')}
+          value={from}
+          onChange={setFrom}
+          error={errors.from}
+        />
+        <DateField testID="period-to" label={t('periods.to')} value={to} onChange={setTo} error={errors.to} />
+      </Columns>
+      <Button testID="confirm" label={t('common.done')} onPress={submit(async (_, range) => close(range))} />
+    </SheetBody>
+  );
+}
+
+export function PeriodChips({ period, show }: PeriodChoice) {
+  const { t } = useLocale();
+
+  async function choose(unit: PeriodUnit) {
+    const range =
+      unit === 'custom'
+        ? await showSheet<DayRange>((close) => <RangeSheet initial={period} close={close} />)
+        : period;
+    if (range) show({ ...range, unit });
+  }
+
+  return (
+    <Chips
+      label={t('periods.title')}
+      testIDPrefix="period"
+      options={PERIOD_UNITS.map((value) => ({ value, label: t(`periods.${value}`) }))}
+      value={period.unit}
+      onChange={choose}
+    />
+  );
+}
+
+export function PeriodStepper({ period, step }: PeriodChoice) {
+  const locale = useLocale();
+  return (
+    <Stepper
+      text={rangeText(locale, period)}
+      earlier={locale.t('periods.previous')}
+      later={locale.t('periods.next')}
+      isLast={period.to >= useToday()}
+      onStep={step}
+    />
+  );
+}

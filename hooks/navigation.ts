@@ -4,6 +4,7 @@ import type { ListKind } from '@/lib/rules/chargeLists';
 import type { DayRange } from '@/lib/rules/days';
 import type { Period } from '@/lib/rules/periods';
 import type { Subject } from '@/lib/rules/reports';
+import type { HistoryOptions } from '@/lib/services/documents';
 import type { FormTarget } from '@/lib/services/drafts';
 import { canAddClient } from '@/lib/services/premium';
 import type { ClientView } from '@/lib/services/reads/clients';
@@ -30,7 +31,7 @@ export type Routes = {
   Payment: { id: string };
   Receipt: ReceiptOf;
   Receipts: undefined;
-  History: { clientId: string; withNotes: boolean };
+  History: { clientId: string; options: HistoryOptions };
   ReportRows: { title: string; range: DayRange; subject: Subject };
   Accountant: { period: Period };
   Business: undefined;

@@ -6,8 +6,8 @@ import type { App } from '@/lib/services/app';
 import { makeHistoryPdf } from '@/lib/services/documents';
 
 export function HistoryScreen({ route }: ScreenProps<'History'>) {
-  const { clientId, withNotes } = route.params;
-  const make = useCallback((app: App) => makeHistoryPdf(app, clientId, { withNotes }), [clientId, withNotes]);
+  const { clientId, options } = route.params;
+  const make = useCallback((app: App) => makeHistoryPdf(app, clientId, options), [clientId, options]);
   return (
     <DocumentFrame
       title={useLocale().t('documents.history')}

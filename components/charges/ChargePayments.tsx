@@ -6,14 +6,13 @@ import { mindingReceipt } from '@/flows/undoing';
 import { useNavigator } from '@/hooks/navigation';
 import { useLocale } from '@/hooks/useLocale';
 import { joined } from '@/lib/i18n/phrases';
-import { type Day, dayOf } from '@/lib/rules/days';
+import { dayPaid } from '@/lib/rules/charges';
+import type { Day } from '@/lib/rules/days';
 import type { Payment } from '@/lib/rules/entities';
 import { isPaid, isUnpaid } from '@/lib/rules/ledger/bills';
 import { editPayment } from '@/lib/services/payments';
 import type { ChargeDetail } from '@/lib/services/reads/charges';
 import { useSession } from '@/stores/session';
-
-const paidOn = ({ paidAt }: Payment) => dayOf(new Date(paidAt));
 
 /** The payments on a charge, and those that were taken off it. */
 export function ChargePayments(detail: ChargeDetail) {
@@ -28,8 +27,8 @@ export function ChargePayments(detail: ChargeDetail) {
     last &&
     isPaid(bill) &&
     deleted
-      .map(({ payment }) => paidOn(payment))
-      .filter((day) => day < paidOn(last))
+      .map(({ payment }) => dayPaid(payment))
+      .filter((day) => day < dayPaid(last))
       .sort()[0];
   const waiting = isUnpaid(bill) ? deleted : [];
   if (!last && waiting.length === 0) return null;
@@ -54,7 +53,7 @@ export function ChargePayments(detail: ChargeDetail) {
           icon="check-circle"
           title={t('payments.of', { amount: money(payment.amount) })}
           detail={joined(
-            date(paidOn(payment)),
+            date(dayPaid(payment)),
             payment.method,
             payment.share < payment.amount && t('payments.share', { amount: money(payment.share) }),
           )}
@@ -81,8 +80,8 @@ export function ChargePayments(detail: ChargeDetail) {
         <LinkRow
           icon="calendar"
           title={label}
-          detail={date(paidOn(last), 'full')}
-          onPress={() => redate(last, last.share, paidOn(last))}
+          detail={date(dayPaid(last), 'full')}
+          onPress={() => redate(last, last.share, dayPaid(last))}
         />
       )}
       {last && earlier && (
@@ -107,7 +106,7 @@ export function ChargePayments(detail: ChargeDetail) {
           testID="payment-bring-back"
           icon="corner-up-left"
           title={t('payments.bringBack')}
-          detail={joined(money(record.payment.amount), date(paidOn(record.payment)), record.payment.method)}
+          detail={joined(money(record.payment.amount), date(dayPaid(record.payment)), record.payment.method)}
           onPress={() => bringBack(record)}
         />
       ))}

@@ -1,53 +1,19 @@
-import { useState } from 'react';
 import { askForOneOff } from '@/components/charges/ChargeSheets';
 import { askToRecord } from '@/components/payments/recording';
 import { useOpenReceipt } from '@/components/receipts/BusinessDetails';
-import { SheetBody } from '@/components/sheets/SheetBody';
 import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Layout';
-import { SwitchRow } from '@/components/ui/Rows';
 import { Tile, Tiles } from '@/components/ui/Tiles';
 import { withNumber } from '@/flows/dialling';
 import { useNavigator, usePremiumGate } from '@/hooks/navigation';
 import { useLocale } from '@/hooks/useLocale';
 import { call, writeEmail } from '@/lib/device/contact';
-import { type Close, showSheet } from '@/lib/feedback/sheets';
 import { makeHistoryCsv } from '@/lib/services/documents';
 import type { ClientDetail } from '@/lib/services/reads/clients';
 import { attempt } from '@/stores/attempt';
 import { useSession } from '@/stores/session';
+import { askForHistory } from '../documents/HistorySheet';
 import { showReminder } from './ReminderSheet';
-
-interface HistoryChoice {
-  format: 'pdf' | 'csv';
-  withNotes: boolean;
-}
-
-/** Notes are off each time, because the document may go to the client. */
-function HistorySheet({ close }: { close: Close<HistoryChoice> }) {
-  const { t } = useLocale();
-  const [withNotes, setWithNotes] = useState(false);
-  return (
-    <SheetBody title={t('clients.exportHistory')} onCancel={close}>
-      <SwitchRow
-        testID="history-notes"
-        label={t('documents.withNotes')}
-        value={withNotes}
-        onChange={setWithNotes}
-      />
-      <Button
-        testID="confirm"
-        label={t('documents.asPdf')}
-        onPress={() => close({ format: 'pdf', withNotes })}
-      />
-      <Button
-        kind="second"
-        label={t('documents.asCsv')}
-        onPress={() => close({ format: 'csv', withNotes })}
-      />
-    </SheetBody>
-  );
-}
 
 export function ClientOptions(detail: ClientDetail) {
   const { t, money } = useLocale();
@@ -62,11 +28,10 @@ export function ClientOptions(detail: ClientDetail) {
   const record = () => askToRecord({ title: t('payments.record'), message, client, openReceipt });
 
   async function exportHistory() {
-    const choice = await showSheet<HistoryChoice>((close) => <HistorySheet close={close} />);
-    if (choice?.format === 'pdf')
-      navigator.navigate('History', { clientId: id, withNotes: choice.withNotes });
+    const choice = await askForHistory();
+    if (choice?.format === 'pdf') navigator.navigate('History', { clientId: id, options: choice.options });
     if (choice?.format === 'csv')
-      await attempt(async (app) => app.files.share(await makeHistoryCsv(app, id, choice)), 'file');
+      await attempt(async (app) => app.files.share(await makeHistoryCsv(app, id, choice.options)), 'file');
   }
 
   return (

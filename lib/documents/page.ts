@@ -12,7 +12,8 @@ const STYLES = new Html(`
   p, h1, dl, dd { margin: 0; }
   header { display: flex; flex-wrap: wrap; justify-content: space-between; gap: 16px 32px; padding-bottom: 20px; border-bottom: 2px solid #1a1a18; }
   header img { display: block; max-width: 120px; max-height: 72px; margin-bottom: 10px; }
-  h1 { font-size: 24px; line-height: 1.2; letter-spacing: -0.3px; }
+  h1 { font-size: 24px; line-height: 1.2; letter-spacing: -0.3px; overflow-wrap: normal; }
+  h2 { margin: 24px 0 0; font-size: 15px; break-after: avoid; overflow-wrap: normal; }
   .name { font-size: 16px; font-weight: bold; color: #1a1a18; }
   .quiet, dt, th { color: #66645d; }
   dt, th { font-size: 10px; font-weight: normal; letter-spacing: 0.6px; text-transform: uppercase; overflow-wrap: normal; }
@@ -34,6 +35,7 @@ const STYLES = new Html(`
   .message, footer { margin-top: 20px; white-space: pre-wrap; break-inside: avoid; }
   footer { padding-top: 12px; border-top: 1px solid #d8d8d4; font-size: 11px; color: #66645d; }
   .figures { margin-bottom: 24px; }
+  .figures td:first-child { min-width: 6em; }
   .ledger { font-size: 11px; }
   .ledger td { overflow-wrap: normal; }
   .ledger .note { padding-top: 0; color: #66645d; white-space: pre-wrap; overflow-wrap: anywhere; }
@@ -49,7 +51,7 @@ const STYLES = new Html(`
     .figures .amount { padding: 8px 0 8px 6px; }
     .ledger, .ledger thead, .ledger tbody { display: block; font-size: 12px; }
     .ledger th { letter-spacing: 0; text-transform: none; }
-    .ledger tr { display: grid; grid-template-columns: repeat(12, 1fr); padding: 4px 0; }
+    .ledger tr { display: grid; grid-template-columns: repeat(6, 1.15fr) repeat(6, 1fr); padding: 4px 0; }
     .ledger tr > * { grid-column: span 3; padding: 2px 4px 2px 0; }
     .ledger .amount { grid-column: span 4; }
     .ledger .note { grid-column: span 12; }

@@ -1,4 +1,4 @@
-import { addDays, calendar, type Day, type DayRange, FIRST_DAY, LAST_DAY } from './days';
+import { addDays, ALWAYS, calendar, FIRST_DAY, LAST_DAY, type Day, type DayRange } from './days';
 
 export const LIST_KINDS = ['pending', 'overdue', 'week', 'month'] as const;
 export type ListKind = (typeof LIST_KINDS)[number];
@@ -32,7 +32,6 @@ export interface ClientFilter {
   serviceTypeId?: string | null;
 }
 
-const ALWAYS = { from: FIRST_DAY, to: LAST_DAY };
 const DAYS_ON_DASHBOARD = 7;
 /** Beyond this, Pending is one group: a file can hold a charge that is centuries away. */
 const DAYS_IN_WEEKS = 366;

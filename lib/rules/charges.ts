@@ -1,5 +1,5 @@
-import { byDay, type Day } from './days';
-import type { Charge } from './entities';
+import { byDay, dayOf, type Day } from './days';
+import type { Charge, Payment } from './entities';
 
 export const isOpen = ({ status }: Pick<Charge, 'status'>) => status === 'pending' || status === 'overdue';
 
@@ -20,3 +20,5 @@ type Dated = Pick<Charge, 'dueDate' | 'visitDate'>;
 
 export const byDueDate = (a: Dated, b: Dated) =>
   byDay(a.dueDate, b.dueDate) || byDay(a.visitDate, b.visitDate);
+
+export const dayPaid = ({ paidAt }: Pick<Payment, 'paidAt'>) => dayOf(new Date(paidAt));

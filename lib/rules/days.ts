@@ -15,6 +15,7 @@ export interface DayRange {
 
 export const FIRST_DAY: Day = '1000-01-01';
 export const LAST_DAY: Day = '9998-12-31';
+export const ALWAYS: DayRange = { from: FIRST_DAY, to: LAST_DAY };
 
 const twoDigits = (value: number) => (value < 10 ? `0${value}` : `${value}`);
 

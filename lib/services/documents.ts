@@ -8,12 +8,19 @@ import { chargesCsv } from '@/lib/documents/chargesCsv';
 import { fileName } from '@/lib/documents/fileNames';
 import { historyHtml } from '@/lib/documents/historyHtml';
 import { wasCancelledByApp } from '@/lib/rules/charges';
+import { ALWAYS, isWithin, type DayRange } from '@/lib/rules/days';
+import { dayCharged } from '@/lib/rules/ledger/statement';
 import { found } from '@/lib/rules/refusal';
 import { type App, localeOf, todayOf } from './app';
 import { requirePremium } from './premium';
 
-/** A client may be handed this, so it holds the user's notes only when they ask. */
-function readHistory(app: App, clientId: string, withNotes: boolean) {
+export interface HistoryOptions {
+  range?: DayRange;
+  /** A client may be handed it, so it holds the user's notes only when they ask. */
+  withNotes?: boolean;
+}
+
+function readHistory(app: App, clientId: string, { range = ALWAYS, withNotes }: HistoryOptions = {}) {
   return app.db.read(async (sql) => {
     await requirePremium(app, sql);
     const profile = found(await getProfile(sql));
@@ -25,6 +32,7 @@ function readHistory(app: App, clientId: string, withNotes: boolean) {
     return {
       locale,
       today,
+      range,
       client,
       business: profile,
       logo: await getLogo(sql),
@@ -42,19 +50,20 @@ function readHistory(app: App, clientId: string, withNotes: boolean) {
 export async function makeHistoryPdf(
   app: App,
   clientId: string,
-  { withNotes = false } = {},
+  options?: HistoryOptions,
 ): Promise<PrintedDocument> {
-  const history = await readHistory(app, clientId, withNotes);
+  const history = await readHistory(app, clientId, options);
   return app.printer.print(history.nameAs('pdf'), historyHtml(history.locale, history));
 }
 
 export async function makeHistoryCsv(
   app: App,
   clientId: string,
-  { withNotes = false } = {},
+  options?: HistoryOptions,
 ): Promise<StoredFile> {
-  const history = await readHistory(app, clientId, withNotes);
+  const history = await readHistory(app, clientId, options);
   const file = { folder: 'documents', name: history.nameAs('csv') } as const;
-  await app.files.write(file, chargesCsv({ ...history, clients: [history.client] }, history.locale));
+  const charges = history.charges.filter((charge) => isWithin(dayCharged(charge), history.range));
+  await app.files.write(file, chargesCsv({ ...history, charges, clients: [history.client] }, history.locale));
   return file;
 }

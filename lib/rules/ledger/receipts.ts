@@ -1,5 +1,5 @@
-import { byDueDate } from '../charges';
-import { type Day, dayOf } from '../days';
+import { byDueDate, dayPaid } from '../charges';
+import type { Day } from '../days';
 import type { Client, Payment, Profile, Receipt, ReceiptFacts, ReceiptLine } from '../entities';
 import { groupedBy } from '../lists';
 import { sumByRate, totalOf } from '../money';
@@ -7,8 +7,6 @@ import { Refusal } from '../refusal';
 import type { Account } from './account';
 import { type Bill, isUnpaid, restOf } from './bills';
 import { sharesOf } from './payments';
-
-const dayPaid = ({ paidAt }: Payment) => dayOf(new Date(paidAt));
 
 /** What a payment paid, and its tax by rate. Credit that was refunded later was credit when it came in. */
 export function itemsOf(

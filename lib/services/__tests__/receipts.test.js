@@ -189,5 +189,5 @@ test('R5: no note reaches a receipt, nor a history unless it is asked for', asyn
     world.textOf(await makeHistoryCsv(app, client.id, options)),
   ];
   expect([receipt.html, ...(await histories())].join()).not.toContain('4411');
-  for (const text of await histories({ withNotes: true })) expect(text).toMatch(/4411 A.*4411 B/);
+  for (const text of await histories({ withNotes: true })) expect(text).toMatch(/4411 A.*4411 B/s);
 });

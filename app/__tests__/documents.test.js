@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { collect } from '@/lib/services/collecting';
 import { PNG } from '@/testing/files';
-import { launchApp, tap, tapText } from '@/testing/phone/app';
+import { launchApp, tap, tapText, type } from '@/testing/phone/app';
 import { device } from '@/testing/phone/device';
 import { makeWorld } from '@/testing/world';
 import { listTaxRates } from '@/lib/services/taxRates';
@@ -89,7 +89,7 @@ test('call, email and the reminder hand safe links to the phone', async () => {
   });
   await tap('tab-clients');
   await tap('client-row');
-  for (const text of ['Call', 'Email', 'Remind', 'Open in messages']) await tapText(text);
+  for (const text of ['Call', 'Email', 'Remind', 'Messages']) await tapText(text);
   const [call, email, sms] = device.opened;
   expect([call, email]).toEqual(['tel:+442079460000', 'mailto:a%26b%3Fc@example.com']);
   const [start, body, ...more] = sms.split(Platform.OS === 'ios' ? '&body=' : '?body=');
@@ -112,7 +112,7 @@ test.each([
   await launchWithPayment({ phone, startDate: '2026-12-28' });
   await tap('tab-clients');
   await tap('client-row');
-  for (const text of ['Call', 'Remind', 'Open in messages']) await tapText(text);
+  for (const text of ['Call', 'Remind', 'Messages']) await tapText(text);
   expect(device.opened).toEqual([`tel:${digits}`, expect.stringMatching(`^sms:${digits}[&?]body=`)]);
 });
 
@@ -120,6 +120,25 @@ test('two numbers in one field are offered as a choice', async () => {
   await launchWithPayment({ phone: '555 0100 555 0199', startDate: '2026-12-28' });
   await tap('tab-clients');
   await tap('client-row');
-  for (const text of ['Call', '555 0199', 'Remind', 'Open in messages', '555 0100']) await tapText(text);
+  for (const text of ['Call', '555 0199', 'Remind', 'Messages', '555 0100']) await tapText(text);
   expect(device.opened).toEqual(['tel:5550199', expect.stringMatching(/^sms:5550100[&?]/)]);
+});
+
+test.each([
+  ['(202) 555-0142', 'phone=12025550142&'],
+  ['+34 600 111 222', 'phone=34600111222&'],
+  ['555 0100', ''],
+])('a reminder to %s goes to WhatsApp’s own link, and by email', async (phone, whom) => {
+  await launchWithPayment({ phone, email: 'ana@example.com', startDate: '2026-12-28' });
+  await tap('tab-clients');
+  await tap('client-row');
+  for (const channel of ['WhatsApp', 'Email']) {
+    await tapText('Remind');
+    await type('reminder-message', 'Soon?\n&bcc=x #1');
+    await tapText(channel);
+  }
+  expect(device.opened).toEqual([
+    `whatsapp://send?${whom}text=Soon%3F%0A%26bcc%3Dx%20%231`,
+    'mailto:ana@example.com?subject=Payment%20reminder&body=Soon%3F%0D%0A%26bcc%3Dx%20%231',
+  ]);
 });

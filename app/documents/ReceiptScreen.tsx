@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useMemo } from 'react';
 import { DocumentFrame } from '@/components/documents/DocumentFrame';
-import { askForMessage } from '@/components/receipts/MessageSheet';
+import { askForText } from '@/components/sheets/TextSheet';
 import { Button } from '@/components/ui/Button';
 import type { ScreenProps } from '@/hooks/navigation';
 import { useLocale } from '@/hooks/useLocale';
@@ -10,10 +10,11 @@ import { keepRefusal, Refusal } from '@/lib/rules/refusal';
 import type { App } from '@/lib/services/app';
 import {
   makeReceipt,
-  type PrintedReceipt,
   readReceipt,
   reissueReceipt,
+  saveReceiptMessage,
   shareReceipt,
+  type PrintedReceipt,
 } from '@/lib/services/receipts';
 import { attempt } from '@/stores/attempt';
 
@@ -37,7 +38,16 @@ export function ReceiptScreen({ route: { params }, navigation }: ScreenProps<'Re
           kind="second"
           icon="message-square"
           label={t('receipts.message')}
-          onPress={() => askForMessage(receipt)}
+          onPress={() =>
+            askForText({
+              title: t('receipts.addMessage'),
+              message: t('receipts.messageHint'),
+              label: t('receipts.message'),
+              initial: receipt.facts.message,
+              testID: 'receipt-message',
+              save: (app, message) => saveReceiptMessage(app, receipt.id, message),
+            })
+          }
         />
       );
     const label = t('receipts.reissue');

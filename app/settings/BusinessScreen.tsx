@@ -9,6 +9,7 @@ import { useSession } from '@/stores/session';
 const FIELDS = [
   ...BUSINESS_FIELDS,
   { field: 'footer', label: 'business.footer', inputMode: 'text' },
+  { field: 'howToPay', label: 'business.howToPay', inputMode: 'text' },
 ] as const;
 
 export function BusinessScreen() {
@@ -23,7 +24,8 @@ export function BusinessScreen() {
           testID={`business-${field}`}
           label={t(label)}
           inputMode={inputMode}
-          multiline={field === 'footer'}
+          multiline={field === 'footer' || field === 'howToPay'}
+          placeholder={field === 'howToPay' ? t('business.howToPayExample') : undefined}
           stored={profile?.[field] ?? ''}
           rule={BUSINESS_RULES[field]}
           save={(app, text) => updateProfile(app, { [field]: text })}

@@ -1,4 +1,3 @@
-import { showReminder } from '@/components/clients/ReminderSheet';
 import { askToRecord } from '@/components/payments/recording';
 import { useOpenReceipt } from '@/components/receipts/BusinessDetails';
 import { askForDay } from '@/components/sheets/DaySheet';
@@ -13,6 +12,7 @@ import { payFromCredit } from '@/lib/services/credit';
 import { moveLaterVisitsEdit } from '@/lib/services/edits';
 import type { ChargeDetail } from '@/lib/services/reads/charges';
 import { attempt } from '@/stores/attempt';
+import { showReminder } from '../chasing/ReminderSheet';
 import { askToAdjust } from './ChargeSheets';
 
 /** What stands one step behind the main button. */
@@ -62,7 +62,11 @@ export function ChargeOptions({ bill, charge, client, credit, leadsLaterVisits }
         />
       )}
       {isOpen && (
-        <LinkRow icon="message-circle" title={t('remind.title')} onPress={() => showReminder(client, id)} />
+        <LinkRow
+          icon="message-circle"
+          title={t('remind.title')}
+          onPress={() => showReminder({ clientIds: [client.id], chargeId: id })}
+        />
       )}
       <LinkRow icon="edit-2" title={t('charges.adjust')} onPress={() => askToAdjust(bill)} />
       {leadsLaterVisits && (

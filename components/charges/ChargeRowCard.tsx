@@ -34,7 +34,7 @@ function Card({ row, context, selected, leaving, onPress, onCollect }: ChargeRow
   const locale = useLocale();
   const colors = useColors();
   const { cramped } = useRoom();
-  const { title, detail, standing } = rowText(row, locale, useToday(), context);
+  const { title, detail, standing, reminded } = rowText(row, locale, useToday(), context);
   const selecting = selected !== undefined;
   const collectable = isOpen(row) && !selecting;
   const collectLabel = locale.t('charges.collectFrom', {
@@ -79,6 +79,7 @@ function Card({ row, context, selected, leaving, onPress, onCollect }: ChargeRow
                   {standing.text}
                 </Text>
               )}
+              {reminded !== '' && <Text variant="tag">{reminded}</Text>}
               {cramped && <Amount value={row.total} size={22} share={0.75} />}
             </View>
             {!cramped && (

@@ -3,6 +3,7 @@ import type { Tone } from '@/constants/theme';
 import type { ChargeRow } from '@/lib/db/queries/chargeRows';
 import { kindText, partPaidText, statusText } from '@/lib/i18n/chargeText';
 import type { Locale } from '@/lib/i18n/locale';
+import { remindedText } from '@/lib/i18n/messageText';
 import { capitalised, joined } from '@/lib/i18n/phrases';
 import { cadenceText } from '@/lib/i18n/termsText';
 import type { Group } from '@/lib/rules/chargeLists';
@@ -72,7 +73,12 @@ export function rowText(row: ChargeRow, locale: Locale, today: Day, context: Row
           title: isSpare(row) ? kindText(locale, row) : day,
           detail: joined(serviceName, kind, partPaid, firstLine),
         };
-  return { ...text, standing: standing(row, locale, today, context) };
+  const isChased = row.status === 'overdue' && context !== 'ofClient';
+  return {
+    ...text,
+    standing: standing(row, locale, today, context),
+    reminded: isChased ? remindedText(locale, row.remindedAt, row.dueDate, today) : '',
+  };
 }
 
 export function groupTitle({ title, from, to }: Group, { t, date }: Locale, today: Day): string {

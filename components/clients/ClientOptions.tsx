@@ -12,8 +12,8 @@ import { makeHistoryCsv } from '@/lib/services/documents';
 import type { ClientDetail } from '@/lib/services/reads/clients';
 import { attempt } from '@/stores/attempt';
 import { useSession } from '@/stores/session';
+import { showReminder } from '../chasing/ReminderSheet';
 import { askForHistory } from '../documents/HistorySheet';
-import { showReminder } from './ReminderSheet';
 
 export function ClientOptions(detail: ClientDetail) {
   const { t, money } = useLocale();
@@ -54,7 +54,7 @@ export function ClientOptions(detail: ClientDetail) {
             icon="message-circle"
             label={t('remind.short')}
             spokenLabel={t('remind.title')}
-            onPress={() => showReminder(client, null)}
+            onPress={() => showReminder({ clientIds: [id] })}
           />
         )}
         {email !== '' && (

@@ -9,6 +9,7 @@ import { LinkRow } from '@/components/ui/Rows';
 import { useNavigator } from '@/hooks/navigation';
 import { useLocale, useToday } from '@/hooks/useLocale';
 import type { LateClient } from '@/lib/db/queries/clientRows';
+import { remindedText } from '@/lib/i18n/messageText';
 import { joined } from '@/lib/i18n/phrases';
 
 export const LateClientCard = memo(function LateClientCard({
@@ -17,12 +18,15 @@ export const LateClientCard = memo(function LateClientCard({
   count,
   total,
   since,
+  remindedAt,
   onCollect,
 }: LateClient & { onCollect?: (id: string) => unknown }) {
   const locale = useLocale();
   const { t } = locale;
   const navigator = useNavigator();
-  const detail = joined(t('counts.charges', { count }), lateText(locale, since, useToday()));
+  const today = useToday();
+  const debt = joined(t('counts.charges', { count }), lateText(locale, since, today));
+  const detail = `${debt}\n${remindedText(locale, remindedAt, since, today)}`.trim();
   return (
     <Card testID="late-client" style={[layout.spaced, styles.card]}>
       <LinkRow

@@ -16,7 +16,7 @@ export function Tiles({ children }: { children: ReactNode }) {
 interface TileProps {
   icon: IconName;
   label: string;
-  spokenLabel: string;
+  spokenLabel?: string;
   onPress: () => unknown;
 }
 

@@ -26,7 +26,16 @@ export const profiles = repository<Profile>({
   name: 'business_profile',
   columns: {
     ...plain('id', 'name', 'currency', 'defaultTaxId', 'language', 'reminderHour', 'reminderDaysBefore'),
-    ...plain('taxNumber', 'address', 'phone', 'footer', 'yearStart'),
+    ...plain(
+      'taxNumber',
+      'address',
+      'phone',
+      'footer',
+      'howToPay',
+      'owedWording',
+      'comingWording',
+      'yearStart',
+    ),
   },
 });
 
@@ -59,6 +68,7 @@ export const clients = repository<Client>({
     'notes',
     'taxNumber',
     'method',
+    'remindedAt',
   ),
   keys: { ...nameKey, ...CLIENT_KEYS },
   orderBy: BY_NAME,

@@ -1,8 +1,7 @@
 import type { Day } from '@/lib/rules/days';
 import type { Charge } from '@/lib/rules/entities';
 import type { PaidAhead } from '@/lib/rules/ledger/paidAhead';
-import { groupedBy } from '@/lib/rules/lists';
-import { type Price, taxOf, totalOf } from '@/lib/rules/money';
+import { type Price, taxOf } from '@/lib/rules/money';
 import { regionalMethods } from '@/lib/rules/regions';
 import type { Locale } from './locale';
 import { joined } from './phrases';
@@ -39,28 +38,6 @@ export function priceSum(locale: Locale, price: Price): string | null {
   return (
     taxOf(price) && `${locale.money(price.subtotal)} + ${locale.money(price.taxAmount)} ${price.taxName}`
   );
-}
-
-const DATES_IN_A_MESSAGE = 6;
-
-/** A polite message naming what a client owes, for the user to send. */
-export function reminderMessage(
-  locale: Locale,
-  names: { client: string; business: string },
-  charges: readonly Charge[],
-): string {
-  const { t, money, date } = locale;
-  // A day's visits are one line, however many services they are for.
-  const days = [...groupedBy(charges, ({ dueDate }) => dueDate)];
-  const lines = days.slice(0, DATES_IN_A_MESSAGE).map(([day, due]) => {
-    const [total, whole] = [totalOf(due), totalOf(due.map((charge) => charge.price ?? charge))];
-    return `${date(day)}: ${money(total)}${total < whole ? ` (${partPaidText(locale, whole - total, whole)})` : ''}`;
-  });
-  const others = days.slice(DATES_IN_A_MESSAGE).flatMap(([, due]) => due);
-  if (others.length > 0)
-    lines.push(t('remind.others', { count: others.length, amount: money(totalOf(others)) }));
-  const opening = t('remind.opening', { name: names.client, amount: money(totalOf(charges)) });
-  return [opening, ...lines, t('remind.closing'), names.business].filter(Boolean).join('\n');
 }
 
 /** "Paid to Feb 9 · 5 visits left" */

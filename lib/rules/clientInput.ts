@@ -8,7 +8,7 @@ import { plainRhythm } from './scheduling/rhythm';
 import { TEXT_LIMITS } from './text';
 import { checkAmount } from './typedNumbers';
 
-export type ContactInput = Omit<Client, 'id' | 'createdAt' | 'updatedAt'>;
+export type ContactInput = Omit<Client, 'id' | 'createdAt' | 'updatedAt' | 'remindedAt'>;
 export type ServiceInput = WantedTerms & Pick<Schedule, 'serviceTypeId' | 'label'>;
 
 export type Problems<Input> = Partial<Record<keyof Input, Refusal>>;

@@ -18,7 +18,10 @@ export interface BusinessDetails {
   footer: string;
 }
 
-export interface Profile extends BusinessDetails {
+/** The user's own words for a reminder of what is owed, and of what is coming. Empty for the app's. */
+export type Wordings = Record<'owedWording' | 'comingWording', string>;
+
+export interface Profile extends BusinessDetails, Wordings {
   id: string;
   currency: string;
   defaultTaxId: string | null;
@@ -26,10 +29,21 @@ export interface Profile extends BusinessDetails {
   reminderHour: number;
   reminderDaysBefore: number;
   yearStart: YearStart;
+  /** A line of each reminder, such as a bank account. */
+  howToPay: string;
 }
 
 /** What a profile holds until the user says otherwise. */
-export const BLANK_DETAILS = { taxNumber: '', address: '', phone: '', footer: '', yearStart: NEW_YEAR };
+export const BLANK_DETAILS = {
+  taxNumber: '',
+  address: '',
+  phone: '',
+  footer: '',
+  howToPay: '',
+  owedWording: '',
+  comingWording: '',
+  yearStart: NEW_YEAR,
+};
 
 export interface ServiceType {
   id: string;
@@ -56,6 +70,8 @@ export interface Client {
   taxNumber: string;
   /** How they usually pay. Empty when the user has not said. */
   method: string;
+  /** When a reminder to them was last opened for sending. */
+  remindedAt: string | null;
 }
 
 /** One service for a client. */

@@ -20,7 +20,13 @@ export function readName(typed: string, max: number): string {
   return name;
 }
 
-export const readNote = (typed: string) => limited(typed.replace(/\u0000/g, ''), TEXT_LIMITS.note);
+export const readNote = (typed: string, max: number = TEXT_LIMITS.note) =>
+  limited(typed.replace(/\u0000/g, ''), max);
+
+export function readMessage(typed: string): string {
+  if (typed.trim() === '') throw new Refusal('messageMissing');
+  return readNote(typed, TEXT_LIMITS.reminder).trim();
+}
 
 export function readEmail(typed: string): string {
   const email = readLine(typed, TEXT_LIMITS.email);

@@ -70,3 +70,12 @@ export function withLostZero(phone: string, region: string | null): string {
   const national = parsePhoneNumberFromString(phone, region)?.formatNational().replace(/\D/g, '');
   return national === `0${phone}` ? national : phone;
 }
+
+/** WhatsApp needs the country code. Null for a number that cannot be one in the phone's region. */
+export function internationalDigits(digits: string, region: string | null): string | null {
+  const number = parsePhoneNumberFromString(
+    digits,
+    region && isSupportedCountry(region) ? region : undefined,
+  );
+  return number?.isValid() || digits.startsWith('+') ? (number?.number ?? digits).slice(1) : null;
+}

@@ -26,6 +26,9 @@ export const profileSchema = z.object({
   address: text(TEXT_LIMITS.address),
   phone: text(TEXT_LIMITS.phone),
   footer: note,
+  howToPay: note,
+  owedWording: storable,
+  comingWording: storable,
   yearStart: z.string().check(z.refine((value) => day.safeParse(`2000-${value}`).success)),
 });
 
@@ -57,6 +60,7 @@ export const clientSchema = z.object({
   notes: note,
   taxNumber: label,
   method: label,
+  remindedAt: z.nullable(instant),
 });
 
 const terms = z.object({

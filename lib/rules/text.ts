@@ -4,6 +4,7 @@ export const TEXT_LIMITS = {
   phone: 40,
   email: 254,
   note: 500,
+  reminder: 2000,
   label: 40,
 } as const;
 

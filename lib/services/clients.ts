@@ -62,6 +62,7 @@ export function clientEdit(target: FormTarget, { contact, service, active }: Cli
       id: saved?.id ?? app.newId(),
       createdAt: saved?.createdAt ?? now,
       updatedAt: now,
+      remindedAt: saved?.remindedAt ?? null,
     };
     const schedules = saved ? await schedulesOf(sql, [saved.id]) : [];
     const isNewService = !saved || target.scheduleId === null;

@@ -110,6 +110,7 @@ export function importClients(
           id: app.newId(),
           createdAt: now.toISOString(),
           updatedAt: now.toISOString(),
+          remindedAt: null,
         };
         const revisions = entry.services.map((service) => {
           const revision = newSchedule(app, client.id, { ...service, ...idsFor(service) }, today);

@@ -23,18 +23,19 @@ import { checkedTaxRate } from './taxRates';
 export const readSession = (app: App) =>
   app.db.read(async (sql) => ({ profile: await getProfile(sql), entitlement: await getEntitlement(sql) }));
 
-export const BUSINESS_RULES: Record<keyof BusinessDetails, (typed: string) => string> = {
+export const BUSINESS_RULES: Record<keyof BusinessDetails | 'howToPay', (typed: string) => string> = {
   name: (typed) => readLine(typed, TEXT_LIMITS.name),
   taxNumber: (typed) => readLine(typed, TEXT_LIMITS.label),
   address: (typed) => readLine(typed, TEXT_LIMITS.address),
   phone: (typed) => readLine(typed, TEXT_LIMITS.phone),
   footer: (typed) => readNote(typed).trim(),
+  howToPay: (typed) => readNote(typed).trim(),
 };
 
 function checked(profile: Profile): Profile {
   const details = Object.entries(BUSINESS_RULES).map(([field, rule]) => [
     field,
-    rule(profile[field as keyof BusinessDetails]),
+    rule(profile[field as keyof typeof BUSINESS_RULES]),
   ]);
   return profileSchema.parse({ ...profile, ...Object.fromEntries(details) });
 }

@@ -136,7 +136,7 @@ export function fromVersion1(old: OldBook, today: Day): Book {
     })),
     clients: old.clients.map(({ id, name, address, phone, email, createdAt, updatedAt }) => ({
       ...{ id, name, address, phone, email, createdAt, updatedAt },
-      ...{ notes: '', taxNumber: '', method: '' },
+      ...{ notes: '', taxNumber: '', method: '', remindedAt: null },
     })),
     schedules,
     payments: old.charges.flatMap(paymentOf),

@@ -18,21 +18,24 @@ export const fileServiceType = z.extend(
   },
 );
 
-export const fileClient = z.extend(z.omit(clientSchema, { notes: true, taxNumber: true, method: true }), {
-  serviceTypeId: z.nullable(id),
-  amount: whole(1, MAX_AMOUNT),
-  taxRateId: z.nullable(id),
-  frequency,
-  collectionDay: whole(0, 31),
-  startDate: day,
-  active: z.boolean(),
-  workDays: z.optional(z.array(whole(1, 7)).check(z.minLength(1), z.maxLength(7))),
-  /** No charge is scheduled before this day. */
-  billFrom: z.optional(day),
-  /** The Monday of one of a biweekly client's weeks. */
-  anchorWeek: z.optional(day),
-  filledThrough: z.optional(day),
-});
+export const fileClient = z.extend(
+  z.omit(clientSchema, { notes: true, taxNumber: true, method: true, remindedAt: true }),
+  {
+    serviceTypeId: z.nullable(id),
+    amount: whole(1, MAX_AMOUNT),
+    taxRateId: z.nullable(id),
+    frequency,
+    collectionDay: whole(0, 31),
+    startDate: day,
+    active: z.boolean(),
+    workDays: z.optional(z.array(whole(1, 7)).check(z.minLength(1), z.maxLength(7))),
+    /** No charge is scheduled before this day. */
+    billFrom: z.optional(day),
+    /** The Monday of one of a biweekly client's weeks. */
+    anchorWeek: z.optional(day),
+    filledThrough: z.optional(day),
+  },
+);
 
 const { clientId, dueDate, subtotal, taxAmount, total, taxName, status, collectedAt, note, receiptNumber } =
   chargeSchema.shape;

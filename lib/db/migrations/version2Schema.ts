@@ -14,7 +14,7 @@ CREATE INDEX ${name}_by_client ON ${name} (clientId, paidAt, amount);`;
 export const SECONDS_LATE = `CASE WHEN kind = 'scheduled' OR kind = 'oneOff' THEN unixepoch(collectedAt) - unixepoch(dueDate) END`;
 
 export const BOOK_TABLES = `
-${['taxNumber', 'address', 'phone', 'footer'].map((column) => `ALTER TABLE business_profile ADD COLUMN ${column} TEXT NOT NULL DEFAULT '';`).join('\n')}
+${['taxNumber', 'address', 'phone', 'footer', 'howToPay', 'owedWording', 'comingWording'].map((column) => `ALTER TABLE business_profile ADD COLUMN ${column} TEXT NOT NULL DEFAULT '';`).join('\n')}
 
 ALTER TABLE business_profile ADD COLUMN yearStart TEXT NOT NULL DEFAULT '01-01';
 
@@ -40,6 +40,7 @@ CREATE TABLE clients (
   notes TEXT NOT NULL,
   taxNumber TEXT NOT NULL,
   method TEXT NOT NULL,
+  remindedAt TEXT,
   searchKey TEXT NOT NULL,
   wordsKey TEXT NOT NULL,
   phoneKey TEXT NOT NULL,

@@ -14,6 +14,7 @@ export interface ChargeRow extends Pick<
   clientName: string;
   serviceName: string | null;
   clientAddress: string;
+  remindedAt: string | null;
   /** What its client has overdue, where the charge itself is pending. */
   alsoOwed: number;
   count: number;
@@ -41,7 +42,7 @@ const WHOLE = `coalesce(c.price ->> 'total', (SELECT price ->> 'total' FROM char
 
 const OF_ONE = `
   c.id, c.clientId, c.dueDate, c.status, c.collectedAt, c.kind, c.cadence, c.cancelReason, c.note, c.paymentId,
-  c.splitFromId, k.name AS clientName, k.address AS clientAddress`;
+  c.splitFromId, k.name AS clientName, k.address AS clientAddress, k.remindedAt`;
 
 export const SINGLE_COLUMNS = `
   ${OF_ONE}, c.visitDate, c.total, 1 AS count, ${WHOLE} AS whole, 0 AS alsoOwed,

@@ -8,6 +8,9 @@ import { serviceTypes } from '../tables';
 import { hasOverdue, overdueOf } from './chargeRows';
 import { clientsMatching, rowsMatching } from './clientFilter';
 
+/** As a limit. */
+export const EVERY_ROW = -1;
+
 export interface ListedClient
   extends Pick<Client, 'id' | 'name' | 'address'>, Record<'isLate' | 'isAhead' | 'owed', number> {
   /** Among their charges. Null unless the list is in that order. */
@@ -53,6 +56,7 @@ export interface LateClient extends Tally {
   id: string;
   name: string;
   since: Day;
+  remindedAt: string | null;
 }
 
 const OVERDUE = `charges c INDEXED BY overdue_by_client WHERE c.status = 'overdue'`;
@@ -61,7 +65,7 @@ const OVERDUE = `charges c INDEXED BY overdue_by_client WHERE c.status = 'overdu
 export function lateClients(sql: Sql, filter: ClientFilter, limit: number): Promise<LateClient[]> {
   const { text, params } = rowsMatching(filter, 'c');
   return sql.all<LateClient>(
-    `SELECT k.id, k.name, o.count, o.total, o.since
+    `SELECT k.id, k.name, k.remindedAt, o.count, o.total, o.since
      FROM (SELECT c.clientId, count(*) AS count, sum(c.total) AS total, min(c.dueDate) AS since
        FROM ${OVERDUE} AND ${text} GROUP BY c.clientId) o
      CROSS JOIN clients k ON k.id = o.clientId ORDER BY o.total DESC, k.searchKey LIMIT ?`,

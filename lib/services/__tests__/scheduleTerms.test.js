@@ -3,12 +3,12 @@ import { changesIn, clientOn, monthly, rhythmOf } from '@/testing/service';
 import { makeWorld } from '@/testing/world';
 import { addOneOff, adjustCharge, saveNote } from '../adjusting';
 import { reopen, skip } from '../callingOff';
+import { readDebt } from '../chasing';
 import { collectFromClient } from '../collecting';
 import { makeHistoryCsv } from '../documents';
 import { moveLaterVisitsEdit, removeServiceEdit, withdrawEdit } from '../edits';
 import { recordPayment } from '../payments';
 import { readChargeList } from '../reads/chargeList';
-import { readChargesToRemind } from '../reads/charges';
 import { readClients } from '../reads/clientList';
 import { readClient } from '../reads/clients';
 import { readDashboard } from '../reads/dashboard';
@@ -28,7 +28,7 @@ test('T2: eight January visits are due together at month end, as one row, and no
     rows: [{ count: 8, total: 16000, dueDate: '2027-01-31' }],
   });
   expect((await readDashboard(app, 9)).dueLater).toMatchObject([{ visitDate: '2027-01-07', total: 2000 }]);
-  expect(await readChargesToRemind(app, client.id, null)).toEqual([]);
+  expect((await readDebt(app, client.id)).owed).toEqual([]);
   await alignReminders(app);
   expect([...world.scheduled.values()][0]).toMatchObject({ body: '$160.00 is due on Sun, Jan 31.' });
 

@@ -1,7 +1,6 @@
-import { rowsInScope } from '@/lib/db/queries/accounts';
 import { deletedPaymentsOf, methodsInUse, receiptsOfPayments } from '@/lib/db/queries/paymentRows';
 import { charges, clients, payments, schedules } from '@/lib/db/tables';
-import { byDueDate, isOpen, isOwed, isSpare } from '@/lib/rules/charges';
+import { isOpen, isSpare } from '@/lib/rules/charges';
 import { creditOf } from '@/lib/rules/ledger/account';
 import { isLive } from '@/lib/rules/ledger/bills';
 import { itemsOf } from '@/lib/rules/ledger/receipts';
@@ -72,15 +71,6 @@ export function readPayment(app: App, id: string) {
 export type PaymentDetail = NonNullable<Awaited<ReturnType<typeof readPayment>>>;
 
 export const readMethods = (app: App) => app.db.read(methodsInUse);
-
-/** What a reminder names: all that the client owes, and the charge it was sent from if that is still ahead. */
-export function readChargesToRemind(app: App, clientId: string, chargeId: string | null) {
-  return app.db.read(async (sql) => {
-    const today = todayOf(app);
-    const rows = await rowsInScope(sql, { windows: [[clientId, today]] });
-    return rows.filter((row) => isOwed(row, today) || (row.id === chargeId && isOpen(row))).sort(byDueDate);
-  });
-}
 
 /** A notification stands for all of a client's visits that are due on its day. With several, it opens the client. */
 export function readNotified(app: App, chargeId: string): Promise<{ clientId: string } | null> {

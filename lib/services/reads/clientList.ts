@@ -3,6 +3,7 @@ import {
   clientIdsMatching,
   clientsListed,
   countClients,
+  EVERY_ROW,
   type ListedClient,
 } from '@/lib/db/queries/clientRows';
 import { schedulesOf } from '@/lib/db/queries/scheduling';
@@ -16,7 +17,6 @@ import { standingOf } from '@/lib/rules/standing';
 import { type App, todayOf } from '../app';
 import { findVisitsToCome } from '../catchUp';
 
-const EVERY_ROW = -1;
 const idsOf = (clients: readonly ListedClient[]) => clients.map(({ id }) => id);
 
 /** A visit that is months off has no charge yet, so SQL alone cannot give this order. */

@@ -1,4 +1,9 @@
-import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  StackActions,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { lazy, type ReactNode, Suspense, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
@@ -53,8 +58,13 @@ export function Navigator() {
 
   useEffect(() => {
     if (!mounted || !setUp) return;
-    return currentApp().notifier.onOpen((id) => {
+    return currentApp().notifier.onOpen((id, kind) => {
       dismissSheets({ keepTyping: true });
+      // Pushed, because a list that is open already has its own chip and search.
+      if (id === '')
+        return container.dispatch(
+          StackActions.push('Charges', { kind: kind === 'overdue' ? kind : 'pending' }),
+        );
       void attempt(async (app) => {
         const several = await readNotified(app, id);
         if (several) container.navigate('Client', { id: several.clientId });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { grantNotifications, launchApp, returnToApp, settle, tap, tapText, type } from '@/testing/phone/app';
 import { device } from '@/testing/phone/device';
@@ -86,4 +86,23 @@ test('notifications that are allowed but switched off in the system count as off
   await launchApp((await dueYesterday()).world);
   await tap('tab-settings');
   expect(screen.getByTestId('permission-banner')).toBeTruthy();
+});
+
+test('a summary opens its list, also over another list', async () => {
+  const { world } = await dueYesterday();
+  for (let count = 0; count < 3; count += 1) await world.add({ collectionDay: 2 });
+  grantNotifications();
+  await launchApp(world);
+  for (const [channel, total] of [
+    ['overdue', '$160.00'],
+    ['reminder', '$1,280.00'],
+  ]) {
+    const { content } = [...device.notifications.values()].find(
+      ({ trigger }) => trigger.channelId === channel,
+    );
+    act(() =>
+      device.tapListeners.forEach((listener) => listener({ notification: { request: { content } } })),
+    );
+    await waitFor(() => expect(screen.getByTestId('list-total')).toHaveTextContent(total));
+  }
 });

@@ -38,7 +38,7 @@ export const notifier: Notifier = {
   async schedule(chargeId, kind, fireAt, text) {
     if ((await notifier.permission()) !== 'granted') return null;
     return Notifications.scheduleNotificationAsync({
-      content: { ...text, data: { chargeId }, sound: true },
+      content: { ...text, data: { chargeId, kind }, sound: true },
       trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: fireAt, channelId: kind },
     });
   },
@@ -48,10 +48,10 @@ export const notifier: Notifier = {
 
   onOpen(listener) {
     function open(response: Notifications.NotificationResponse | null) {
-      const chargeId = response?.notification.request.content.data?.chargeId;
+      const { chargeId, kind } = response?.notification.request.content.data ?? {};
       if (typeof chargeId !== 'string') return;
       Notifications.clearLastNotificationResponse();
-      listener(chargeId);
+      listener(chargeId, kind === 'overdue' ? kind : 'reminder');
     }
     const subscription = Notifications.addNotificationResponseReceivedListener(open);
     open(Notifications.getLastNotificationResponse());

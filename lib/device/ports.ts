@@ -41,7 +41,7 @@ export interface Notifier {
   /** Android shows each kind under a name in the system's settings. */
   nameChannels(names: Record<NotificationKind, string>): Promise<void>;
   /** Also reports the tap that launched the app. Returns a function that stops listening. */
-  onOpen(listener: (chargeId: string) => void): () => void;
+  onOpen(listener: (chargeId: string, kind: NotificationKind) => void): () => void;
 }
 
 /**

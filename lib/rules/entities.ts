@@ -197,6 +197,7 @@ export interface Entitlement {
 export type NotificationKind = 'reminder' | 'overdue';
 
 export interface NotificationRecord {
+  /** Empty for a summary of several. */
   chargeId: string;
   kind: NotificationKind;
   scheduledId: string;

@@ -2,6 +2,8 @@ import { addDays, type Day, dayOf, timeOn } from './days';
 import type { NotificationKind, Profile } from './entities';
 
 export const MAX_NOTIFICATIONS = 60;
+/** More than this at one time become one summary. */
+export const MOST_TOGETHER = 3;
 export const NOTIFICATION_KINDS: readonly NotificationKind[] = ['reminder', 'overdue'];
 
 type Timing = Pick<Profile, 'reminderHour' | 'reminderDaysBefore'>;

@@ -1,42 +1,12 @@
-import type { Sql } from '@/lib/db/database';
-import { chargesInSlice } from '@/lib/db/queries/slices';
 import { getAppState, getProfile } from '@/lib/db/singletons';
 import { notificationRecords } from '@/lib/db/tables';
-import type { NotificationText } from '@/lib/device/ports';
-import { LAST_DAY } from '@/lib/rules/days';
 import type { NotificationRecord, Profile } from '@/lib/rules/entities';
-import { fireTime, firstDueToNotify, MAX_NOTIFICATIONS, NOTIFICATION_KINDS } from '@/lib/rules/reminders';
 import { doubtedSince } from './action';
 import { type App, localeOf, todayOf } from './app';
-
-type Wanted = Omit<NotificationRecord, 'scheduledId'> & { content: NotificationText };
+import { wantedNotifications } from './wantedNotifications';
 
 const identity = ({ chargeId, kind, fireAt, text }: Omit<NotificationRecord, 'scheduledId'>) =>
   [chargeId, kind, fireAt, text].join('\n');
-
-async function nearestNotifications(app: App, sql: Sql, profile: Profile): Promise<Wanted[]> {
-  const { t, money, date } = localeOf(app, profile);
-  const wanted: Wanted[] = [];
-  for (const kind of NOTIFICATION_KINDS) {
-    const from = firstDueToNotify(kind, profile, app.now());
-    for (const status of ['overdue', 'pending'] as const) {
-      for (const row of await chargesInSlice(sql, { status, from, to: LAST_DAY }, {}, MAX_NOTIFICATIONS)) {
-        const values = {
-          name: row.clientName,
-          amount: money(row.total),
-          date: date(row.dueDate, 'withWeekday'),
-        };
-        const content = {
-          title: t(`notifications.${kind}Title`, values),
-          body: t(`notifications.${kind}Body`, values),
-        };
-        const fireAt = fireTime(kind, row.dueDate, profile).toISOString();
-        wanted.push({ chargeId: row.id, kind, fireAt, content, text: `${content.title}\n${content.body}` });
-      }
-    }
-  }
-  return wanted.sort((a, b) => Date.parse(a.fireAt) - Date.parse(b.fireAt)).slice(0, MAX_NOTIFICATIONS);
-}
 
 async function nameChannels(app: App, profile: Profile) {
   const { t } = localeOf(app, profile);
@@ -59,7 +29,10 @@ export async function alignReminders(app: App, { rebuild = false } = {}): Promis
     return {
       profile: stored,
       records: await notificationRecords.list(sql),
-      wanted: allowed ? await nearestNotifications(app, sql, stored) : [],
+      wanted: (allowed ? await wantedNotifications(app, sql, stored) : []).map((notification) => ({
+        ...notification,
+        text: `${notification.content.title}\n${notification.content.body}`,
+      })),
     };
   });
   const wantedIds = new Set(wanted.map(identity));

@@ -47,6 +47,9 @@ export async function tour(phone, backup, language, look) {
 
   await phone.tap('card-overdue');
   await see('overdue', phone.id('list-total'));
+  await phone.tap('remind-all');
+  await see('remind-all', phone.id('reminder-message'));
+  await phone.press(t('common.close'));
   await phone.page.getByRole('switch').click();
   await phone.scrollTo(phone.id('late-client'));
   await see('overdue-by-client', phone.id('late-client'));
@@ -88,6 +91,9 @@ export async function tour(phone, backup, language, look) {
   await see('clients', phone.id('client-row'));
   await (await phone.scrollTo(phone.id('client-row').filter({ hasText: 'Luis Ortega' }))).click();
   await see('client', phone.id('client-summary'));
+  await phone.press(t('clients.exportHistory'));
+  await phone.tap('history-period');
+  await seeSheet('history-period');
   await phone.tap('payment-record');
   await phone.id('payment-amount').fill('150');
   await see('record-payment', phone.id('payment-preview'));
@@ -164,6 +170,21 @@ export async function tour(phone, backup, language, look) {
 
   await phone.tap('tab-reports');
   await see('reports', phone.id('income-chart'));
+  await phone.tap('period-year');
+  await phone.tap('period-previous');
+  await see('reports-year', phone.id('year-start'));
+  await phone.tap('period-custom');
+  await seeSheet('report-range');
+  await phone.tap('period-quarter');
+  await phone.tap('by-client');
+  await phone.id('report-breakdown').scrollIntoViewIfNeeded();
+  await see('reports-lower', phone.id('report-breakdown'));
+  await phone.id('report-taxes').getByRole('button').first().click();
+  await see('report-rows', phone.id('list-total'));
+  await phone.back();
+  await phone.tap('report-accountant');
+  await see('accountant', phone.id('accountant-csv'));
+  await phone.back();
   await phone.tap('tab-settings');
   await see('settings', phone.id('settings-service-types'));
   for (const [name, shown] of [

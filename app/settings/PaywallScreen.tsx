@@ -48,14 +48,17 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
     setStatus(outcome instanceof Refusal && outcome.code !== 'cancelled' ? outcome : null);
   }
 
-  const footer = expiresAt === null && chosen && (
+  const canBuy = expiresAt === null && chosen;
+  const footer = (canBuy || status instanceof Refusal) && (
     <>
       {status instanceof Refusal && <Problem text={refusal(status)} />}
-      <Button
-        testID="paywall-buy"
-        label={t(status === 'waiting' ? 'paywall.waiting' : 'paywall.buy')}
-        onPress={() => askStore((app) => buyPremium(app, chosen.id))}
-      />
+      {canBuy && (
+        <Button
+          testID="paywall-buy"
+          label={t(status === 'waiting' ? 'paywall.waiting' : 'paywall.buy')}
+          onPress={() => askStore((app) => buyPremium(app, chosen.id))}
+        />
+      )}
     </>
   );
   return (

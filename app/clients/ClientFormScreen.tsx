@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { ContactFields } from '@/components/clients/form/ContactFields';
 import { FormField } from '@/components/clients/form/FormField';
@@ -11,6 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { askToDelete } from '@/flows/deletingClient';
 import type { ScreenProps } from '@/hooks/navigation';
+import { useLeaveQuestion } from '@/hooks/useLeaveQuestion';
 import { useLocale, useToday } from '@/hooks/useLocale';
 import { useRead } from '@/hooks/useRead';
 import { notices } from '@/lib/feedback/notices';
@@ -73,14 +73,9 @@ function Editor({ data, kept, onRestart, navigation }: EditorProps) {
   }
 
   // A new client's draft waits to be picked up. Abandoned edits must not come back and be saved unnoticed.
-  usePreventRemove(
-    id !== null && !leave && Object.keys(state.changes).length > 0,
-    async ({ data: { action } }) => {
-      if (!(await confirm({ title: t('form.discardTitle'), label: t('form.discard'), destructive: true })))
-        return;
-      await dropDraft();
-      navigation.dispatch(action);
-    },
+  useLeaveQuestion(
+    id !== null && !leave && Object.keys(state.changes).length > 0 && { title: t('form.discardTitle') },
+    dropDraft,
   );
 
   async function isMeant(app: App, name: string) {

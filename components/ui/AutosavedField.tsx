@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { TextInputProps } from 'react-native';
 import { useAutosave } from '@/hooks/useAutosave';
+import { useLeaveQuestion } from '@/hooks/useLeaveQuestion';
 import { useLocale } from '@/hooks/useLocale';
 import { orRefusal, Refusal } from '@/lib/rules/refusal';
 import type { App } from '@/lib/services/app';
@@ -33,6 +34,9 @@ export function AutosavedField({ stored, rule, save, ...field }: AutosavedFieldP
   }
 
   const error = result instanceof Refusal ? refusal(result) : undefined;
+  useLeaveQuestion(
+    error !== undefined && { title: t('form.discardTitle'), message: `${field.label}: ${error}` },
+  );
   const aside = error ? t('saving.failed') : state === 'idle' ? undefined : t(`saving.${state}`);
   return (
     <Field

@@ -4,13 +4,19 @@ import { Spread } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useColors } from '@/hooks/useColors';
 import { useLocale } from '@/hooks/useLocale';
+import { useRoom } from '@/hooks/useRoom';
 import { type PriceLine, priceLines } from '@/lib/i18n/chargeText';
 import type { Price } from '@/lib/rules/money';
+
+/** A long label wraps beside its amount. The amount drops below only where hardly a word would fit. */
+export const useLabelStyle = () => ({ flex: 1, minWidth: 90 * useRoom().textScale });
 
 export function Line({ label, value }: PriceLine) {
   return (
     <Spread>
-      <Text variant="small">{label}</Text>
+      <Text variant="small" style={useLabelStyle()}>
+        {label}
+      </Text>
       <Text variant="figure">{value}</Text>
     </Spread>
   );

@@ -3,6 +3,7 @@ import { Button } from '@/components/ui/Button';
 import { Block, Card } from '@/components/ui/Card';
 import { DateField } from '@/components/ui/DateField';
 import { Spread } from '@/components/ui/Layout';
+import { useLabelStyle } from '@/components/ui/PriceLines';
 import { Text } from '@/components/ui/Text';
 import { useLocale, useToday } from '@/hooks/useLocale';
 import { priceSum } from '@/lib/i18n/chargeText';
@@ -57,7 +58,7 @@ export function SavePreview({ state, tax }: { state: ClientForm; tax: Tax | null
     <>
       <Block testID="client-preview">
         <Spread>
-          <Text variant="small">
+          <Text variant="small" style={useLabelStyle()}>
             {problem ? locale.refusal(problem) : (priceSum(locale, price) ?? t('money.total'))}
           </Text>
           {!problem && <Amount value={price.total} size={30} />}

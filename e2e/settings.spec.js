@@ -18,16 +18,23 @@ test('the business name saves by itself, and a currency is relabelled or refused
 }) => {
   await phone.tap('tab-settings');
   await phone.field('Business name').fill('Oak & Ivy');
-  for (const code of ['CLP', 'GBP']) {
-    await phone.press('Currency');
-    await phone.id('search').fill(code);
-    await phone.tap(`option-${code}`);
-    await expect(phone.text('relabelled, not converted')).toBeVisible();
-    await phone.tap('confirm');
-    await expect(
-      code === 'CLP' ? phone.text('you have already collected payments') : phone.button('Currency GBP'),
-    ).toBeVisible();
+  await phone.press('Currency');
+  await phone.id('search').fill('japon');
+  await phone.tap('option-JPY');
+  await expect(phone.text('you have already collected payments')).toBeVisible();
+  await expect(phone.id('confirm')).toHaveCount(0);
+
+  await phone.press('Currency');
+  for (const search of ['united kingdom', '£']) {
+    await phone.id('search').fill(search);
+    await expect(phone.id('option-USD')).toHaveCount(0);
+    await expect(phone.id('option-GBP')).toBeVisible();
   }
+  await phone.tap('option-GBP');
+  await expect(phone.text('relabelled, not converted')).toBeVisible();
+  await phone.tap('confirm');
+  await expect(phone.button('Currency GBP')).toBeVisible();
+
   await phone.open();
   await expect(phone.text('Oak & Ivy')).toBeVisible();
   await expect(phone.id('card-overdue')).toContainText('£315.00');
@@ -89,4 +96,54 @@ test('Reports are locked for free users, and lock again when premium lapses', as
   await phone.tap('client-add');
   await phone.press('Restore purchases');
   await expect(phone.text('no active purchase')).toBeVisible();
+});
+
+test('the default tax picker adds a rate, whose long name stays beside its amount', async ({
+  garden: phone,
+}) => {
+  const name = 'Impuesto General Indirecto de Canarias';
+  await phone.buyPremium();
+  await phone.tap('tab-settings');
+  await phone.press('Default tax');
+  await phone.press('New tax rate');
+  await phone.field('Tax name').fill(name);
+  await phone.field('Percent').fill('7.125');
+  await phone.tap('tax-save');
+  await expect(phone.button(`Default tax ${name}`)).toBeVisible();
+
+  await phone.tap('tab-dashboard');
+  await phone.addClient({ amount: '4000' });
+  await phone.openRow('Ana Ruiz');
+  const [label, amount] = await Promise.all(
+    [name, '$285.00'].map((text) => phone.id('price').getByText(text).boundingBox()),
+  );
+  expect(amount.y).toBeLessThan(label.y + label.height);
+  expect(amount.x).toBeGreaterThan(label.x + label.width);
+});
+
+test('Restore purchases says that it is offline while Premium is on', async ({ garden: phone }) => {
+  await phone.buyPremium();
+  await phone.open('/?billing=offline');
+  await phone.tap('tab-settings');
+  await phone.press('Premium is on');
+  await phone.press('Restore purchases');
+  await expect(phone.text('Check your connection and try again')).toBeVisible();
+});
+
+test('Back asks, once, before it drops text that is too long to save', async ({ garden: phone }) => {
+  const tooLong = 'a'.repeat(501);
+  await phone.openRow('Tom Becker');
+  await phone.id('charge-note').fill(tooLong);
+  await phone.back();
+  await expect(phone.page.getByRole('dialog')).toContainText('Note: Too long');
+  await phone.press('Cancel');
+  await expect(phone.id('charge-note')).toHaveValue(tooLong);
+  await phone.id('charge-note').fill('Short');
+  await phone.back();
+
+  await phone.openSetting('settings-business');
+  for (const field of ['footer', 'howToPay']) await phone.id(`business-${field}`).fill(tooLong);
+  await phone.back();
+  await phone.tap('confirm');
+  await expect(phone.id('settings-business')).toBeVisible();
 });

@@ -65,7 +65,7 @@ export function OnboardingScreen() {
           label={t('settings.currency')}
           text={`${currency} · ${currencyName(locale.tag, currency)}`}
           icon="chevron-down"
-          onPress={() => pick(currencyChoice(locale), (next) => adopt({ currency: next }))}
+          onPress={async () => pick(await currencyChoice(locale), (next) => adopt({ currency: next }))}
         />
       </Labelled>
       <Labelled label={t('settings.defaultTax')}>

@@ -11,9 +11,17 @@ import { useRead } from '@/hooks/useRead';
 import { pickLogo } from '@/lib/device/logoPicker';
 import { confirm } from '@/lib/feedback/sheets';
 import type { Profile } from '@/lib/rules/entities';
-import { BUSINESS_RULES, changeCurrency, readLogo, saveLogo, updateProfile } from '@/lib/services/profile';
+import {
+  BUSINESS_RULES,
+  changeCurrency,
+  checkCurrency,
+  readLogo,
+  saveLogo,
+  updateProfile,
+} from '@/lib/services/profile';
 import { listTaxRates } from '@/lib/services/taxRates';
 import { attempt } from '@/stores/attempt';
+import { offerNewRate } from '../taxes/TaxSelect';
 import { currencyChoice } from './choices';
 
 export function BusinessSettings({ profile }: { profile: Profile }) {
@@ -31,7 +39,7 @@ export function BusinessSettings({ profile }: { profile: Profile }) {
     }, 'logo');
 
   async function relabel(to: string) {
-    if (to === profile.currency) return;
+    if (to === profile.currency || !(await attempt((app) => checkCurrency(app, to), 'read'))) return;
     const codes = { from: profile.currency, to };
     if (
       await confirm({
@@ -95,7 +103,7 @@ export function BusinessSettings({ profile }: { profile: Profile }) {
           icon="dollar-sign"
           title={t('settings.currency')}
           detail={profile.currency}
-          onPress={() => pick(currencyChoice(locale), relabel)}
+          onPress={async () => pick(await currencyChoice(locale), relabel)}
         />
         <LinkRow
           icon="check-square"
@@ -103,7 +111,12 @@ export function BusinessSettings({ profile }: { profile: Profile }) {
           detail={taxes.find((option) => option.value === profile.defaultTaxId)?.label}
           onPress={() =>
             pick(
-              { title: t('settings.defaultTax'), options: taxes, value: profile.defaultTaxId },
+              {
+                title: t('settings.defaultTax'),
+                options: taxes,
+                value: profile.defaultTaxId,
+                extra: offerNewRate,
+              },
               (defaultTaxId) => attempt((app) => updateProfile(app, { defaultTaxId })),
             )
           }

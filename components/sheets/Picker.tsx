@@ -7,6 +7,7 @@ import { LinkRow } from '@/components/ui/Rows';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/hooks/useLocale';
 import { type Close, showSheet } from '@/lib/feedback/sheets';
+import { joined } from '@/lib/i18n/phrases';
 import { searchKey } from '@/lib/rules/text';
 import { SheetBody } from './SheetBody';
 
@@ -37,7 +38,9 @@ function PickerSheet<Value>({
   const { t } = useLocale();
   const [search, setSearch] = useState('');
   const key = searchKey(search);
-  const shown = options.filter((option) => searchKey(`${option.label} ${option.detail ?? ''}`).includes(key));
+  const shown = options.filter(
+    ({ label, detail, keywords }) => key === '' || searchKey(joined(label, detail, keywords)).includes(key),
+  );
   const choose = (chosen: Value) => close({ value: chosen });
   return (
     <SheetBody title={title} onCancel={close}>

@@ -2,8 +2,18 @@ import { Select } from '@/components/sheets/Picker';
 import { LinkRow } from '@/components/ui/Rows';
 import { useLocale } from '@/hooks/useLocale';
 import type { TaxRate } from '@/lib/rules/entities';
+import { useSession } from '@/stores/session';
 import { taxOptions } from './taxOptions';
 import { editTaxRate } from './TaxRateSheet';
+
+/** For any picker of tax rates. */
+export const offerNewRate = (_: string, choose: (id: string) => void) => (
+  <LinkRow
+    icon="plus"
+    title={useSession.getState().locale.t('taxes.new')}
+    onPress={() => editTaxRate().then((rate) => rate && choose(rate.id))}
+  />
+);
 
 interface TaxSelectProps {
   rates: readonly TaxRate[];
@@ -20,13 +30,7 @@ export function TaxSelect({ rates, value, onChange }: TaxSelectProps) {
       options={taxOptions(locale, rates)}
       value={value}
       onChange={onChange}
-      extra={(_, choose) => (
-        <LinkRow
-          icon="plus"
-          title={locale.t('taxes.new')}
-          onPress={() => editTaxRate().then((rate) => rate && choose(rate.id))}
-        />
-      )}
+      extra={offerNewRate}
     />
   );
 }

@@ -11,6 +11,8 @@ export interface Option<Value> {
   /** For test ids, where the value has no name of its own. */
   id?: string;
   detail?: string;
+  /** What else a picker's search finds it by. */
+  keywords?: string;
   icon?: IconName;
 }
 

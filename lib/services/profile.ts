@@ -1,3 +1,4 @@
+import type { Sql } from '@/lib/db/database';
 import { checkRescale, hasTakenMoney, rescaleAmounts } from '@/lib/db/queries/currency';
 import {
   getEntitlement,
@@ -77,16 +78,27 @@ export function saveBusinessDetails(app: App, details: BusinessDetails): Promise
   });
 }
 
+/** How many decimal places every amount moves by. It refuses a change that would harm one. */
+async function checkedShift(sql: Sql, profile: Profile, currency: string): Promise<number> {
+  const shift = decimalsOf(currency) - decimalsOf(profile.currency);
+  if (shift === 0) return shift;
+  if (await hasTakenMoney(sql)) throw new Refusal('currencyAfterPayments', { name: currency });
+  const { losesFraction, overflows } = await checkRescale(sql, shift, MAX_AMOUNT);
+  if (losesFraction) throw new Refusal('currencyLosesFraction', { name: currency });
+  if (overflows) throw new Refusal('currencyOverflows', { name: currency });
+  return shift;
+}
+
+/** So that the user is not asked to confirm what would be refused. */
+export const checkCurrency = (app: App, currency: string) =>
+  app.db.read(async (sql) => checkedShift(sql, found(await getProfile(sql)), currency));
+
 /** Relabels and never converts: 100.00 euros become 100 pesos. */
 export function changeCurrency(app: App, currency: string): Promise<void> {
   return act(app, async (sql) => {
     const profile = found(await getProfile(sql));
-    const shift = decimalsOf(currency) - decimalsOf(profile.currency);
+    const shift = await checkedShift(sql, profile, currency);
     if (shift !== 0) {
-      if (await hasTakenMoney(sql)) throw new Refusal('currencyAfterPayments', { name: currency });
-      const { losesFraction, overflows } = await checkRescale(sql, shift, MAX_AMOUNT);
-      if (losesFraction) throw new Refusal('currencyLosesFraction', { name: currency });
-      if (overflows) throw new Refusal('currencyOverflows', { name: currency });
       if ((await clients.count(sql)) > 0) await copyBefore(app, sql, 'bulk');
       await rescaleAmounts(sql, shift);
     }

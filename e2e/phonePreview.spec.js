@@ -43,6 +43,7 @@ async function show(page, view, { name, html, pdf }) {
     JSON.stringify({ EXPO_DOM_HOST_OS: 'android', initialProps: { names: [], props } }),
   );
   await page.goto(`${server.url}/${readdirSync(BUNDLE).find((file) => file.endsWith('.html'))}`);
+  return props.pdf;
 }
 
 for (const [kind, language, text] of [
@@ -67,9 +68,12 @@ for (const [kind, language, text] of [
 }
 
 test('the PDF’s pages are drawn, and zoom by button, double tap and pinch', async ({ page }, testInfo) => {
-  await show(page, 'page', (await documents('en')).history);
+  const pdf = await show(page, 'page', (await documents('en')).history);
+  // How many there are depends on the machine's fonts.
+  const pageCount = atob(pdf).match(/\/Type \/Page\b/g).length;
+  expect(pageCount).toBeGreaterThan(2);
   const pages = page.getByRole('img');
-  await expect(pages).toHaveCount(4);
+  await expect(pages).toHaveCount(pageCount);
   const inked = await pages.first().evaluate(async (image) => {
     await image.decode();
     const context = new OffscreenCanvas(image.naturalWidth, image.naturalHeight).getContext('2d');

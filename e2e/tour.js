@@ -109,6 +109,7 @@ export async function tour(phone, backup, language, look) {
   await phone.tap('confirm');
   await see('service-form', phone.id('client-rhythm'));
   await phone.tap('client-save');
+  await expect(phone.id('client-service-row')).toHaveCount(2);
   await phone.tap('client-payments');
   await phone.scrollTo(phone.id('payment-row'));
   await see('client-payments', phone.id('payment-row'));

@@ -99,28 +99,28 @@ export function Navigator() {
         {setUp ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />
-            <Stack.Screen name="ClientForm" component={ClientFormScreen} />
-            <Stack.Screen name="Client" component={ClientScreen} getId={byId} />
-            <Stack.Screen name="Charge" component={ChargeScreen} getId={byId} />
-            <Stack.Screen name="Charges" component={ChargeListScreen} />
-            <Stack.Screen name="Payment" component={PaymentScreen} getId={byId} />
-            <Stack.Screen name="Receipt" component={ReceiptScreen} />
-            <Stack.Screen name="Receipts" component={ReceiptsScreen} />
-            <Stack.Screen name="History" component={HistoryScreen} />
-            <Stack.Screen name="ReportRows" component={ReportRowsScreen} />
-            <Stack.Screen name="Accountant" component={AccountantScreen} />
-            <Stack.Screen name="Business" component={BusinessScreen} />
-            <Stack.Screen name="ServiceTypes" component={ServiceTypesScreen} />
-            <Stack.Screen name="ServiceType" component={ServiceTypeScreen} />
-            <Stack.Screen name="TaxRates" component={TaxRatesScreen} />
-            <Stack.Screen name="YourData" component={YourDataScreen} />
+            <Stack.Screen name="ClientForm" getComponent={() => ClientFormScreen} />
+            <Stack.Screen name="Client" getComponent={() => ClientScreen} getId={byId} />
+            <Stack.Screen name="Charge" getComponent={() => ChargeScreen} getId={byId} />
+            <Stack.Screen name="Charges" getComponent={() => ChargeListScreen} />
+            <Stack.Screen name="Payment" getComponent={() => PaymentScreen} getId={byId} />
+            <Stack.Screen name="Receipt" getComponent={() => ReceiptScreen} />
+            <Stack.Screen name="Receipts" getComponent={() => ReceiptsScreen} />
+            <Stack.Screen name="History" getComponent={() => HistoryScreen} />
+            <Stack.Screen name="ReportRows" getComponent={() => ReportRowsScreen} />
+            <Stack.Screen name="Accountant" getComponent={() => AccountantScreen} />
+            <Stack.Screen name="Business" getComponent={() => BusinessScreen} />
+            <Stack.Screen name="ServiceTypes" getComponent={() => ServiceTypesScreen} />
+            <Stack.Screen name="ServiceType" getComponent={() => ServiceTypeScreen} />
+            <Stack.Screen name="TaxRates" getComponent={() => TaxRatesScreen} />
+            <Stack.Screen name="YourData" getComponent={() => YourDataScreen} />
             <Stack.Screen name="Import" component={ImportScreen} layout={whenLoaded} />
-            <Stack.Screen name="Copies" component={CopiesScreen} />
-            <Stack.Screen name="FellDue" component={FellDueScreen} />
-            <Stack.Screen name="Paywall" component={PaywallScreen} />
+            <Stack.Screen name="Copies" getComponent={() => CopiesScreen} />
+            <Stack.Screen name="FellDue" getComponent={() => FellDueScreen} />
+            <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} />
           </>
         ) : (
-          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+          <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
         )}
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,5 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useCallback, useContext, useEffect, useState } from 'react';
+import { sharedWith } from '@/lib/rules/lists';
 import { Refusal } from '@/lib/rules/refusal';
 import type { App } from '@/lib/services/app';
 import { reportFailure } from '@/stores/attempt';
@@ -25,7 +26,7 @@ export function useRead<Data>(read: (app: App) => Promise<Data>, version?: numbe
       loaded = true;
       const turn = (latest += 1);
       read(app).then(
-        (data) => turn === latest && setResult({ data }),
+        (data) => turn === latest && setResult((last) => sharedWith(last, { data })),
         (error) => {
           // A refusal here means the screen is on its way out: its record went, or premium lapsed.
           if (turn !== latest || error instanceof Refusal) return;

@@ -5,6 +5,7 @@ import type { NotificationPermission } from '@/lib/device/ports';
 import { type Locale, localeFor } from '@/lib/i18n/locale';
 import { type Day, dayOf, timeOn } from '@/lib/rules/days';
 import type { Entitlement, Profile } from '@/lib/rules/entities';
+import { sharedWith } from '@/lib/rules/lists';
 import { hasPremium } from '@/lib/rules/plans';
 import { found } from '@/lib/rules/refusal';
 import { type App, localeOf, todayOf } from '@/lib/services/app';
@@ -53,15 +54,11 @@ export function forReading(app: App): App {
   return doubtedSince ? { ...app, now: () => timeOn(doubtedSince) } : app;
 }
 
-/** Keeps the old object when nothing changed, so that screens which use it do not redraw. */
-const reuse = <Value>(old: Value, fresh: Value) =>
-  JSON.stringify(old) === JSON.stringify(fresh) ? old : fresh;
-
 export async function followDatabase(app: App): Promise<void> {
   const { profile, entitlement } = await readSession(app);
   useSession.setState((session) => ({
-    profile: reuse(session.profile, profile),
-    entitlement: reuse(session.entitlement, entitlement),
+    profile: sharedWith(session.profile, profile),
+    entitlement: sharedWith(session.entitlement, entitlement),
     premium: hasPremium(entitlement, forReading(app).now()),
     today: todayOf(forReading(app)),
     locale: profile ? localeOf(app, profile) : session.locale,

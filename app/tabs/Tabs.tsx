@@ -17,10 +17,10 @@ import { ReportsScreen } from './ReportsScreen';
 import { SettingsScreen } from './SettingsScreen';
 
 const TABS = [
-  { name: 'dashboard', icon: 'home', component: DashboardScreen },
-  { name: 'clients', icon: 'users', component: ClientsScreen },
-  { name: 'reports', icon: 'bar-chart-2', component: ReportsScreen },
-  { name: 'settings', icon: 'settings', component: SettingsScreen },
+  { name: 'dashboard', icon: 'home', load: () => DashboardScreen },
+  { name: 'clients', icon: 'users', load: () => ClientsScreen },
+  { name: 'reports', icon: 'bar-chart-2', load: () => ReportsScreen },
+  { name: 'settings', icon: 'settings', load: () => SettingsScreen },
 ] as const;
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -66,8 +66,8 @@ export function Tabs() {
       tabBar={(props) => <TabBar {...props} />}
       screenLayout={inScene}
     >
-      {TABS.map(({ name, component }) => (
-        <Tab.Screen key={name} name={name} component={component as ComponentType} />
+      {TABS.map(({ name, load }) => (
+        <Tab.Screen key={name} name={name} getComponent={load as () => ComponentType} />
       ))}
     </Tab.Navigator>
   );

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -36,6 +36,8 @@ export function SwipeToCollect({
   const { t } = useLocale();
   const { width } = useWindowDimensions();
   const offset = useSharedValue(0);
+  // What lies behind a row is drawn only once it moves, because most rows never do.
+  const [wasDragged, setDragged] = useState(false);
   const swipedId = useSharedValue('');
 
   // The list recycles rows, so this one may now show another charge.
@@ -54,6 +56,7 @@ export function SwipeToCollect({
         .onStart(() => {
           swipedId.set(chargeId);
           scheduleOnRN(onDrag, true);
+          scheduleOnRN(setDragged, true);
         })
         .onUpdate(({ translationX }) => offset.set(Math.min(0, translationX)))
         .onEnd(({ translationX }, completed) => {
@@ -69,12 +72,14 @@ export function SwipeToCollect({
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
       <View collapsable={false} style={styles.frame}>
-        <View aria-hidden style={[layout.row, styles.behind, { backgroundColor: colors.go }]}>
-          <Icon name="check" tone="onGo" />
-          <Text variant="strong" tone="onGo">
-            {t('charges.collect')}
-          </Text>
-        </View>
+        {(wasDragged || leaving) && (
+          <View aria-hidden style={[layout.row, styles.behind, { backgroundColor: colors.go }]}>
+            <Icon name="check" tone="onGo" />
+            <Text variant="strong" tone="onGo">
+              {t('charges.collect')}
+            </Text>
+          </View>
+        )}
         <Animated.View style={sliding}>{children}</Animated.View>
       </View>
     </GestureDetector>

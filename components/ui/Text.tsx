@@ -1,4 +1,9 @@
-import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 import { FACES, type Tone } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 import { ownTextScale } from '@/lib/device/textScale';
@@ -39,8 +44,6 @@ const maxScaleOf = (variant: Variant) => {
   return 'maxScale' in spec ? spec.maxScale : 2;
 };
 
-const made: Partial<Record<Variant, TextStyle>> = {};
-
 export function textStyle(variant: Variant): TextStyle {
   const { leading, fontSize, fontFamily, ...spec } = VARIANTS[variant];
   const size = fontSize * Math.min(ownTextScale(), maxScaleOf(variant));
@@ -48,14 +51,20 @@ export function textStyle(variant: Variant): TextStyle {
     letterSpacing: spec.letterSpacing,
     textTransform: spec.textTransform,
   };
-  return (made[variant] ??= {
+  return {
     fontFamily,
     fontSize: size,
     lineHeight: Math.round(size * leading),
     flexShrink: 1,
     ...capitals,
-  });
+  };
 }
+
+const made: Record<string, TextStyle> = {};
+
+/** One object for each look, which is far cheaper to draw than styles put together for each text. */
+const lookOf = (variant: Variant, color: string) =>
+  (made[variant + color] ??= StyleSheet.create({ text: { ...textStyle(variant), color } }).text);
 
 export function Text({ variant = 'body', tone, style, ...props }: TextProps) {
   const colors = useColors();
@@ -64,7 +73,7 @@ export function Text({ variant = 'body', tone, style, ...props }: TextProps) {
   return (
     <NativeText
       maxFontSizeMultiplier={maxScaleOf(variant)}
-      style={[textStyle(variant), { color }, style]}
+      style={style ? [lookOf(variant, color), style] : lookOf(variant, color)}
       {...props}
     />
   );

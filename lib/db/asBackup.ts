@@ -1,8 +1,9 @@
 import { BACKUP_VERSION } from '@/lib/backup/format';
 import { backupText, LISTS, ROWS_PER_PIECE } from '@/lib/backup/writer';
 import type { OnProgress } from '@/lib/pace';
+import type { SqlValue } from './connection';
 import { saysDamaged } from './damage';
-import type { Sql, SqlValue } from './database';
+import type { Sql } from './database';
 import { columnsOf } from './schema';
 
 /** Runs one read: a turn of its own in the queue, or one `within` a turn that the caller holds. */

@@ -1,13 +1,6 @@
 import { oneAtATime } from '@/lib/pace';
-
-export type SqlValue = string | number | null;
-
-/** What the app needs from SQLite. */
-export interface Connection {
-  execAsync(source: string): Promise<void>;
-
-  getAllAsync<Row>(source: string, params: SqlValue[]): Promise<Row[]>;
-}
+import type { Connection, SqlValue } from './connection';
+import { withKeptReads } from './keptReads';
 
 /** Access to the connection, valid for one turn in the queue. */
 export interface Sql {
@@ -52,7 +45,7 @@ function sqlOver(connection: Connection): Sql {
 
 /** Puts every read and write behind one queue: on a shared connection a stray query joins the open transaction. */
 export function queued(connection: Connection): Database {
-  const sql = sqlOver(connection);
+  const sql = sqlOver(withKeptReads(connection));
   const listeners = new Set<() => void>();
   const inTurn = oneAtATime();
   let underWay = 0;

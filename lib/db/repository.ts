@@ -1,6 +1,7 @@
 import { batchesOf } from '@/lib/pace';
 import { groupedBy, isSame } from '@/lib/rules/lists';
-import type { Sql, SqlValue } from './database';
+import type { SqlValue } from './connection';
+import type { Sql } from './database';
 
 type ColumnKind = 'plain' | 'flag' | 'json';
 

@@ -1,5 +1,5 @@
 import type { SQLiteDatabase, SQLiteStatement } from 'expo-sqlite';
-import type { Connection, SqlValue } from '@/lib/db/database';
+import type { Connection, SqlValue } from '@/lib/db/connection';
 
 /**
  * Prepares each statement once. expo-sqlite's own helpers prepare and finalize on every call, and each of

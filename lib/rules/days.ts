@@ -37,6 +37,9 @@ export const timeOn = (day: Day, hour = 12): Date => instantOf(Date.UTC(...parts
 const noonOf = (day: Day) => new Date(...partsOf(day), 12);
 const dayAt = (noon: Date) => dayFrom(noon.getFullYear(), noon.getMonth(), noon.getDate());
 
+export const isDay = (text: string) =>
+  /^\d{4}-\d\d-\d\d$/.test(text) && dayAt(noonOf(text)).slice(-5) === text.slice(5);
+
 export const addDays = (day: Day, count: number): Day => dayAt(addDaysToDate(noonOf(day), count));
 export const addMonths = (day: Day, count: number): Day => dayAt(addMonthsToDate(noonOf(day), count));
 export const daysBetween = (from: Day, to: Day) => differenceInCalendarDays(noonOf(to), noonOf(from));

@@ -1,5 +1,4 @@
-import * as z from 'zod/mini';
-import { calendar, type Day, daysInReach, isWithin, YEARS_IN_REACH } from './days';
+import { calendar, daysInReach, isDay, isWithin, YEARS_IN_REACH, type Day } from './days';
 import { Refusal } from './refusal';
 import { faultOf, MOST_BETWEEN, plainRhythm, type Rhythm } from './scheduling/rhythm';
 import { type Due, MOST_DAYS_TO_PAY } from './scheduling/terms';
@@ -35,10 +34,8 @@ export function readEmail(typed: string): string {
   return email;
 }
 
-const isoDate = z.iso.date();
-
 export function readDay(day: Day, today: Day): Day {
-  if (!isoDate.safeParse(day).success) throw new Refusal('badDate');
+  if (!isDay(day)) throw new Refusal('badDate');
   if (!isWithin(day, daysInReach(today))) throw new Refusal('dateOutOfReach', { max: YEARS_IN_REACH });
   return day;
 }

@@ -1,6 +1,6 @@
 import type { ClientFilter } from '@/lib/rules/chargeLists';
 import { termsOf } from '@/lib/rules/searching';
-import type { SqlValue } from '../database';
+import type { SqlValue } from '../connection';
 
 export interface Condition {
   text: string;

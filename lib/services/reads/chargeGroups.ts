@@ -29,9 +29,11 @@ export async function readGroups<G extends Group>(
   filter: ClientFilter,
   limit: number,
 ): Promise<Filled<G>[]> {
-  const rows: ListRow[] = [];
-  for (const slice of slices) {
-    if (rows.length < limit) rows.push(...(await rowsInSlice(sql, slice, filter, limit - rows.length)));
+  async function firstRows() {
+    const rows: ListRow[] = [];
+    for (const slice of slices)
+      if (rows.length < limit) rows.push(...(await rowsInSlice(sql, slice, filter, limit - rows.length)));
+    return rows;
   }
-  return withRows(await tallySlices(sql, groups, filter), rows);
+  return withRows(...(await Promise.all([tallySlices(sql, groups, filter), firstRows()])));
 }

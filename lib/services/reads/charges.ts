@@ -1,6 +1,7 @@
 import { deletedPaymentsOf, methodsInUse, receiptsOfPayments } from '@/lib/db/queries/paymentRows';
 import { charges, clients, payments, schedules } from '@/lib/db/tables';
 import { isOpen, isSpare } from '@/lib/rules/charges';
+import { earlier } from '@/lib/rules/days';
 import { creditOf } from '@/lib/rules/ledger/account';
 import { isLive } from '@/lib/rules/ledger/bills';
 import { itemsOf } from '@/lib/rules/ledger/receipts';
@@ -8,7 +9,7 @@ import { totalOf } from '@/lib/rules/money';
 import { found } from '@/lib/rules/refusal';
 import { canLeadLaterVisits } from '@/lib/rules/scheduling/newDays';
 import { type App, todayOf } from '../app';
-import { billIn, openAccounts, openLedger } from '../ledger';
+import { billIn, openLedger } from '../ledger';
 import { serviceNamer } from '../serviceNames';
 
 /** For a part, the charge that it is a part of. */
@@ -17,10 +18,18 @@ export function readCharge(app: App, id: string) {
     const today = todayOf(app);
     const asked = await charges.get(sql, id);
     if (!asked || isSpare(asked)) return null;
-    const ledger = await openAccounts(app, sql, today, { chargeIds: [id] });
+    const { clientId } = asked;
+    const [ledger, client, schedule, serviceOf, deleted] = await Promise.all([
+      openLedger(app, sql, today, {
+        chargeIds: [id],
+        windows: [[clientId, earlier(today, asked.scheduledFor)]],
+      }),
+      clients.get(sql, clientId),
+      schedules.get(sql, asked.scheduleId),
+      serviceNamer(sql, [clientId]),
+      deletedPaymentsOf(sql, clientId),
+    ]);
     const { account, bill } = billIn(ledger, id);
-    const { clientId } = bill;
-    const schedule = await schedules.get(sql, bill.scheduleId);
     const own = account.bills.filter(({ scheduleId }) => scheduleId === bill.scheduleId);
     const paidBy = await payments.getMany(
       sql,
@@ -29,8 +38,8 @@ export function readCharge(app: App, id: string) {
     return {
       bill,
       charge: found(ledger.rows.find((row) => row.id === bill.id)),
-      client: found(await clients.get(sql, clientId)),
-      serviceName: (await serviceNamer(sql, [clientId]))(bill),
+      client: found(client),
+      serviceName: serviceOf(bill),
       credit: creditOf(account),
       payments: paidBy
         .map((payment) => {
@@ -38,9 +47,7 @@ export function readCharge(app: App, id: string) {
           return { ...payment, share: totalOf(shares), receiptNumber: shares[0]?.receiptNumber ?? null };
         })
         .sort((a, b) => Date.parse(a.paidAt) - Date.parse(b.paidAt)),
-      deleted: (await deletedPaymentsOf(sql, clientId)).filter(({ shares }) =>
-        shares.some(({ chargeId }) => chargeId === bill.id),
-      ),
+      deleted: deleted.filter(({ shares }) => shares.some(({ chargeId }) => chargeId === bill.id)),
       leadsLaterVisits: schedule !== null && isLive(bill) && canLeadLaterVisits(schedule, bill, own, today),
       /** Another charge of this service is for the same day. */
       hasTwin: own.some(
@@ -57,13 +64,19 @@ export function readPayment(app: App, id: string) {
   return app.db.read(async (sql) => {
     const payment = await payments.get(sql, id);
     if (!payment) return null;
-    const account = (await openLedger(app, sql, todayOf(app), { paymentIds: [id] })).of(payment.clientId);
+    const [ledger, client, serviceOf, receipts] = await Promise.all([
+      openLedger(app, sql, todayOf(app), { paymentIds: [id] }),
+      clients.get(sql, payment.clientId),
+      serviceNamer(sql, [payment.clientId]),
+      receiptsOfPayments(sql, [id]),
+    ]);
+    const account = ledger.of(payment.clientId);
     return {
       payment,
-      client: found(await clients.get(sql, payment.clientId)),
-      ...itemsOf(account, payment, await serviceNamer(sql, [payment.clientId])),
+      client: found(client),
+      ...itemsOf(account, payment, serviceOf),
       refunded: totalOf(account.spare.filter(({ kind }) => kind === 'refunded')),
-      receipts: await receiptsOfPayments(sql, [id]),
+      receipts,
     };
   });
 }

@@ -1,3 +1,4 @@
+import type { Sql } from '@/lib/db/database';
 import { HISTORY_PARTS, historyRows, tallyHistory } from '@/lib/db/queries/chargeRows';
 import { deletedPaymentsOf, paymentRowsOf, refundsOf, tallyPaymentsOf } from '@/lib/db/queries/paymentRows';
 import { schedulesOf } from '@/lib/db/queries/scheduling';
@@ -14,16 +15,29 @@ import { openForMoney } from '../payments';
 
 export type ClientView = 'charges' | 'payments' | 'dropped';
 
+async function moneyOfClient(sql: Sql, id: string, limit: number) {
+  const [tally, rows, refunds, deleted] = await Promise.all([
+    tallyPaymentsOf(sql, id),
+    paymentRowsOf(sql, id, limit),
+    refundsOf(sql, id),
+    deletedPaymentsOf(sql, id),
+  ]);
+  return { ...tally, rows, refunds, deleted };
+}
+
 export function readClient(app: App, id: string, limit: number, view: ClientView = 'charges') {
   return app.db.read(async (sql) => {
-    const client = await clients.get(sql, id);
-    if (!client) return null;
     const today = todayOf(app);
-    const { account, schedules, rates, ledger } = await openForMoney(app, sql, today, id);
-    const types = byId(await serviceTypes.list(sql));
-    const tallies = await tallyHistory(sql, id, today);
+    const [client, { account, schedules, rates, ledger }, types, tallies, rows, money] = await Promise.all([
+      clients.get(sql, id),
+      openForMoney(app, sql, today, id),
+      serviceTypes.list(sql).then(byId),
+      tallyHistory(sql, id, today),
+      view === 'payments' ? [] : historyRows(sql, id, today, limit, view === 'dropped'),
+      view === 'payments' ? moneyOfClient(sql, id, limit) : null,
+    ]);
+    if (!client) return null;
     const ahead = paidAheadOf(account, schedules, rates, today);
-    const rows = view === 'payments' ? [] : await historyRows(sql, id, today, limit, view === 'dropped');
     const isLate = ledger.rows.some(({ status }) => status === 'overdue');
     return {
       client,
@@ -42,15 +56,7 @@ export function readClient(app: App, id: string, limit: number, view: ClientView
         ...tallies[part],
         rows: rows.filter((row) => row.part === part),
       })),
-      money:
-        view === 'payments'
-          ? {
-              ...(await tallyPaymentsOf(sql, id)),
-              rows: await paymentRowsOf(sql, id, limit),
-              refunds: await refundsOf(sql, id),
-              deleted: await deletedPaymentsOf(sql, id),
-            }
-          : null,
+      money,
     };
   });
 }
@@ -61,19 +67,26 @@ export type ClientService = ClientDetail['services'][number];
 export function readClientForm(app: App, target: FormTarget) {
   const { clientId, scheduleId } = target;
   return app.db.read(async (sql) => {
-    const schedules = clientId === null ? [] : await schedulesOf(sql, [clientId]);
+    const [client, schedules, draft, clientCount, types, rates] = await Promise.all([
+      clients.get(sql, clientId),
+      clientId === null ? [] : schedulesOf(sql, [clientId]),
+      clientDrafts.get(sql, draftKey(target)),
+      clients.count(sql),
+      serviceTypes.list(sql),
+      taxRates.list(sql),
+    ]);
     const isShown = ({ id }: { id: string }) =>
       scheduleId === undefined ? schedules.length === 1 : id === scheduleId;
     return {
       target,
-      client: clientId === null ? null : found(await clients.get(sql, clientId)),
+      client: clientId === null ? null : found(client),
       schedules,
       /** The saved service that the form holds. */
       schedule: scheduleId ? found(schedules.find(isShown)) : (schedules.find(isShown) ?? null),
-      draft: ((await clientDrafts.get(sql, draftKey(target)))?.fields ?? {}) as ClientDraft,
-      clientCount: await clients.count(sql),
-      serviceTypes: await serviceTypes.list(sql),
-      taxRates: await taxRates.list(sql),
+      draft: (draft?.fields ?? {}) as ClientDraft,
+      clientCount,
+      serviceTypes: types,
+      taxRates: rates,
     };
   });
 }

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import type { Day, DayRange } from '@/lib/rules/days';
+import { KNOWN_DAYS, type Day, type DayRange } from '@/lib/rules/days';
 import { NEW_YEAR, periodAround, stepped, type Period, type PeriodUnit } from '@/lib/rules/periods';
 import { useSession } from '@/stores/session';
 import { useToday } from './useLocale';
@@ -19,6 +19,7 @@ export function usePeriod(initial: Exclude<PeriodUnit, 'custom'>) {
     [chosen, today, yearStart],
   );
 
+  /** A month, quarter or year is the one that the range ends in. */
   function show({ unit, ...range }: Period) {
     setChosen(unit === 'custom' ? { range } : { unit, day: range.to < today ? range.to : undefined });
   }
@@ -26,9 +27,10 @@ export function usePeriod(initial: Exclude<PeriodUnit, 'custom'>) {
   return {
     period,
     yearStart,
-    /** Another unit shows the one that the range ends in. */
     show,
-    step: (direction: 1 | -1) => show(stepped(period, direction, yearStart)),
+    step(direction: 1 | -1) {
+      if (direction > 0 || period.from > KNOWN_DAYS.from) show(stepped(period, direction, yearStart));
+    },
   };
 }
 

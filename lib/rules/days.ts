@@ -15,6 +15,8 @@ export interface DayRange {
 
 export const FIRST_DAY: Day = '1000-01-01';
 export const LAST_DAY: Day = '9998-12-31';
+/** No record is dated outside these. */
+export const KNOWN_DAYS: DayRange = { from: '1900-01-01', to: '2999-12-31' };
 export const ALWAYS: DayRange = { from: FIRST_DAY, to: LAST_DAY };
 
 const twoDigits = (value: number) => (value < 10 ? `0${value}` : `${value}`);

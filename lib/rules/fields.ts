@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { isWithin, KNOWN_DAYS } from './days';
 import { fitsIn } from './text';
 
 // What the fields of every stored record are made of.
@@ -6,7 +7,7 @@ import { fitsIn } from './text';
 // SQLite ends text at a NUL, and turns half of a surrogate pair into three other characters.
 const UNSTORABLE = /\0|[\ud800-\udbff](?![\udc00-\udfff])|(?:^|[^\ud800-\udbff])[\udc00-\udfff]/;
 export const storable = z.string().check(z.refine((value) => !UNSTORABLE.test(value)));
-const inKnownYears = z.refine<string>((value) => value >= '1900' && value < '3000');
+const inKnownYears = z.refine<string>((value) => isWithin(value.slice(0, 10), KNOWN_DAYS));
 
 export const id = storable.check(z.minLength(1));
 export const day = z.iso.date().check(inKnownYears);

@@ -44,11 +44,14 @@ const TASKS = {
     run(
       `npx expo export --platform android --platform ios --output-dir .cache/phones${process.platform === 'linux' && process.arch === 'arm64' ? ' --no-bytecode' : ''}`,
     ),
-  test() {
+  'test:quick'() {
     run('npx eslint . --max-warnings 0');
     run('npx prettier --check . --log-level warn');
     run('npx tsc --noEmit');
     run('npx jest');
+  },
+  test() {
+    TASKS['test:quick']();
     for (const TZ of TIME_ZONES)
       run(
         'npx jest --selectProjects logic --testPathPattern "rules/|schedule|history|totals|reminders|clock|copies"',

@@ -9,8 +9,8 @@ import { useSession } from '@/stores/session';
 /** False when the file is no list of clients. */
 export async function offerImport(phone: Phone, picked: PickedFile): Promise<boolean> {
   // Loaded when needed: the readers would slow every launch.
-  const { readSheetFile } = await import('@/lib/services/sheets');
-  const tables = await readSheetFile(phone, picked).catch(keepRefusal);
+  const { parseSheetFile } = await import('@/lib/services/sheets');
+  const tables = await parseSheetFile(phone, picked).catch(keepRefusal);
   if (tables instanceof Refusal || !tables[0].header) return false;
   const { locale, profile } = useSession.getState();
   const { t } = locale;

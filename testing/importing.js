@@ -6,14 +6,14 @@ import { previewImport } from '@/lib/rules/importing/preview';
 import { rowTextsOf } from '@/lib/rules/importing/rowTexts';
 import { importClients } from '@/lib/services/importing';
 import { readDestination } from '@/lib/services/reads/destination';
-import { readSheetFile } from '@/lib/services/sheets';
+import { parseSheetFile } from '@/lib/services/sheets';
 import { fileOf } from './files';
 
 export const sample = (name) => readFileSync(`testing/fixtures/imports/${name}`);
 
 /** What Import shows for a file's bytes or text. */
 export async function previewOf({ app }, content, { fields: corrected, ...choices } = {}) {
-  const [table] = await readSheetFile(app, fileOf(content));
+  const [table] = await parseSheetFile(app, fileOf(content));
   const fields = corrected ?? table.fields;
   const destination = await readDestination(app);
   return { table, ...previewImport(rowTextsOf(table, fields, app.region), fields, choices, destination) };

@@ -22,7 +22,7 @@ import { useRead } from '@/hooks/useRead';
 import { partPaidText, statusText } from '@/lib/i18n/chargeText';
 import { joined } from '@/lib/i18n/phrases';
 import { isOpen } from '@/lib/rules/charges';
-import { readNote } from '@/lib/rules/inputs';
+import { parseNote } from '@/lib/rules/inputs';
 import { hasMoney, isPaid } from '@/lib/rules/ledger/bills';
 import { totalOf } from '@/lib/rules/money';
 import { saveNote } from '@/lib/services/adjusting';
@@ -109,7 +109,7 @@ export function ChargeScreen({ route, navigation }: ScreenProps<'Charge'>) {
         label={t('columns.note')}
         placeholder={t('charges.notePlaceholder')}
         stored={bill.note}
-        rule={readNote}
+        rule={parseNote}
         save={(app, note) => saveNote(app, bill.id, note)}
       />
       <ChargePayments {...detail} />

@@ -18,7 +18,7 @@ import type { ScreenProps } from '@/hooks/navigation';
 import { useLocale } from '@/hooks/useLocale';
 import { useRead } from '@/hooks/useRead';
 import { dayOf } from '@/lib/rules/days';
-import { readNote } from '@/lib/rules/inputs';
+import { parseNote } from '@/lib/rules/inputs';
 import { editPayment } from '@/lib/services/payments';
 import { readPayment } from '@/lib/services/reads/charges';
 import { attempt } from '@/stores/attempt';
@@ -72,7 +72,7 @@ export function PaymentScreen({ route, navigation }: ScreenProps<'Payment'>) {
         label={t('payments.note')}
         placeholder={t('charges.notePlaceholder')}
         stored={payment.note}
-        rule={readNote}
+        rule={parseNote}
         save={(app, note) => editPayment(app, id, { note })}
       />
       <RowGroup>

@@ -21,7 +21,7 @@ import {
   type ClientDraft,
   type ClientFormValues,
   formOf,
-  readForm,
+  parseForm,
   usableDraft,
 } from '@/lib/rules/clientForm';
 import type { App } from '@/lib/services/app';
@@ -86,7 +86,7 @@ function Editor({ data, kept, onRestart, navigation }: EditorProps) {
   }
 
   async function save(app: App, values: ClientFormValues, next: 'close' | 'another') {
-    const { input, answers } = readForm(values, parts, decimals, today, schedule);
+    const { input, answers } = parseForm(values, parts, decimals, today, schedule);
     const name = input.contact?.name ?? initial.name;
     if (!(await isMeant(app, name))) return;
     const edit = clientEdit(target, input);

@@ -19,7 +19,7 @@ import { owedBy } from '@/lib/rules/importing/plan';
 import { type Choices, type Destination, previewImport } from '@/lib/rules/importing/preview';
 import { rowTextsOf } from '@/lib/rules/importing/rowTexts';
 import type { Table } from '@/lib/rules/importing/table';
-import { readPaidDay } from '@/lib/rules/inputs';
+import { parsePaidDay } from '@/lib/rules/inputs';
 import type { OpenedFile } from '@/stores/offeredFile';
 
 interface ImportPreviewProps {
@@ -59,7 +59,7 @@ export function ImportPreview({ file, table, today, destination, onPage }: Impor
     if (isSaved) navigator.navigate('Tabs', { screen: 'dashboard' }, { pop: true });
   }, [isSaved, navigator]);
 
-  const { errors, submit } = useShortForm({ day: () => readPaidDay(balanceDay, today) });
+  const { errors, submit } = useShortForm({ day: () => parsePaidDay(balanceDay, today) });
   const save = submit(async (app, { day }) => {
     const latest = settled === choices ? preview : previewImport(texts, fields, choices, destination);
     const outcome = await saveImport(app, latest, day);

@@ -9,7 +9,7 @@ import { useRead } from '@/hooks/useRead';
 import { pickFile } from '@/lib/device/files';
 import { MOST_ROWS } from '@/lib/rules/importing/table';
 import { readDestination } from '@/lib/services/reads/destination';
-import { readSheetFile } from '@/lib/services/sheets';
+import { parseSheetFile } from '@/lib/services/sheets';
 import { attempt } from '@/stores/attempt';
 import { useOfferedFile } from '@/stores/offeredFile';
 import { ImportPreview } from './ImportPreview';
@@ -29,7 +29,7 @@ export default function ImportScreen() {
   const chooseFile = () =>
     attempt(async (app) => {
       const picked = await pickFile();
-      if (picked) setFile({ name: picked.name, tables: await readSheetFile(app, picked) });
+      if (picked) setFile({ name: picked.name, tables: await parseSheetFile(app, picked) });
     }, 'file');
   async function paste() {
     const tables = await askForCells();

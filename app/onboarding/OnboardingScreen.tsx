@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { restoreFromFile } from '@/flows/restoring';
 import { useLocale } from '@/hooks/useLocale';
 import { currencyName, type LocaleChoice, localeFor } from '@/lib/i18n/locale';
-import { readLine } from '@/lib/rules/inputs';
+import { parseLine } from '@/lib/rules/inputs';
 import type { Tax } from '@/lib/rules/money';
 import { standardTax } from '@/lib/rules/regions';
 import { TEXT_LIMITS } from '@/lib/rules/text';
@@ -31,7 +31,7 @@ export function OnboardingScreen() {
     useSession.setState({ locale: localeFor({ ...locale, ...choice }) });
 
   const { errors, submit } = useShortForm<Partial<Tax> & { business: string }>({
-    business: () => readLine(name, TEXT_LIMITS.name),
+    business: () => parseLine(name, TEXT_LIMITS.name),
     ...(taxed && taxRules(typed)),
   });
   const finish = submit((app, { business, ...tax }) =>

@@ -14,11 +14,11 @@ import { showSheet } from '@/lib/feedback/sheets';
 import { partPaidText } from '@/lib/i18n/chargeText';
 import { serviceTitle } from '@/lib/i18n/termsText';
 import type { Day } from '@/lib/rules/days';
-import { readDay, readNote } from '@/lib/rules/inputs';
+import { parseDay, parseNote } from '@/lib/rules/inputs';
 import { type Bill, hasMoney } from '@/lib/rules/ledger/bills';
 import { agreedAmountOf, priceOf, taxOf, totalOf } from '@/lib/rules/money';
 import { latestTerms } from '@/lib/rules/scheduling/terms';
-import { readAmount } from '@/lib/rules/typedNumbers';
+import { parseAmount } from '@/lib/rules/typedNumbers';
 import { addOneOff, adjustCharge } from '@/lib/services/adjusting';
 import type { ClientDetail } from '@/lib/services/reads/clients';
 
@@ -29,9 +29,9 @@ function AdjustSheet({ bill, close }: { bill: Bill; close: () => void }) {
   const [amount, setAmount] = useState(typedAmount(agreedAmountOf(bill)));
   const [dueDate, setDueDate] = useState(bill.dueDate);
   const [visitDate, setVisitDate] = useState(bill.visitDate === bill.dueDate ? undefined : bill.visitDate);
-  const unlessSame = (day: Day, saved: Day) => (day === saved ? day : readDay(day, today));
+  const unlessSame = (day: Day, saved: Day) => (day === saved ? day : parseDay(day, today));
   const { values, errors, submit } = useShortForm({
-    amount: () => readAmount(amount, decimals),
+    amount: () => parseAmount(amount, decimals),
     dueDate: () => unlessSame(dueDate, bill.dueDate),
     visitDate: () => (visitDate === undefined ? undefined : unlessSame(visitDate, bill.visitDate)),
   });
@@ -91,9 +91,9 @@ function OneOffSheet({ client, services, rates, close }: ClientDetail & { close:
   const [note, setNote] = useState('');
   const [schedule, setSchedule] = useState(services[0]?.schedule);
   const { values, errors, submit } = useShortForm({
-    amount: () => readAmount(amount, decimals),
-    day: () => readDay(day, today),
-    note: () => readNote(note),
+    amount: () => parseAmount(amount, decimals),
+    day: () => parseDay(day, today),
+    note: () => parseNote(note),
   });
   const tax = (schedule && rates.get(latestTerms(schedule, today).taxRateId)) ?? null;
 

@@ -4,7 +4,7 @@ import { channelsFor, handOver, type Channel } from '@/flows/messaging';
 import { useLocale } from '@/hooks/useLocale';
 import type { MessageDraft } from '@/lib/i18n/messageText';
 import type { Client } from '@/lib/rules/entities';
-import { readMessage } from '@/lib/rules/inputs';
+import { parseMessage } from '@/lib/rules/inputs';
 import { orRefusal, Refusal } from '@/lib/rules/refusal';
 import { wordingOf } from '@/lib/rules/wording';
 import { noteReminded } from '@/lib/services/chasing';
@@ -32,7 +32,7 @@ export function MessageEditor({ client, draft, onOpened }: MessageEditorProps) {
   const [keeps, setKeeps] = useState(true);
   // A way to pay that is added after the typing began joins the end of it.
   const text = typed ? typed.text + (typed.howToPay === howToPay ? '' : `\n${howToPay}`) : draft.text;
-  const message = orRefusal(() => readMessage(text));
+  const message = orRefusal(() => parseMessage(text));
   const isEdited = !(message instanceof Refusal) && message !== draft.text;
   const wording = isEdited ? (message === draft.standard ? '' : wordingOf(message, draft.facts)) : null;
 

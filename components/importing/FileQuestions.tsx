@@ -7,7 +7,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { rhythmText, taxText } from '@/lib/i18n/termsText';
 import type { Day } from '@/lib/rules/days';
 import type { Field } from '@/lib/rules/importing/columns';
-import { type DateOrder, readDate } from '@/lib/rules/importing/dates';
+import { type DateOrder, parseDate } from '@/lib/rules/importing/dates';
 import type { Choices, ImportPreview } from '@/lib/rules/importing/preview';
 import { filledColumns, type Table } from '@/lib/rules/importing/table';
 import { orRefusal, Refusal } from '@/lib/rules/refusal';
@@ -50,7 +50,7 @@ export function FileQuestions({
     reading.billsPast ?? clients.some(({ services }) => services.some(({ pastTotal }) => pastTotal > 0));
 
   function exampleIn(order: DateOrder) {
-    const day = orRefusal(() => readDate(dateExample ?? '', order, reading.today));
+    const day = orRefusal(() => parseDate(dateExample ?? '', order, reading.today));
     return day instanceof Refusal
       ? locale.refusal(day)
       : t('importing.dateIs', { text: dateExample, date: date(day) });

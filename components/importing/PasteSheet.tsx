@@ -6,7 +6,7 @@ import { Field } from '@/components/ui/Field';
 import { useLocale } from '@/hooks/useLocale';
 import { type Close, showSheet } from '@/lib/feedback/sheets';
 import { orRefusal, Refusal } from '@/lib/rules/refusal';
-import { readPastedCells } from '@/lib/services/sheets';
+import { parsePastedCells } from '@/lib/services/sheets';
 import type { OpenedFile } from '@/stores/offeredFile';
 
 type Tables = OpenedFile['tables'];
@@ -16,7 +16,7 @@ function PasteSheet({ close }: { close: Close<Tables> }) {
   const [text, setText] = useState('');
   const [problem, setProblem] = useState<Refusal>();
   function read() {
-    const tables = orRefusal(() => readPastedCells(text));
+    const tables = orRefusal(() => parsePastedCells(text));
     if (tables instanceof Refusal) setProblem(tables);
     else close(tables);
   }

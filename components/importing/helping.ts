@@ -4,7 +4,7 @@ import type { Locale } from '@/lib/i18n/locale';
 import { rhythmText, taxText } from '@/lib/i18n/termsText';
 import type { Choices, ImportPreview } from '@/lib/rules/importing/preview';
 import type { ReadRow, Reading } from '@/lib/rules/importing/reading';
-import { isBareNumber, readRhythmWords } from '@/lib/rules/importing/rhythmWords';
+import { isBareNumber, parseRhythmWords } from '@/lib/rules/importing/rhythmWords';
 import { meaningKey } from '@/lib/rules/importing/timing';
 import { RHYTHMS } from '@/lib/rules/scheduling/rhythm';
 import { useSession } from '@/stores/session';
@@ -16,7 +16,7 @@ function rhythmsFor({ t }: Locale, words: string): string[] {
     (count: number) => t('rhythm.weeks', { count }),
     (count: number) => t('rhythm.months', { count }),
   ];
-  if (isBareNumber(words)) return [weeks(Number(words)), months(Number(words))].filter(readRhythmWords);
+  if (isBareNumber(words)) return [weeks(Number(words)), months(Number(words))].filter(parseRhythmWords);
   if (/quinc|15/i.test(words)) return [weeks(2), t('importing.twiceMonthly')];
   if (/bi.?m/i.test(words)) return [months(2), t('importing.twiceMonthly')];
   return [t('frequency.weekly'), weeks(2), weeks(4), t('frequency.monthly')];

@@ -10,8 +10,8 @@ import { useRead } from '@/hooks/useRead';
 import { useShortForm } from '@/hooks/useShortForm';
 import { type Close, showSheet } from '@/lib/feedback/sheets';
 import { joined } from '@/lib/i18n/phrases';
-import { readLabel } from '@/lib/rules/clientInput';
-import { readPaidDay } from '@/lib/rules/inputs';
+import { parseLabel } from '@/lib/rules/clientInput';
+import { parsePaidDay } from '@/lib/rules/inputs';
 import type { PaidAs } from '@/lib/services/collecting';
 import { readMethods } from '@/lib/services/reads/charges';
 import { methodChoice } from './MethodSelect';
@@ -26,8 +26,8 @@ function PaidAsSheet({ initial, close }: { initial: PaidAs | undefined; close: C
   const [method, setMethod] = useState(initial?.method);
   const choice = methodChoice(locale, useRead(readMethods) ?? [], method);
   const { errors, submit } = useShortForm<PaidAs>({
-    day: () => (day === today ? undefined : readPaidDay(day, today)),
-    method: () => method && readLabel(method),
+    day: () => (day === today ? undefined : parsePaidDay(day, today)),
+    method: () => method && parseLabel(method),
   });
   return (
     <SheetBody title={t('paidAs.title')} message={t('paidAs.hint')} onCancel={close}>

@@ -7,10 +7,10 @@ import { Columns } from '@/components/ui/Layout';
 import { useLocale, useToday } from '@/hooks/useLocale';
 import { useShortForm } from '@/hooks/useShortForm';
 import { type Close, showSheet } from '@/lib/feedback/sheets';
-import { readLabel } from '@/lib/rules/clientInput';
-import { readNote, readPaidDay } from '@/lib/rules/inputs';
+import { parseLabel } from '@/lib/rules/clientInput';
+import { parseNote, parsePaidDay } from '@/lib/rules/inputs';
 import { MAX_PAYMENT } from '@/lib/rules/money';
-import { readAmount } from '@/lib/rules/typedNumbers';
+import { parseAmount } from '@/lib/rules/typedNumbers';
 import type { App } from '@/lib/services/app';
 import type { PaymentInput } from '@/lib/services/payments';
 import { MethodSelect } from './MethodSelect';
@@ -44,10 +44,10 @@ function PaymentSheet({
   const [method, setMethod] = useState(initial.method ?? '');
   const [note, setNote] = useState(initial.note ?? '');
   const { values, errors, submit } = useShortForm<PaymentInput>({
-    amount: () => readAmount(amount, decimals, MAX_PAYMENT),
-    day: () => (day === initial.day ? day : readPaidDay(day, today)),
-    method: () => readLabel(method),
-    note: () => readNote(note),
+    amount: () => parseAmount(amount, decimals, MAX_PAYMENT),
+    day: () => (day === initial.day ? day : parsePaidDay(day, today)),
+    method: () => parseLabel(method),
+    note: () => parseNote(note),
   });
 
   return (

@@ -5,7 +5,7 @@ import { useShortForm } from '@/hooks/useShortForm';
 import { showSheet, type Close } from '@/lib/feedback/sheets';
 import { rangeText } from '@/lib/i18n/reportText';
 import type { DayRange } from '@/lib/rules/days';
-import { readDay, readLastDay } from '@/lib/rules/inputs';
+import { parseDay, parseLastDay } from '@/lib/rules/inputs';
 import { PERIOD_UNITS, type PeriodUnit } from '@/lib/rules/periods';
 import { SheetBody } from '../sheets/SheetBody';
 import { Button } from '../ui/Button';
@@ -20,8 +20,8 @@ function RangeSheet({ initial, close }: { initial: DayRange; close: Close<DayRan
   const [from, setFrom] = useState(initial.from);
   const [to, setTo] = useState(initial.to);
   const { errors, submit } = useShortForm({
-    from: () => readDay(from, today),
-    to: () => readLastDay(to, from, today),
+    from: () => parseDay(from, today),
+    to: () => parseLastDay(to, from, today),
   });
   return (
     <SheetBody title={t('periods.pickDays')} onCancel={close}>

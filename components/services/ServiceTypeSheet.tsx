@@ -11,10 +11,10 @@ import { notices } from '@/lib/feedback/notices';
 import { ask, type Close, confirm, showSheet } from '@/lib/feedback/sheets';
 import { rhythmText } from '@/lib/i18n/termsText';
 import type { ServiceType } from '@/lib/rules/entities';
-import { readName } from '@/lib/rules/inputs';
+import { parseName } from '@/lib/rules/inputs';
 import { frequencyOf, RHYTHMS } from '@/lib/rules/scheduling/rhythm';
 import { TEXT_LIMITS } from '@/lib/rules/text';
-import { readAmount } from '@/lib/rules/typedNumbers';
+import { parseAmount } from '@/lib/rules/typedNumbers';
 import type { App } from '@/lib/services/app';
 import {
   deleteServiceType,
@@ -44,8 +44,8 @@ function ServiceTypeSheet({
   const [rhythm, setRhythm] = useState(saved?.usualRhythm ?? null);
   const [existing, setExisting] = useState<ServiceType | null>(null);
   const { values, errors, submit } = useShortForm<ServiceTypeInput>({
-    name: () => readName(name, TEXT_LIMITS.label),
-    usualAmount: () => (amount.trim() === '' ? null : readAmount(amount, decimals)),
+    name: () => parseName(name, TEXT_LIMITS.label),
+    usualAmount: () => (amount.trim() === '' ? null : parseAmount(amount, decimals)),
     usualRhythm: () => rhythm,
   });
 

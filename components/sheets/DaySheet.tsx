@@ -6,7 +6,7 @@ import { DateField } from '@/components/ui/DateField';
 import { useLocale, useToday } from '@/hooks/useLocale';
 import { type Close, showSheet } from '@/lib/feedback/sheets';
 import type { Day } from '@/lib/rules/days';
-import { readDay, readPaidDay } from '@/lib/rules/inputs';
+import { parseDay, parsePaidDay } from '@/lib/rules/inputs';
 import type { App } from '@/lib/services/app';
 
 interface DayRequest {
@@ -35,7 +35,7 @@ function DaySheet({
   const { t } = useLocale();
   const today = useToday();
   const [day, setDay] = useState(initial);
-  const form = useShortForm({ day: () => (paid ? readPaidDay : readDay)(day, today) });
+  const form = useShortForm({ day: () => (paid ? parsePaidDay : parseDay)(day, today) });
   const submit = form.submit(async (app, values) => (await save(app, values.day)) !== null && close(true));
   return (
     <SheetBody title={title} message={message} onCancel={close}>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useLocale } from '@/hooks/useLocale';
 import { useShortForm } from '@/hooks/useShortForm';
 import { showSheet } from '@/lib/feedback/sheets';
-import { readNote } from '@/lib/rules/inputs';
+import { parseNote } from '@/lib/rules/inputs';
 import type { App } from '@/lib/services/app';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
@@ -20,7 +20,7 @@ interface TextRequest {
 
 function TextSheet({ title, message, initial, save, close, ...field }: TextRequest & { close: () => void }) {
   const [typed, setTyped] = useState(initial);
-  const { errors, submit } = useShortForm({ text: () => readNote(typed) });
+  const { errors, submit } = useShortForm({ text: () => parseNote(typed) });
   return (
     <SheetBody title={title} message={message} onCancel={close}>
       <Field {...field} multiline value={typed} onChangeText={setTyped} error={errors.text} />

@@ -3,11 +3,11 @@ import { Columns } from '@/components/ui/Layout';
 import { SwitchRow } from '@/components/ui/Rows';
 import { useLocale } from '@/hooks/useLocale';
 import type { Locale } from '@/lib/i18n/locale';
-import { readName } from '@/lib/rules/inputs';
+import { parseName } from '@/lib/rules/inputs';
 import type { Tax } from '@/lib/rules/money';
 import { standardTax } from '@/lib/rules/regions';
 import { TEXT_LIMITS } from '@/lib/rules/text';
-import { readPercent } from '@/lib/rules/typedNumbers';
+import { parsePercent } from '@/lib/rules/typedNumbers';
 
 export interface TypedTax {
   name: string;
@@ -26,8 +26,8 @@ export function typedTax({ number, region }: Locale, saved?: Tax): TypedTax {
 }
 
 export const taxRules = (typed: TypedTax) => ({
-  name: () => readName(typed.name, TEXT_LIMITS.label),
-  percent: () => readPercent(typed.percent),
+  name: () => parseName(typed.name, TEXT_LIMITS.label),
+  percent: () => parsePercent(typed.percent),
   inclusive: () => typed.inclusive,
 });
 

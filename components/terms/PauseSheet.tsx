@@ -8,7 +8,7 @@ import { useLocale, useToday } from '@/hooks/useLocale';
 import { useShortForm } from '@/hooks/useShortForm';
 import { type Close, showSheet } from '@/lib/feedback/sheets';
 import { calendar } from '@/lib/rules/days';
-import { readDay, readLastDay } from '@/lib/rules/inputs';
+import { parseDay, parseLastDay } from '@/lib/rules/inputs';
 import { pauseEdit, type Services } from '@/lib/services/edits';
 import type { EditPreview } from '@/lib/services/revising';
 import { saveWithUndo } from './ChangesSheet';
@@ -19,8 +19,8 @@ function PauseSheet({ services, close }: { services: Services; close: Close<bool
   const [from, setFrom] = useState(calendar(today).next);
   const [through, setThrough] = useState('');
   const { errors, submit } = useShortForm({
-    from: () => readDay(from, today),
-    through: () => (through === '' ? null : readLastDay(through, from, today)),
+    from: () => parseDay(from, today),
+    through: () => (through === '' ? null : parseLastDay(through, from, today)),
   });
   const intro = ({ clients }: EditPreview) => (
     <Text tone="muted">{t('pauses.ofClients', { count: clients.size })}</Text>

@@ -13,10 +13,10 @@ import { useLocale, useToday } from '@/hooks/useLocale';
 import { useShortForm } from '@/hooks/useShortForm';
 import { type Close, showSheet } from '@/lib/feedback/sheets';
 import { calendar, type Day } from '@/lib/rules/days';
-import { readLaterDay } from '@/lib/rules/inputs';
+import { parseLaterDay } from '@/lib/rules/inputs';
 import { groupedBy } from '@/lib/rules/lists';
 import { termsOn } from '@/lib/rules/scheduling/terms';
-import { readAmount, readRisePercent } from '@/lib/rules/typedNumbers';
+import { parseAmount, parseRisePercent } from '@/lib/rules/typedNumbers';
 import { priceRiseEdit, type Services } from '@/lib/services/edits';
 import type { EditPreview } from '@/lib/services/revising';
 import { saveWithUndo } from './ChangesSheet';
@@ -63,8 +63,8 @@ function PriceRiseSheet({ services, close }: { services: Services; close: Close<
   const [day, setDay] = useState(calendar(today).next);
   const { errors, submit } = useShortForm({
     by: () =>
-      kind === 'percent' ? { percent: readRisePercent(typed) } : { amount: readAmount(typed, decimals) },
-    from: () => readLaterDay(day, today),
+      kind === 'percent' ? { percent: parseRisePercent(typed) } : { amount: parseAmount(typed, decimals) },
+    from: () => parseLaterDay(day, today),
   });
 
   return (

@@ -14,11 +14,11 @@ import { type Close, showSheet } from '@/lib/feedback/sheets';
 import { dueText, rhythmText } from '@/lib/i18n/termsText';
 import { withDaysFrom } from '@/lib/rules/clientForm';
 import type { Day } from '@/lib/rules/days';
-import { readDay, readDue, readRhythm, readUsualRhythm } from '@/lib/rules/inputs';
+import { parseDay, parseDue, parseRhythm, parseUsualRhythm } from '@/lib/rules/inputs';
 import { keepRefusal, orRefusal, Refusal } from '@/lib/rules/refusal';
 import { anchoredAt, fallingOn, type Rhythm, RHYTHMS } from '@/lib/rules/scheduling/rhythm';
 import type { Due } from '@/lib/rules/scheduling/terms';
-import { readCount } from '@/lib/rules/typedNumbers';
+import { parseCount } from '@/lib/rules/typedNumbers';
 import type { App } from '@/lib/services/app';
 import { MonthDays, WeekdayChips } from './RhythmFields';
 
@@ -56,12 +56,12 @@ function RhythmSheet({ initial, outlook, close }: RhythmRequest & { close: Close
   const [firstVisit, setFirstVisit] = useState<Day | null>(null);
 
   const isDaily = days.unit === 'day';
-  const readTyped = () =>
-    (outlook ? readRhythm : readUsualRhythm)({ ...days, every: isDaily ? 1 : readCount(every) });
+  const parseTyped = () =>
+    (outlook ? parseRhythm : parseUsualRhythm)({ ...days, every: isDaily ? 1 : parseCount(every) });
   const { values, errors, submit } = useShortForm<Timing>({
-    rhythm: readTyped,
-    due: () => readDue(dueKind === 'days' ? readCount(daysToPay) : dueKind),
-    firstVisit: () => (firstVisit === null ? null : readDay(firstVisit, today)),
+    rhythm: parseTyped,
+    due: () => parseDue(dueKind === 'days' ? parseCount(daysToPay) : dueKind),
+    firstVisit: () => (firstVisit === null ? null : parseDay(firstVisit, today)),
   });
   const request = values && JSON.stringify(values);
   const seen = useRead(
@@ -71,7 +71,7 @@ function RhythmSheet({ initial, outlook, close }: RhythmRequest & { close: Close
     ),
   );
   const plan = seen instanceof Refusal || !seen ? null : seen;
-  const rhythm = orRefusal(readTyped);
+  const rhythm = orRefusal(parseTyped);
   const problem = rhythm instanceof Refusal ? rhythm : seen instanceof Refusal && seen;
 
   const reference = firstVisit || plan?.firstVisit || today;
@@ -81,7 +81,7 @@ function RhythmSheet({ initial, outlook, close }: RhythmRequest & { close: Close
   }
   function pickFirstVisit(day: Day) {
     setFirstVisit(day);
-    const isUsable = !(orRefusal(() => readDay(day, today)) instanceof Refusal);
+    const isUsable = !(orRefusal(() => parseDay(day, today)) instanceof Refusal);
     if (isUsable && days.days.length === 1 && anchoredAt(days, day).anchor !== day)
       setDays(fallingOn(days, day));
   }

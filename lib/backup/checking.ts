@@ -29,7 +29,7 @@ export function isRepeat<Value>(seen: Set<Value>, value: Value): boolean {
 export const idsOrNone = (items: readonly { id: string }[]) => new Set([null, ...items.map(({ id }) => id)]);
 
 /** Gives the record, with stand-ins for the fields that it names as `mended`. */
-function readRecord<Item>(kind: RecordKind, schema: z.ZodMiniType<Item>, raw: unknown, report: Report) {
+function parseRecord<Item>(kind: RecordKind, schema: z.ZodMiniType<Item>, raw: unknown, report: Report) {
   const parsed = schema.safeParse(raw);
   if (parsed.success) return { item: parsed.data };
   const record = loosely(raw);
@@ -75,7 +75,7 @@ export function checkerFor({ onFlaw, pause }: Checking) {
         // So that a large book is not in memory twice.
         list[index] = null;
         const report = reportOn(kind, raw, (number += 1));
-        const { item, mended } = readRecord(kind, schema, raw, report);
+        const { item, mended } = parseRecord(kind, schema, raw, report);
         if (item && isRepeat(ids, item.id)) report('twice');
         else if (item && fits(item, report, mended)) items.push(item);
       });
@@ -84,11 +84,11 @@ export function checkerFor({ onFlaw, pause }: Checking) {
   }
 
   /** The file's own fields, the business and its tax rates. */
-  async function readSettings(json: Loose) {
+  async function parseSettings(json: Loose) {
     if (json.unreadable) reportOn('file')('unreadable');
-    const head = found(readRecord('file', fileHead, json, reportOn('file')).item);
+    const head = found(parseRecord('file', fileHead, json, reportOn('file')).item);
     const profile = found(
-      readRecord('business', fileProfile, json.businessProfile, reportOn('business')).item,
+      parseRecord('business', fileProfile, json.businessProfile, reportOn('business')).item,
     );
     const taxRates = await listReader('taxRate', taxRateSchema)(json.taxRates);
     if (!idsOrNone(taxRates).has(profile.defaultTaxId)) {
@@ -99,7 +99,7 @@ export function checkerFor({ onFlaw, pause }: Checking) {
     return { exportedAt, settings: { profile, taxRates, logo: logo ?? null, nextReceiptNumber } };
   }
 
-  return { clientNames, reportOn, listReader, readSettings, pause };
+  return { clientNames, reportOn, listReader, parseSettings, pause };
 }
 
 export type Checker = ReturnType<typeof checkerFor>;

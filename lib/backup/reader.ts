@@ -7,7 +7,7 @@ import { checkerFor, type Checking } from './checking';
 import { type Backup, BACKUP_FORMAT, BACKUP_VERSION, type Source } from './format';
 import { reconciled } from './reconciling';
 import { checkRecords } from './records';
-import { readVersion1 } from './version1/reader';
+import { parseVersion1 } from './version1/reader';
 
 const MAX_MEGABYTES = 500;
 
@@ -63,7 +63,7 @@ async function parse(text: AsyncIterable<string>, pause: Pause) {
 async function read(text: AsyncIterable<string>, checking: Checking): Promise<Backup> {
   const json = await parse(text, checking.pause);
   const checker = checkerFor(checking);
-  if (json.version === 1) return readVersion1(json, checker);
+  if (json.version === 1) return parseVersion1(json, checker);
   const { exportedAt, short, readers } = await checkRecords(json, checker);
   const long = {
     payments: await readers.payments(json.payments),
@@ -74,7 +74,7 @@ async function read(text: AsyncIterable<string>, checking: Checking): Promise<Ba
 }
 
 /** Checks all of a backup and turns it into a book, or refuses it with the cause and the record. */
-export function readBackup(text: AsyncIterable<string>): Promise<Backup> {
+export function parseBackup(text: AsyncIterable<string>): Promise<Backup> {
   return read(text, {
     pause: pacer(),
     onFlaw(flaw) {
@@ -88,7 +88,7 @@ export interface Salvage extends Backup {
   flaws: Flaw[];
 }
 
-/** Like `readBackup`, but saves what it can. It is for the app's own records, which have no better original. */
+/** Like `parseBackup`, but saves what it can. It is for the app's own records, which have no better original. */
 export async function salvageBackup(text: AsyncIterable<string>): Promise<Salvage> {
   const flaws: Flaw[] = [];
   return { ...(await read(text, { pause: pacer(), onFlaw: (flaw) => flaws.push(flaw) })), flaws };

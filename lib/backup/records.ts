@@ -35,8 +35,8 @@ function isWellFormed(charge: Charge, report: Report): boolean {
 }
 
 /** Checks all of a parsed file but its long lists, and gives a way to check each of those. */
-export async function checkRecords(json: Loose, { clientNames, listReader, readSettings }: Checker) {
-  const { exportedAt, settings } = await readSettings(json);
+export async function checkRecords(json: Loose, { clientNames, listReader, parseSettings }: Checker) {
+  const { exportedAt, settings } = await parseSettings(json);
   const serviceTypes = await listReader('serviceType', serviceTypeSchema)(json.serviceTypes);
   const [serviceTypeIds, taxRateIds] = [idsOrNone(serviceTypes), idsOrNone(settings.taxRates)];
   const clients: Client[] = await listReader('client', clientSchema)(json.clients);

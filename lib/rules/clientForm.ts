@@ -8,12 +8,12 @@ import {
 } from './clientInput';
 import type { Day } from './days';
 import type { Client, Schedule } from './entities';
-import { readPaidDay } from './inputs';
+import { parsePaidDay } from './inputs';
 import { isSame } from './lists';
 import { orRefusal, Refusal } from './refusal';
 import { EVERY_WEEKDAY, fallingOn, type Rhythm, RHYTHMS, takesDates } from './scheduling/rhythm';
 import { isActive } from './scheduling/terms';
-import { readAmount } from './typedNumbers';
+import { parseAmount } from './typedNumbers';
 
 /** A client and one service as the form holds them. */
 export interface ClientFormValues extends ContactInput, Omit<ServiceInput, 'amount'> {
@@ -102,21 +102,21 @@ export interface FormParts {
   service: boolean;
 }
 
-export function readForm(
+export function parseForm(
   values: ClientFormValues,
   parts: FormParts,
   decimals: number,
   today: Day,
   saved: Schedule | null,
 ) {
-  const amount = orRefusal(() => readAmount(values.amount, decimals));
+  const amount = orRefusal(() => parseAmount(values.amount, decimals));
   const contact = reviewContact(values);
   const service = reviewService({ ...values, amount: amount instanceof Refusal ? 0 : amount }, today, saved);
   if (amount instanceof Refusal) service.problems.amount = amount;
   // The field is hidden, and so ignored, while there are no past charges.
   const { paidUpTo: typedDay } = values;
   const paidUpTo =
-    typedDay !== null && values.startDate < today ? orRefusal(() => readPaidDay(typedDay, today)) : null;
+    typedDay !== null && values.startDate < today ? orRefusal(() => parsePaidDay(typedDay, today)) : null;
   const problems: Problems<ClientFormValues> = {
     ...(parts.contact && contact.problems),
     ...(parts.service && service.problems),

@@ -1,6 +1,6 @@
 import type { Day } from './days';
 import type { Client, Schedule } from './entities';
-import { readDay, readDue, readEmail, readLine, readName, readNote, readRhythm } from './inputs';
+import { parseDay, parseDue, parseEmail, parseLine, parseName, parseNote, parseRhythm } from './inputs';
 import { orRefusal, Refusal } from './refusal';
 import type { WantedTerms } from './scheduling/newTerms';
 import { latestTerms } from './scheduling/terms';
@@ -33,29 +33,29 @@ function reviewed<Input extends object>(
 }
 
 const asItIs = <Value>(value: Value) => value;
-export const readLabel = (typed: string) => readLine(typed, TEXT_LIMITS.label);
+export const parseLabel = (typed: string) => parseLine(typed, TEXT_LIMITS.label);
 
 export const reviewContact = (typed: ContactInput) =>
   reviewed<ContactInput>(typed, {
-    name: (name) => readName(name, TEXT_LIMITS.name),
-    phone: (phone) => readLine(phone, TEXT_LIMITS.phone),
-    email: readEmail,
-    address: (address) => readLine(address, TEXT_LIMITS.address),
-    notes: readNote,
-    taxNumber: readLabel,
-    method: readLabel,
+    name: (name) => parseName(name, TEXT_LIMITS.name),
+    phone: (phone) => parseLine(phone, TEXT_LIMITS.phone),
+    email: parseEmail,
+    address: (address) => parseLine(address, TEXT_LIMITS.address),
+    notes: parseNote,
+    taxNumber: parseLabel,
+    method: parseLabel,
   });
 
 export const reviewService = (typed: ServiceInput, today: Day, saved: Pick<Schedule, 'startDate'> | null) =>
   reviewed<ServiceInput>(typed, {
     serviceTypeId: asItIs,
-    label: readLabel,
+    label: parseLabel,
     amount: (amount) => checkAmount(amount),
     taxRateId: asItIs,
-    rhythm: readRhythm,
-    due: readDue,
+    rhythm: parseRhythm,
+    due: parseDue,
     // A client of eleven years' standing must still be editable.
-    startDate: (day) => (day === saved?.startDate ? day : readDay(day, today)),
+    startDate: (day) => (day === saved?.startDate ? day : parseDay(day, today)),
   });
 
 export function accepted<Input>({ input, problems }: Review<Input>): Input {

@@ -11,63 +11,63 @@ function limited(text: string, max: number): string {
   return text;
 }
 
-export const readLine = (typed: string, max: number) => limited(tidyLine(typed), max);
+export const parseLine = (typed: string, max: number) => limited(tidyLine(typed), max);
 
-export function readName(typed: string, max: number): string {
-  const name = readLine(typed, max);
+export function parseName(typed: string, max: number): string {
+  const name = parseLine(typed, max);
   if (name === '') throw new Refusal('nameMissing');
   return name;
 }
 
-export const readNote = (typed: string, max: number = TEXT_LIMITS.note) =>
+export const parseNote = (typed: string, max: number = TEXT_LIMITS.note) =>
   limited(typed.replace(/\u0000/g, ''), max);
 
-export function readMessage(typed: string): string {
+export function parseMessage(typed: string): string {
   if (typed.trim() === '') throw new Refusal('messageMissing');
-  return readNote(typed, TEXT_LIMITS.reminder).trim();
+  return parseNote(typed, TEXT_LIMITS.reminder).trim();
 }
 
-export function readEmail(typed: string): string {
-  const email = readLine(typed, TEXT_LIMITS.email);
+export function parseEmail(typed: string): string {
+  const email = parseLine(typed, TEXT_LIMITS.email);
   if (email !== '' && !/^[^\s@,;<>]+@(?:[^\s@.,;<>]+\.)+[^\s@.,;<>]{2,}$/.test(email))
     throw new Refusal('badEmail');
   return email;
 }
 
-export function readDay(day: Day, today: Day): Day {
+export function parseDay(day: Day, today: Day): Day {
   if (!isDay(day)) throw new Refusal('badDate');
   if (!isWithin(day, daysInReach(today))) throw new Refusal('dateOutOfReach', { max: YEARS_IN_REACH });
   return day;
 }
 
-export function readPaidDay(day: Day, today: Day): Day {
-  if (readDay(day, today) > today) throw new Refusal('dateInFuture');
+export function parsePaidDay(day: Day, today: Day): Day {
+  if (parseDay(day, today) > today) throw new Refusal('dateInFuture');
   return day;
 }
 
 /** A service type's rhythm may leave the days to each client. */
-export function readUsualRhythm(typed: Rhythm): Rhythm {
+export function parseUsualRhythm(typed: Rhythm): Rhythm {
   const rhythm = { ...plainRhythm(typed), days: [...new Set(typed.days)].sort((a, b) => a - b) };
   const fault = faultOf(rhythm);
   if (fault) throw new Refusal(fault, { max: MOST_BETWEEN[rhythm.unit] });
   return rhythm;
 }
 
-export function readRhythm(typed: Rhythm): Rhythm {
+export function parseRhythm(typed: Rhythm): Rhythm {
   if (typed.days.length === 0) throw new Refusal('noWorkDays');
-  return readUsualRhythm(typed);
+  return parseUsualRhythm(typed);
 }
 
-export function readDue(due: Due): Due {
+export function parseDue(due: Due): Due {
   if (typeof due === 'number' && !(Number.isInteger(due) && due >= 0 && due <= MOST_DAYS_TO_PAY))
     throw new Refusal('badDaysToPay', { max: MOST_DAYS_TO_PAY });
   return due;
 }
 
 /** For new terms, which never reach today's visit. */
-export const readLaterDay = (day: Day, today: Day) => readLastDay(day, calendar(today).next, today);
+export const parseLaterDay = (day: Day, today: Day) => parseLastDay(day, calendar(today).next, today);
 
-export function readLastDay(day: Day, first: Day, today: Day): Day {
-  if (readDay(day, today) < first) throw new Refusal('dateTooEarly', { day: first });
+export function parseLastDay(day: Day, first: Day, today: Day): Day {
+  if (parseDay(day, today) < first) throw new Refusal('dateTooEarly', { day: first });
   return day;
 }

@@ -2,7 +2,7 @@ import type { ClientFilter } from './chargeLists';
 import type { Client } from './entities';
 import { orRefusal, Refusal } from './refusal';
 import { searchKey } from './text';
-import { readAmount } from './typedNumbers';
+import { parseAmount } from './typedNumbers';
 
 export const CLIENT_ORDERS = ['name', 'owed', 'nextVisit', 'address'] as const;
 export type ClientOrder = (typeof CLIENT_ORDERS)[number];
@@ -31,7 +31,7 @@ export const CLIENT_KEYS = {
 
 /** What is typed in a search field, and the amount that it may be. */
 export function searchFor(search: string, decimals: number): ClientFilter {
-  const amount = orRefusal(() => readAmount(search, decimals));
+  const amount = orRefusal(() => parseAmount(search, decimals));
   return amount instanceof Refusal ? { search } : { search, amount };
 }
 

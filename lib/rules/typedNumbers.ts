@@ -36,7 +36,7 @@ export function checkAmount(amount: number, max = MAX_AMOUNT): number {
 }
 
 /** Reads an amount into minor units, the same in every language: the keypad follows the phone's region. */
-export function readAmount(typed: string, decimals: number, max = MAX_AMOUNT): number {
+export function parseAmount(typed: string, decimals: number, max = MAX_AMOUNT): number {
   const spaced = typed.normalize('NFKC').replace(/\s+/g, ' ').replace(/’/g, "'").trim();
   if (spaced === '') throw new Refusal('amountMissing');
   if (spaced.length > LONGEST_NUMBER) throw new Refusal('amountNotANumber');
@@ -46,7 +46,7 @@ export function readAmount(typed: string, decimals: number, max = MAX_AMOUNT): n
   return checkAmount(scaled(whole, fraction, decimals), max);
 }
 
-export function readPercent(typed: string): number {
+export function parsePercent(typed: string): number {
   const [, whole = '', fraction = ''] =
     /^(\d*)(?:[.,](\d*))?\s*%?$/.exec(typed.normalize('NFKC').trim()) ?? [];
   if (whole + fraction === '') throw new Refusal('percentOutOfRange');
@@ -55,11 +55,11 @@ export function readPercent(typed: string): number {
   return percent;
 }
 
-export function readRisePercent(typed: string): number {
-  const percent = readPercent(typed.replace(/^\s*\+/, ''));
+export function parseRisePercent(typed: string): number {
+  const percent = parsePercent(typed.replace(/^\s*\+/, ''));
   if (percent === 0) throw new Refusal('amountNotPositive');
   return percent;
 }
 
 /** A whole number, or NaN for the rule of its field to refuse. */
-export const readCount = (typed: string) => Number(/^\d+$/.exec(typed.normalize('NFKC').trim())?.[0]);
+export const parseCount = (typed: string) => Number(/^\d+$/.exec(typed.normalize('NFKC').trim())?.[0]);

@@ -1,7 +1,7 @@
 import { getRates, schedulesOf } from '@/lib/db/queries/scheduling';
 import { charges } from '@/lib/db/tables';
 import type { Day } from '@/lib/rules/days';
-import { readDay, readNote } from '@/lib/rules/inputs';
+import { parseDay, parseNote } from '@/lib/rules/inputs';
 import { rebill, settle, withBills } from '@/lib/rules/ledger/account';
 import { isLive, isUnpaid, movedTo, newBill } from '@/lib/rules/ledger/bills';
 import { agreedAmountOf, priceOf, taxOf } from '@/lib/rules/money';
@@ -36,7 +36,7 @@ export function adjustCharge(
     const days = [dueDate, visitDate ?? dueDate].filter(
       (day, index) => day !== (index && visitDate ? bill.visitDate : bill.dueDate),
     );
-    for (const day of days) readDay(day, today);
+    for (const day of days) parseDay(day, today);
     if (days.length > 0) next = movedTo(next, dueDate, visitDate);
     return ledger.store([
       rebill(
@@ -53,7 +53,7 @@ export function moveCharges(
   dueDate: Day,
 ): Promise<Undoable & { count: number }> {
   return act(app, async (sql, today) => {
-    readDay(dueDate, today);
+    parseDay(dueDate, today);
     await copyIfMany(app, sql, chargeIds.length);
     const ledger = await openLedger(app, sql, today, { chargeIds });
     let count = 0;
@@ -87,10 +87,10 @@ export function addOneOff(
     const tax = (await getRates(sql)).get(latestTerms(schedule, today).taxRateId) ?? null;
     const { serviceTypeId } = schedule;
     const fields = { id: app.newId(), clientId, scheduleId: schedule.id, serviceTypeId, cadence: null };
-    const dates = { visitDate: readDay(day, today), dueDate: day };
+    const dates = { visitDate: parseDay(day, today), dueDate: day };
     const bill = {
       ...newBill({ ...fields, ...dates }, priceOf(checkAmount(amount), tax)),
-      note: readNote(note),
+      note: parseNote(note),
     };
     const ledger = await openLedger(app, sql, today, { windows: [[clientId, today]] });
     const account = ledger.of(clientId);
@@ -101,6 +101,6 @@ export function addOneOff(
 export function saveNote(app: App, id: string, typed: string): Promise<void> {
   return act(app, async (sql) => {
     const charge = found(await charges.get(sql, id));
-    await charges.update(sql, [[charge, { ...charge, note: readNote(typed) }]]);
+    await charges.update(sql, [[charge, { ...charge, note: parseNote(typed) }]]);
   });
 }

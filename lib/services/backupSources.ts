@@ -1,5 +1,5 @@
 import type { Source } from '@/lib/backup/format';
-import { checkSize, readBackup, type Salvage, salvageBackup, textOf } from '@/lib/backup/reader';
+import { checkSize, parseBackup, type Salvage, salvageBackup, textOf } from '@/lib/backup/reader';
 import { bookText } from '@/lib/backup/writer';
 import { storedBookText } from '@/lib/db/asBackup';
 import { saysDamaged } from '@/lib/db/damage';
@@ -63,7 +63,7 @@ export function readPickedFile(phone: Phone, source: Source): Promise<Salvage> {
   return phone.showProgress('checking', async (onProgress) =>
     (await isDatabaseFile(source))
       ? readDatabaseFile(phone, source, onProgress)
-      : { ...(await readBackup(textOf(source, onProgress))), flaws: [] },
+      : { ...(await parseBackup(textOf(source, onProgress))), flaws: [] },
   );
 }
 

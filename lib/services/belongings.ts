@@ -21,7 +21,7 @@ interface Belongings {
 
 const NOTE = { folder: 'copies', name: 'phone.json' } as const;
 
-async function readNote({ files }: Phone): Promise<Belongings | null> {
+async function parseNote({ files }: Phone): Promise<Belongings | null> {
   try {
     let text = '';
     for await (const piece of textOf(await files.open(NOTE))) text += piece;
@@ -40,14 +40,14 @@ export async function rememberBelongings(app: App): Promise<void> {
       folder: (await getAppState(sql)).folder,
     })),
   );
-  if (text !== JSON.stringify(await readNote(app))) await writeWhole(app, NOTE, [text]);
+  if (text !== JSON.stringify(await parseNote(app))) await writeWhole(app, NOTE, [text]);
 }
 
 const CURRENT_MARK = 'SELECT p.id, s.nextReceiptNumber AS next FROM business_profile p, app_state s';
 
 /** Gives a new database what the old one can still tell, or else what the note says. */
 export async function inheritBelongings(phone: Phone, old: Database, sql: Sql): Promise<void> {
-  const note = await readNote(phone);
+  const note = await parseNote(phone);
   const entitlement = (await old.read(getEntitlement).catch(() => null)) ?? note?.entitlement;
   if (entitlement) await setEntitlement(sql, entitlement);
   const current = await old.read((oldSql) => oldSql.all<ReceiptMark>(CURRENT_MARK)).catch(() => []);

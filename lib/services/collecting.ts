@@ -3,8 +3,8 @@ import type { Scope } from '@/lib/db/queries/accounts';
 import { clients } from '@/lib/db/tables';
 import { type Day, timeOn } from '@/lib/rules/days';
 import type { Payment } from '@/lib/rules/entities';
-import { readLabel } from '@/lib/rules/clientInput';
-import { readPaidDay } from '@/lib/rules/inputs';
+import { parseLabel } from '@/lib/rules/clientInput';
+import { parsePaidDay } from '@/lib/rules/inputs';
 import { withBills } from '@/lib/rules/ledger/account';
 import { type Bill, isDebt, isUnpaid, restOf } from '@/lib/rules/ledger/bills';
 import { paidInFull, sourceOf } from '@/lib/rules/ledger/payments';
@@ -29,7 +29,7 @@ export interface Collected {
 }
 
 export const instantPaid = (app: App, day: Day, today: Day) =>
-  (day === today ? app.now() : timeOn(readPaidDay(day, today))).toISOString();
+  (day === today ? app.now() : timeOn(parsePaidDay(day, today))).toISOString();
 
 /** Charges that are no longer open are passed over, so collecting twice changes nothing. */
 async function collectBills(
@@ -59,7 +59,7 @@ async function collectBills(
       clientId,
       paidAt,
       amount,
-      method: readLabel(paidAs.method ?? method),
+      method: parseLabel(paidAs.method ?? method),
       note: '',
     };
     collected.payments.push({ ...payment, clientName: name });

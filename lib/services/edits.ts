@@ -3,7 +3,7 @@ import { schedulesOf } from '@/lib/db/queries/scheduling';
 import { charges, clientDrafts, clients, schedules } from '@/lib/db/tables';
 import { calendar, type Day, FIRST_DAY } from '@/lib/rules/days';
 import type { Schedule } from '@/lib/rules/entities';
-import { readDay, readLastDay, readLaterDay } from '@/lib/rules/inputs';
+import { parseDay, parseLastDay, parseLaterDay } from '@/lib/rules/inputs';
 import { hasMoney } from '@/lib/rules/ledger/bills';
 import { MAX_AMOUNT } from '@/lib/rules/money';
 import { found, Refusal } from '@/lib/rules/refusal';
@@ -39,8 +39,8 @@ export const forEach = (
 
 export function pauseEdit(services: Services, { from, through, ends }: Omit<Pause, 'setOn'>): Edit {
   return async (_, sql, today) => {
-    readDay(from, today);
-    if (through !== null) readLastDay(through, from, today);
+    parseDay(from, today);
+    if (through !== null) parseLastDay(through, from, today);
     const running = (await load(sql, services)).filter((schedule) => !stoppedOn(schedule, from)?.ends);
     return forEach(running, (schedule) => ({
       after: withPause(schedule, { from, through, ends, setOn: today }),
@@ -51,7 +51,7 @@ export function pauseEdit(services: Services, { from, through, ends }: Omit<Paus
 export const endEdit =
   (services: Services, lastDay: Day): Edit =>
   async (app, sql, today) =>
-    pauseEdit(services, { from: calendar(readDay(lastDay, today)).next, through: null, ends: true })(
+    pauseEdit(services, { from: calendar(parseDay(lastDay, today)).next, through: null, ends: true })(
       app,
       sql,
       today,
@@ -60,7 +60,7 @@ export const endEdit =
 export function resumeEdit(scheduleId: string, day: Day): Edit {
   return async (_, sql, today) => {
     const schedule = found(await schedules.get(sql, scheduleId));
-    const revision = resumed(schedule, readDay(day, today), today);
+    const revision = resumed(schedule, parseDay(day, today), today);
     const { method } = found(await clients.get(sql, schedule.clientId));
     return { schedules: [schedule], reach: revision.past?.from, method, revise: () => [revision] };
   };
@@ -78,7 +78,7 @@ export function withdrawEdit(scheduleId: string, list: 'changes' | 'pauses', fro
 
 export function priceRiseEdit(services: Services, rise: Rise, from: Day): Edit {
   return async (_, sql, today) => {
-    readLaterDay(from, today);
+    parseLaterDay(from, today);
     const running = (await load(sql, services)).filter((schedule) => !stoppedOn(schedule, from)?.ends);
     const revisions = running.map((before) => ({
       before,
@@ -104,7 +104,7 @@ export const repriceEdit =
 export function moveLaterVisitsEdit(chargeId: string, day: Day): Edit {
   return async (_, sql, today) => {
     const schedule = found(await schedules.get(sql, found(await charges.get(sql, chargeId)).scheduleId));
-    readDay(day, today);
+    parseDay(day, today);
     return {
       schedules: [schedule],
       reach: FIRST_DAY,

@@ -9,7 +9,7 @@ import { withBalance } from '@/lib/rules/importing/openingBalance';
 import type { ImportedClient } from '@/lib/rules/importing/plan';
 import type { ImportedService } from '@/lib/rules/importing/reading';
 import { indexOfClients } from '@/lib/rules/importing/sameClient';
-import { readPaidDay } from '@/lib/rules/inputs';
+import { parsePaidDay } from '@/lib/rules/inputs';
 import { accountOf } from '@/lib/rules/ledger/account';
 import { byId } from '@/lib/rules/lists';
 import { sameTax, type Tax } from '@/lib/rules/money';
@@ -83,7 +83,7 @@ export function importClients(
 
       const note = localeOf(app, found(await getProfile(sql))).t('importing.openingBalance');
       const opening = {
-        day: readPaidDay(balanceDay, today),
+        day: parsePaidDay(balanceDay, today),
         paidAt: instantPaid(app, balanceDay, today),
         today,
         note,

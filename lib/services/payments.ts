@@ -3,10 +3,10 @@ import { lastChargeOf } from '@/lib/db/queries/accounts';
 import { receiptsOfPayments } from '@/lib/db/queries/paymentRows';
 import { getRates, schedulesOf } from '@/lib/db/queries/scheduling';
 import { clients, payments } from '@/lib/db/tables';
-import { readLabel } from '@/lib/rules/clientInput';
+import { parseLabel } from '@/lib/rules/clientInput';
 import { type Day, dayOf, earlier } from '@/lib/rules/days';
 import type { Payment } from '@/lib/rules/entities';
-import { readNote } from '@/lib/rules/inputs';
+import { parseNote } from '@/lib/rules/inputs';
 import { restOf } from '@/lib/rules/ledger/bills';
 import { nextTaxOf, paidAheadOf } from '@/lib/rules/ledger/paidAhead';
 import { debtsOf, lower, receive, restamp, sourceOf } from '@/lib/rules/ledger/payments';
@@ -38,8 +38,8 @@ export function checkedPayment(app: App, { amount, day, method, note }: PaymentI
   return {
     paidAt: instantPaid(app, day, today),
     amount: checkAmount(amount, MAX_PAYMENT),
-    method: readLabel(method),
-    note: readNote(note).trim(),
+    method: parseLabel(method),
+    note: parseNote(note).trim(),
   };
 }
 
@@ -121,8 +121,8 @@ export function editPayment(
       ...saved,
       paidAt: day === paidOn ? saved.paidAt : instantPaid(app, day, today),
       amount: amount === saved.amount ? amount : checkAmount(amount, MAX_PAYMENT),
-      method: readLabel(method),
-      note: readNote(note),
+      method: parseLabel(method),
+      note: parseNote(note),
     };
     const receipts = await receiptsOfPayments(sql, [id]);
     const after = {
@@ -145,6 +145,6 @@ export function editPayment(
 
 export function setUsualMethod(app: App, clientId: string, method: string): Promise<void> {
   return act(app, async (sql) =>
-    clients.save(sql, [{ ...found(await clients.get(sql, clientId)), method: readLabel(method) }]),
+    clients.save(sql, [{ ...found(await clients.get(sql, clientId)), method: parseLabel(method) }]),
   );
 }

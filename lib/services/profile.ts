@@ -11,7 +11,7 @@ import {
 import { clients, profiles, taxRates } from '@/lib/db/tables';
 import { decimalsOf } from '@/lib/rules/currencies';
 import { BLANK_DETAILS, type BusinessDetails, type Profile } from '@/lib/rules/entities';
-import { readLine, readNote } from '@/lib/rules/inputs';
+import { parseLine, parseNote } from '@/lib/rules/inputs';
 import { MAX_AMOUNT, type Tax } from '@/lib/rules/money';
 import { found, Refusal } from '@/lib/rules/refusal';
 import { profileSchema } from '@/lib/rules/schemas';
@@ -25,12 +25,12 @@ export const readSession = (app: App) =>
   app.db.read(async (sql) => ({ profile: await getProfile(sql), entitlement: await getEntitlement(sql) }));
 
 export const BUSINESS_RULES: Record<keyof BusinessDetails | 'howToPay', (typed: string) => string> = {
-  name: (typed) => readLine(typed, TEXT_LIMITS.name),
-  taxNumber: (typed) => readLine(typed, TEXT_LIMITS.label),
-  address: (typed) => readLine(typed, TEXT_LIMITS.address),
-  phone: (typed) => readLine(typed, TEXT_LIMITS.phone),
-  footer: (typed) => readNote(typed).trim(),
-  howToPay: (typed) => readNote(typed).trim(),
+  name: (typed) => parseLine(typed, TEXT_LIMITS.name),
+  taxNumber: (typed) => parseLine(typed, TEXT_LIMITS.label),
+  address: (typed) => parseLine(typed, TEXT_LIMITS.address),
+  phone: (typed) => parseLine(typed, TEXT_LIMITS.phone),
+  footer: (typed) => parseNote(typed).trim(),
+  howToPay: (typed) => parseNote(typed).trim(),
 };
 
 function checked(profile: Profile): Profile {

@@ -6,7 +6,7 @@ import type { PrintedDocument } from '@/lib/device/ports';
 import { fileName } from '@/lib/documents/fileNames';
 import { receiptHtml } from '@/lib/documents/receiptHtml';
 import { CURRENT_LOGO, MAX_RECEIPT_NUMBER, type Receipt } from '@/lib/rules/entities';
-import { readNote } from '@/lib/rules/inputs';
+import { parseNote } from '@/lib/rules/inputs';
 import { factsOf, itemsOf, replacedBy } from '@/lib/rules/ledger/receipts';
 import { isSame } from '@/lib/rules/lists';
 import { found, Refusal } from '@/lib/rules/refusal';
@@ -130,7 +130,7 @@ export function saveReceiptMessage(app: App, id: string, typed: string): Promise
   return act(app, async (sql) => {
     const receipt = found(await receipts.get(sql, id));
     if (receipt.sharedAt || receipt.voidedAt) throw new Refusal('changedMeanwhile');
-    await receipts.save(sql, [{ ...receipt, facts: { ...receipt.facts, message: readNote(typed).trim() } }]);
+    await receipts.save(sql, [{ ...receipt, facts: { ...receipt.facts, message: parseNote(typed).trim() } }]);
   });
 }
 

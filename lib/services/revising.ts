@@ -4,7 +4,7 @@ import { heldAsOwed } from '@/lib/db/queries/stepBack';
 import { clients } from '@/lib/db/tables';
 import { type Day, earlier, FIRST_DAY } from '@/lib/rules/days';
 import type { Schedule } from '@/lib/rules/entities';
-import { readLaterDay, readPaidDay } from '@/lib/rules/inputs';
+import { parseLaterDay, parsePaidDay } from '@/lib/rules/inputs';
 import { byId, groupedBy } from '@/lib/rules/lists';
 import { type Tally, tallyOf, type Tax, totalOf } from '@/lib/rules/money';
 import { Refusal } from '@/lib/rules/refusal';
@@ -40,8 +40,8 @@ export interface Proposal {
 export type Edit = (app: App, sql: Sql, today: Day) => Promise<Proposal>;
 
 async function plan(app: App, sql: Sql, today: Day, proposal: Proposal, answers: Answers) {
-  if (answers.from !== undefined) readLaterDay(answers.from, today);
-  if (answers.paidUpTo) readPaidDay(answers.paidUpTo, today);
+  if (answers.from !== undefined) parseLaterDay(answers.from, today);
+  if (answers.paidUpTo) parsePaidDay(answers.paidUpTo, today);
   const day = earlier(today, proposal.reach ?? today);
   const windows = [...groupedBy(proposal.schedules, ({ clientId }) => clientId)].map(
     ([clientId, own]): [string, Day] => [

@@ -4,7 +4,7 @@ import { replaceInDrafts, replaceServiceType, schedulesOfType } from '@/lib/db/q
 import { clients, serviceTypes } from '@/lib/db/tables';
 import { calendar, type Day } from '@/lib/rules/days';
 import type { Schedule, ServiceType } from '@/lib/rules/entities';
-import { readName, readUsualRhythm } from '@/lib/rules/inputs';
+import { parseName, parseUsualRhythm } from '@/lib/rules/inputs';
 import { found, Refusal } from '@/lib/rules/refusal';
 import { withPrices } from '@/lib/rules/scheduling/priceRise';
 import { latestTerms } from '@/lib/rules/scheduling/terms';
@@ -64,7 +64,7 @@ async function checkedType(
   saved: ServiceType | null,
   input: ServiceTypeInput,
 ): Promise<ServiceType> {
-  const name = readName(input.name, TEXT_LIMITS.label);
+  const name = parseName(input.name, TEXT_LIMITS.label);
   const twin = await namesake(sql, name, saved?.id ?? null);
   if (twin) throw new Refusal('serviceExists', { name: twin.name });
   return {
@@ -72,7 +72,7 @@ async function checkedType(
     createdAt: saved?.createdAt ?? app.now().toISOString(),
     name,
     usualAmount: input.usualAmount === null ? null : checkAmount(input.usualAmount),
-    usualRhythm: input.usualRhythm && readUsualRhythm(input.usualRhythm),
+    usualRhythm: input.usualRhythm && parseUsualRhythm(input.usualRhythm),
   };
 }
 

@@ -4,11 +4,11 @@ import { tablesOf } from '@/lib/rules/importing/table';
 import type { Phone } from './app';
 import { bytesOf } from './storedFiles';
 
-export async function readSheetFile(phone: Phone, source: Source) {
+export async function parseSheetFile(phone: Phone, source: Source) {
   checkSheetSize(source.size);
   return phone.showProgress('checking', async (onProgress) =>
     tablesOf(await sheetsOfFile(await bytesOf(source, onProgress))),
   );
 }
 
-export const readPastedCells = (text: string) => tablesOf([sheetOfText(text)]);
+export const parsePastedCells = (text: string) => tablesOf([sheetOfText(text)]);

@@ -4,7 +4,7 @@ import { getProfile } from '@/lib/db/singletons';
 import { profiles, schedules, taxRates } from '@/lib/db/tables';
 import type { Day } from '@/lib/rules/days';
 import type { Schedule, TaxRate } from '@/lib/rules/entities';
-import { readName } from '@/lib/rules/inputs';
+import { parseName } from '@/lib/rules/inputs';
 import type { Tax } from '@/lib/rules/money';
 import { found, Refusal } from '@/lib/rules/refusal';
 import { stretchesOf } from '@/lib/rules/scheduling/terms';
@@ -30,7 +30,7 @@ export const countTaxRateUsers = (app: App, id: string) =>
   );
 
 export function checkedTaxRate(id: string, tax: Tax): TaxRate {
-  const rate = taxRateSchema.safeParse({ ...tax, id, name: readName(tax.name, TEXT_LIMITS.label) });
+  const rate = taxRateSchema.safeParse({ ...tax, id, name: parseName(tax.name, TEXT_LIMITS.label) });
   if (!rate.success) throw new Refusal('percentOutOfRange');
   return rate.data;
 }

@@ -9,7 +9,7 @@ import {
   type ClientFormValues,
   type FormParts,
   NO_CONTACT,
-  readForm,
+  parseForm,
   withDaysFrom,
 } from '@/lib/rules/clientForm';
 import type { Day } from '@/lib/rules/days';
@@ -32,7 +32,7 @@ export interface FormStart extends Pick<ClientFormData, 'target' | 'schedule'> {
 }
 
 type Field = keyof ClientFormValues;
-type Reading = ReturnType<typeof readForm>;
+type Reading = ReturnType<typeof parseForm>;
 
 /** What the terms would bill, whatever is still missing from the rest of the form. Null while they are not valid. */
 function planRequest({ input: { service, active }, problems, answers }: Reading): string | null {
@@ -57,7 +57,7 @@ export function useClientForm({
 }: FormStart) {
   const locale = useLocale();
   const today = useToday();
-  const read = (typed: ClientFormValues) => readForm(typed, parts, locale.decimals, today, schedule);
+  const read = (typed: ClientFormValues) => parseForm(typed, parts, locale.decimals, today, schedule);
 
   const form = useForm<ClientFormValues>({
     defaultValues: { ...initial, ...draft },

@@ -3,13 +3,13 @@ import { localeFor } from '@/lib/i18n/locale';
 import { collect } from '@/lib/services/collecting';
 import { fileOf } from '@/testing/files';
 import { makeWorld } from '@/testing/world';
-import { readBackup, salvageBackup, textOf } from '../reader';
+import { parseBackup, salvageBackup, textOf } from '../reader';
 import { bookText } from '../writer';
 
 const text = readFileSync('testing/fixtures/backup-v1.json', 'utf8');
 const english = localeFor({ language: 'en', region: 'US', currency: 'USD' });
 
-const read = (content, chunkBytes) => readBackup(textOf(fileOf(content, chunkBytes)));
+const read = (content, chunkBytes) => parseBackup(textOf(fileOf(content, chunkBytes)));
 
 function edited(change) {
   const file = JSON.parse(text);
@@ -130,7 +130,7 @@ test('a salvaged client whose terms are damaged is billed no further, and keeps 
 
 test('a file over 500 MB is refused unread', async () => {
   const chunks = jest.fn();
-  await expect(readBackup(textOf({ size: 501 * 2 ** 20, chunks }))).rejects.toMatchObject({
+  await expect(parseBackup(textOf({ size: 501 * 2 ** 20, chunks }))).rejects.toMatchObject({
     code: 'backupTooLarge',
   });
   expect(chunks).not.toHaveBeenCalled();

@@ -7,7 +7,7 @@ import { makeReceipt } from '@/lib/services/receipts';
 import { fileOf } from '@/testing/files';
 import { rhythmOf } from '@/testing/service';
 import { makeWorld } from '@/testing/world';
-import { readBackup, salvageBackup, textOf } from '../reader';
+import { parseBackup, salvageBackup, textOf } from '../reader';
 import { bookText } from '../writer';
 
 const english = localeFor({ language: 'en', region: 'US', currency: 'USD' });
@@ -69,7 +69,7 @@ test.each([
     const file = JSON.parse(text);
     spoil(file);
     const spoiled = () => textOf(fileOf(JSON.stringify(file)));
-    expect(await readBackup(spoiled()).catch(english.refusal)).toContain(message);
+    expect(await parseBackup(spoiled()).catch(english.refusal)).toContain(message);
 
     const world = await makeWorld({ setUp: false });
     await world.app.files.write(
@@ -83,7 +83,7 @@ test.each([
 
 test('a version 2 file with no payments is incomplete', async () => {
   const { payments: _payments, ...file } = JSON.parse(text);
-  await expect(readBackup(textOf(fileOf(JSON.stringify(file))))).rejects.toMatchObject({
+  await expect(parseBackup(textOf(fileOf(JSON.stringify(file))))).rejects.toMatchObject({
     code: 'backupIncomplete',
   });
 });

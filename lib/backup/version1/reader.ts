@@ -10,10 +10,10 @@ import { type FileCharge, fileCharge, type FileClient, fileClient, fileServiceTy
 
 const HARMLESS_TO_MEND = ['serviceTypeId', ...Object.keys(STAND_IN_CLIENT)];
 
-export async function readVersion1(json: Loose, checker: Checker): Promise<Backup> {
+export async function parseVersion1(json: Loose, checker: Checker): Promise<Backup> {
   const { clientNames, listReader } = checker;
   const businessProfile = { ...loosely(json.businessProfile), ...BLANK_DETAILS };
-  const { exportedAt, settings } = await checker.readSettings({ ...json, businessProfile });
+  const { exportedAt, settings } = await checker.parseSettings({ ...json, businessProfile });
   const serviceTypes = await listReader('serviceType', fileServiceType)(json.serviceTypes);
   const [serviceTypeIds, taxRateIds] = [idsOrNone(serviceTypes), idsOrNone(settings.taxRates)];
 

@@ -1,6 +1,6 @@
-import { readBalance, readDueWords, readTax } from '../importing/cells';
-import { orderOf, readDate } from '../importing/dates';
-import { readRhythmWords } from '../importing/rhythmWords';
+import { parseBalance, parseDueWords, parseTax } from '../importing/cells';
+import { orderOf, parseDate } from '../importing/dates';
+import { parseRhythmWords } from '../importing/rhythmWords';
 import { tableOf } from '../importing/table';
 import { orRefusal } from '../refusal';
 
@@ -37,7 +37,7 @@ test.each(
     asks: 'now and then|quincenal|cada 15 días|bimonthly|every second Tuesday|1st and 3rd Monday|twice a week|monthly Tuesday|weekly 5|3 times a month|every 10 days|60 weeks|one off|once|weekly in summer|L-X-V|weekly W|M|Tue-Thu|2 years',
   }),
 )('“%s” is %s', (text, meaning) => {
-  const rhythm = readRhythmWords(text);
+  const rhythm = parseRhythmWords(text);
   const { unit, every, days, nth, twice } = rhythm ?? {};
   expect(
     rhythm
@@ -55,7 +55,7 @@ test.each(
     unknownDate: '31/02/2027|soon|Feb|02/13/2027|1/2/3/4|15|Feb 2027|3/2/202',
   }),
 )('with the day first, “%s” is %s', (text, day) => {
-  const result = orRefusal(() => readDate(text, 'dayFirst', TODAY));
+  const result = orRefusal(() => parseDate(text, 'dayFirst', TODAY));
   expect(result.code ?? result).toBe(day);
 });
 
@@ -78,7 +78,7 @@ test.each(
     amountNotANumber: 'two visits|20-30',
   }),
 )('a balance of “%s” is %s', (text, balance) => {
-  const result = orRefusal(() => readBalance(text, 2));
+  const result = orRefusal(() => parseBalance(text, 2));
   expect(String(result.code ?? result)).toBe(balance);
 });
 
@@ -93,7 +93,7 @@ test.each(
   }),
 )('a tax of “%s” is %s', (text, tax) => {
   const result = orRefusal(() =>
-    readTax(text, { rates: [{ name: 'VAT', percent: 20, inclusive: true }], usualName: 'Tax' }),
+    parseTax(text, { rates: [{ name: 'VAT', percent: 20, inclusive: true }], usualName: 'Tax' }),
   );
   expect(result ? (result.code ?? Object.values(result).join(' ')) : 'none').toBe(tax);
 });
@@ -106,7 +106,7 @@ test.each(
     week: 'end of week',
     month: 'A fin de mes|EOM',
   }),
-)('terms of “%s” are %s', (text, due) => expect(String(readDueWords(text))).toBe(due));
+)('terms of “%s” are %s', (text, due) => expect(String(parseDueWords(text))).toBe(due));
 
 test.each([
   [

@@ -1,7 +1,7 @@
 import { decimalsOf } from '../currencies';
 import { priceOf, splitAmounts } from '../money';
 import { orRefusal } from '../refusal';
-import { readAmount, readPercent } from '../typedNumbers';
+import { parseAmount, parsePercent } from '../typedNumbers';
 
 test.each([
   [1500, 5.1, false, 1500, 77, 1577],
@@ -59,7 +59,7 @@ describe('typed amounts', () => {
     [['1.500', '1,500'], 3, 1500],
     [['999999.99'], 2, 99999999],
   ])('%j with %i decimals is %i', (typed, decimals, minor) =>
-    expect(readAmount(typed, decimals)).toBe(minor),
+    expect(parseAmount(typed, decimals)).toBe(minor),
   );
 
   each([
@@ -70,7 +70,7 @@ describe('typed amounts', () => {
     [['1e3', '1,2,3', 'abc', '12 50', '5k', '1.234.56', '.', '$'], 2, 'amountNotANumber'],
     [['1000000', '9'.repeat(30)], 2, 'amountTooLarge'],
   ])('%j with %i decimals is refused: %s', (typed, decimals, code) => {
-    expect(orRefusal(() => readAmount(typed, decimals)).code).toBe(code);
+    expect(orRefusal(() => parseAmount(typed, decimals)).code).toBe(code);
   });
 });
 
@@ -81,7 +81,7 @@ test.each([
   ['0', 0],
   ['100', 100],
 ])('the percent %j is %f', (typed, percent) => {
-  expect(readPercent(typed)).toBe(percent);
+  expect(parsePercent(typed)).toBe(percent);
 });
 
 test.each([
@@ -90,5 +90,5 @@ test.each([
   ['-1', 'percentOutOfRange'],
   ['8.8755', 'tooManyDecimals'],
 ])('the percent %j is refused', (typed, code) => {
-  expect(orRefusal(() => readPercent(typed)).code).toBe(code);
+  expect(orRefusal(() => parsePercent(typed)).code).toBe(code);
 });

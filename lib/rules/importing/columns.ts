@@ -1,5 +1,5 @@
-import { readDate } from './dates';
-import { readRhythmWords } from './rhythmWords';
+import { parseDate } from './dates';
+import { parseRhythmWords } from './rhythmWords';
 import { orRefusal, Refusal } from '../refusal';
 import { anyOf, wordsOf } from './words';
 
@@ -70,11 +70,11 @@ const LOOKS: [Field, (cell: string) => boolean][] = [
   [
     'next',
     (cell) =>
-      !(orRefusal(() => readDate(cell, 'dayFirst', ANY_DAY)) instanceof Refusal) ||
+      !(orRefusal(() => parseDate(cell, 'dayFirst', ANY_DAY)) instanceof Refusal) ||
       /^\d\d?\/\d\d?\/\d+$/.test(cell),
   ],
   ['phone', (cell) => /^\W*(?:\d\W{0,2}){7,}$/.test(cell)],
-  ['frequency', (cell) => readRhythmWords(cell) !== null],
+  ['frequency', (cell) => parseRhythmWords(cell) !== null],
   ['address', (cell) => /\d/.test(cell)],
 ];
 

@@ -74,7 +74,7 @@ function yearMonthDate(parts: string[], order: DateOrder): (string | undefined)[
 const isoDate = z.iso.date();
 
 /** A date with no year is the one nearest to today. */
-export function readDate(text: string, order: DateOrder, today: Day): Day {
+export function parseDate(text: string, order: DateOrder, today: Day): Day {
   if (/^[34]\d{4}(?:[.,]\d+)?$/.test(text)) return addDays(DAY_ZERO, parseInt(text, 10));
   const [year, month = '', date = ''] = yearMonthDate(partsOf(text), order);
   const thisYear = Number(today.slice(0, 4));

@@ -1,6 +1,6 @@
 import type { ContactInput } from '../clientInput';
 import type { Client } from '../entities';
-import { readNote } from '../inputs';
+import { parseNote } from '../inputs';
 import { orRefusal, Refusal } from '../refusal';
 import { duplicateKey } from '../text';
 import { type ImportedService, type ReadRow, type Reading, rowReader } from './reading';
@@ -29,7 +29,7 @@ function merged(contact: ContactInput, other: ContactInput): ContactInput {
     if (contact[field] === '' && field !== 'notes') result[field] = other[field];
     else if (!isSaid) notes.push(other[field]);
   }
-  return { ...result, notes: readNote(notes.filter(Boolean).join('\n')) };
+  return { ...result, notes: parseNote(notes.filter(Boolean).join('\n')) };
 }
 
 const jobOf = ({ service, contact }: ReadRow) =>

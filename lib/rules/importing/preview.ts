@@ -2,7 +2,7 @@ import type { Client } from '../entities';
 import type { Tax } from '../money';
 import { orRefusal, Refusal } from '../refusal';
 import { type Rhythm, RHYTHMS } from '../scheduling/rhythm';
-import { readAmount } from '../typedNumbers';
+import { parseAmount } from '../typedNumbers';
 import type { KnownTaxes } from './cells';
 import type { Field } from './columns';
 import { type DateOrder, orderOf } from './dates';
@@ -42,7 +42,7 @@ export function previewImport(
     [...new Set(texts.flatMap(({ start, next, last }) => [start, next, last]))],
     destination.region,
   );
-  const amount = typed.trim() === '' ? null : orRefusal(() => readAmount(typed, destination.decimals));
+  const amount = typed.trim() === '' ? null : orRefusal(() => parseAmount(typed, destination.decimals));
   const reading: Reading = {
     ...destination,
     // A date typed into a row of a file that has none follows the region too.

@@ -1,16 +1,16 @@
-import { type ContactInput, readLabel, reviewContact } from '../clientInput';
+import { type ContactInput, parseLabel, reviewContact } from '../clientInput';
 import { calendar, type Day } from '../days';
 import type { ServiceType } from '../entities';
-import { readDay } from '../inputs';
+import { parseDay } from '../inputs';
 import { priceOf, type Tax } from '../money';
 import { orRefusal, Refusal } from '../refusal';
 import type { WantedTerms } from '../scheduling/newTerms';
 import { anchoredAt, daysOf, type Rhythm } from '../scheduling/rhythm';
 import { duplicateKey } from '../text';
-import { readAmount } from '../typedNumbers';
-import { type KnownTaxes, readBalance, readDueWords, readStopped, readTax, type Stopped } from './cells';
-import { type DateOrder, readDate } from './dates';
-import { readRhythmWords } from './rhythmWords';
+import { parseAmount } from '../typedNumbers';
+import { type KnownTaxes, parseBalance, parseDueWords, parseStopped, parseTax, type Stopped } from './cells';
+import { type DateOrder, parseDate } from './dates';
+import { parseRhythmWords } from './rhythmWords';
 import type { RowField, RowText } from './rowTexts';
 import { meaningKey, type Meanings, rhythmSaid, timingOf } from './timing';
 import { remembering } from './words';
@@ -73,14 +73,14 @@ export function rowReader(reading: Reading) {
     oneSpelling(reading.methods),
     oneSpelling(reading.serviceTypes.map(({ name }) => name)),
   ];
-  const rhythmOf = remembering(readRhythmWords);
+  const rhythmOf = remembering(parseRhythmWords);
   const dateOf = remembering((text) =>
-    text === '' ? null : orRefusal(() => readDate(text, reading.order, today)),
+    text === '' ? null : orRefusal(() => parseDate(text, reading.order, today)),
   );
   const taxOf = remembering((text) =>
-    orRefusal(() => readTax(meanings[meaningKey('tax', text)] ?? text, reading)),
+    orRefusal(() => parseTax(meanings[meaningKey('tax', text)] ?? text, reading)),
   );
-  const stoppedOf = remembering(readStopped);
+  const stoppedOf = remembering(parseStopped);
 
   return (text: RowText): ReadRow => {
     const { input: contact, problems: ofContact } = reviewContact({
@@ -96,20 +96,20 @@ export function rowReader(reading: Reading) {
     }
 
     const type = types.get(typeSpelt(text.service));
-    const typeName = checked('service', () => readLabel(typeSpelt(text.service))) ?? '';
-    const label = checked('label', () => readLabel(text.label)) ?? '';
+    const typeName = checked('service', () => parseLabel(typeSpelt(text.service))) ?? '';
+    const label = checked('label', () => parseLabel(text.label)) ?? '';
     const usualAmount =
       text.price === '' ? (type?.usualAmount ?? reading.amount ?? new Refusal('noPrice')) : null;
-    const amount = checked('price', () => usualAmount ?? readAmount(text.price, decimals)) ?? 0;
+    const amount = checked('price', () => usualAmount ?? parseAmount(text.price, decimals)) ?? 0;
     const tax = checked('tax', () => (text.tax === '' ? reading.tax : taxOf(text.tax))) ?? null;
     const said = checked('frequency', () =>
       rhythmSaid(text, type?.usualRhythm ?? reading.rhythm, meanings, rhythmOf),
     );
-    const due = checked('due', () => readDueWords(text.due)) ?? 0;
+    const due = checked('due', () => parseDueWords(text.due)) ?? 0;
     const [start, next, last] = (['start', 'next', 'last'] as const).map(
       (field) => checked(field, () => dateOf(text[field])) ?? null,
     );
-    const balance = checked('balance', () => readBalance(text.balance, decimals)) ?? 0;
+    const balance = checked('balance', () => parseBalance(text.balance, decimals)) ?? 0;
     const stopped = stoppedOf(text.status);
 
     // A client since 2019 who was last seen in December goes on from December.
@@ -120,7 +120,7 @@ export function rowReader(reading: Reading) {
     const startDate =
       timing &&
       checked(next ? 'next' : from ? 'start' : 'last', () =>
-        readDay(billsPast ? timing.first : timing.next, today),
+        parseDay(billsPast ? timing.first : timing.next, today),
       );
     const uses = {
       amount: text.price === '' && !type?.usualAmount,

@@ -54,7 +54,7 @@ function parse(text: string) {
 }
 
 /** Null where the words are not understood, can mean two things, or name a rhythm that a service cannot have. */
-export function readRhythmWords(text: string): SaidRhythm | null {
+export function parseRhythmWords(text: string): SaidRhythm | null {
   const said = parse(text);
   if (!said) return null;
   const { times, nth, weekdays, dates } = said;

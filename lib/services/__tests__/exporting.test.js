@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { readBackup, textOf } from '@/lib/backup/reader';
+import { parseBackup, textOf } from '@/lib/backup/reader';
 import { gardenRound, randomFrom } from '@/testing/books';
 import { fileOf } from '@/testing/files';
 import { makeWorld } from '@/testing/world';
@@ -61,7 +61,7 @@ test('with one bit of the database flipped, what Export calls done Restore reads
     const spoiled = await makeWorld({ bytes: healthy, setUp: false, premium: false, files: world.files });
     const text = await spoiled.exportText().catch(() => null);
     outcomes[text ? 'done' : 'refused'] += 1;
-    if (text) expect((await readBackup(textOf(fileOf(text)))).book.charges).toHaveLength(109);
+    if (text) expect((await parseBackup(textOf(fileOf(text)))).book.charges).toHaveLength(109);
     else expect(world.files.get(ON_THE_6TH.at(-1)).toString()).toBe(good);
     for (const { connection } of [world, spoiled]) connection.raw.close();
   }

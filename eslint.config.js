@@ -80,7 +80,10 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
-      'import/no-restricted-paths': ['error', { zones: layerZones }],
+      'import/no-restricted-paths': [
+        'error',
+        { zones: [...layerZones, { target: './components/charges', from: './components/clients' }] },
+      ],
       'no-restricted-properties': ['error', ...MISSING_ON_HERMES, ...SLOW_ON_HERMES, ...STALE_ON_HERMES],
       'no-restricted-syntax': ['error', ...SYNTAX_MISSING_ON_HERMES, TEXT_IN_JSX],
     },

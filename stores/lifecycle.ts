@@ -8,7 +8,7 @@ import { followPhoneTimeZone } from '@/lib/device/timeZone';
 import { askToKeepRecords } from '@/lib/device/whereabouts';
 import { localeFor } from '@/lib/i18n/locale';
 import { oneAtATime } from '@/lib/pace';
-import { refresh } from '@/lib/services/action';
+import { refresh } from '@/lib/services/transaction';
 import type { App } from '@/lib/services/app';
 import { rememberBelongings } from '@/lib/services/belongings';
 import { copyDatabaseFile, listCopies } from '@/lib/services/copies';

@@ -6,7 +6,7 @@ import { type Locale, localeFor } from '@/lib/i18n/locale';
 import { type Day, dayOf, timeOn } from '@/lib/rules/days';
 import type { Entitlement, Profile } from '@/lib/rules/entities';
 import { sharedWith } from '@/lib/rules/lists';
-import { hasPremium } from '@/lib/rules/plans';
+import { hasPremium } from '@/lib/rules/premium';
 import { found } from '@/lib/rules/refusal';
 import { type App, localeOf, todayOf } from '@/lib/services/app';
 import { readSession } from '@/lib/services/profile';

@@ -9,7 +9,7 @@ import { serviceInputOf } from '@/lib/rules/clientInput';
 import { dayOf } from '@/lib/rules/days';
 import { EVERY_WEEKDAY, nearestFrequency, RHYTHMS } from '@/lib/rules/scheduling/rhythm';
 import { isActive } from '@/lib/rules/scheduling/terms';
-import { refresh } from '@/lib/services/action';
+import { refresh } from '@/lib/services/transaction';
 import { readCopy, readPickedFile } from '@/lib/services/backupSources';
 import { clientEdit } from '@/lib/services/clients';
 import { confirmDate } from '@/lib/services/clock';

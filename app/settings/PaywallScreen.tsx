@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { restorePurchases } from '@/components/settings/restorePurchases';
+import { restorePurchases } from '@/flows/restoringPurchases';
 import { Button } from '@/components/ui/Button';
 import { Block } from '@/components/ui/Card';
 import { Problem } from '@/components/ui/Field';
@@ -14,7 +14,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useRead } from '@/hooks/useRead';
 import { notices } from '@/lib/feedback/notices';
 import { dayOf } from '@/lib/rules/days';
-import { FREE_CLIENT_LIMIT } from '@/lib/rules/plans';
+import { FREE_CLIENT_LIMIT } from '@/lib/rules/premium';
 import { keepRefusal, Refusal } from '@/lib/rules/refusal';
 import type { App } from '@/lib/services/app';
 import { buyPremium } from '@/lib/services/premium';

@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
 import { renderClient } from '@/components/clients/ClientCard';
-import { mergeServiceType, removeServiceType } from '@/components/services/removeServiceType';
-import { serviceDetail } from '@/components/services/serviceDetail';
-import { editServiceType } from '@/components/services/ServiceTypeSheet';
+import { mergeServiceType, removeServiceType } from '@/components/serviceTypes/removeServiceType';
+import { serviceDetail } from '@/components/serviceTypes/serviceDetail';
+import { editServiceType } from '@/components/serviceTypes/ServiceTypeSheet';
 import { askToPause } from '@/components/terms/PauseSheet';
 import { askToRaisePrices } from '@/components/terms/PriceRiseSheet';
 import { Block } from '@/components/ui/Card';

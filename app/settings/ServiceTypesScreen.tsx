@@ -1,6 +1,6 @@
-import { serviceDetail } from '@/components/services/serviceDetail';
-import { editServiceType } from '@/components/services/ServiceTypeSheet';
-import { Suggestions } from '@/components/services/Suggestions';
+import { serviceDetail } from '@/components/serviceTypes/serviceDetail';
+import { editServiceType } from '@/components/serviceTypes/ServiceTypeSheet';
+import { Suggestions } from '@/components/serviceTypes/Suggestions';
 import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';

@@ -1,9 +1,10 @@
 import { useCallback, useState } from 'react';
-import { LateClientCard } from '@/components/clients/LateClientCard';
+import { LateClientCard } from '@/components/charges/LateClientCard';
 import { FigureCard, LockedCard } from '@/components/dashboard/FigureCard';
 import { IncomeChart } from '@/components/reports/IncomeChart';
 import { PeriodChips, PeriodStepper } from '@/components/reports/PeriodPicker';
-import { Expected, Headline, IncomeLines, OtherFigures, TaxTable } from '@/components/reports/ReportFigures';
+import { Expected, Headline, IncomeLines, OtherFigures } from '@/components/reports/ReportFigures';
+import { TaxTable } from '@/components/reports/TaxTable';
 import { YearStartRow } from '@/components/reports/YearStartRow';
 import { Amount } from '@/components/ui/Amount';
 import { Button, IconButton } from '@/components/ui/Button';

@@ -1,13 +1,13 @@
 import { BusinessSettings } from '@/components/settings/BusinessSettings';
 import { LANGUAGE_OPTIONS } from '@/components/settings/choices';
 import { PermissionBanner, ReminderSettings } from '@/components/settings/ReminderSettings';
-import { restorePurchases } from '@/components/settings/restorePurchases';
+import { restorePurchases } from '@/flows/restoringPurchases';
 import { pick } from '@/components/sheets/Picker';
 import { Caption, LinkRow, RowGroup } from '@/components/ui/Rows';
 import { Frame, PageTitle } from '@/components/ui/Screen';
 import { useNavigator } from '@/hooks/navigation';
 import { useLocale } from '@/hooks/useLocale';
-import { FREE_CLIENT_LIMIT } from '@/lib/rules/plans';
+import { FREE_CLIENT_LIMIT } from '@/lib/rules/premium';
 import { updateProfile } from '@/lib/services/profile';
 import { attempt } from '@/stores/attempt';
 import { useSession } from '@/stores/session';

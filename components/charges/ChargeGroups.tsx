@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useCallback, useMemo } from 'react';
 import { View } from 'react-native';
-import { LateClientCard } from '@/components/clients/LateClientCard';
+import { LateClientCard } from './LateClientCard';
 import { runCollect } from '@/components/payments/announcing';
 import { PaymentCard, type RowContext } from '@/components/payments/PaymentCard';
 import { Button } from '@/components/ui/Button';

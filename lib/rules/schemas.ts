@@ -47,7 +47,12 @@ export const serviceTypeSchema = z.object({
   usualRhythm: z.nullable(z.object(rhythm).check(z.refine((value) => faultOf(value) === null))),
 });
 
-export const taxRateSchema = z.object({ id, name: name(TEXT_LIMITS.name), percent, inclusive: z.boolean() });
+export const taxRateSchema = z.object({
+  id,
+  name: name(TEXT_LIMITS.storedTaxName),
+  percent,
+  inclusive: z.boolean(),
+});
 
 export const clientSchema = z.object({
   id,
@@ -94,7 +99,7 @@ const price = {
   subtotal: money,
   taxAmount: money,
   total: money,
-  taxName: text(TEXT_LIMITS.name),
+  taxName: text(TEXT_LIMITS.storedTaxName),
   taxPercent: percent,
   taxInclusive: z.boolean(),
 };

@@ -6,6 +6,8 @@ export const TEXT_LIMITS = {
   note: 500,
   reminder: 2000,
   label: 40,
+  /** A tax name is typed as a label, but release 1.0.0 restored longer ones, and those must still open. */
+  storedTaxName: 100,
 } as const;
 
 export const fitsIn = (text: string, max: number) => text.length <= max || [...text].length <= max;

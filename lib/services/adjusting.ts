@@ -8,7 +8,7 @@ import { agreedAmountOf, priceOf, taxOf } from '@/lib/rules/money';
 import { found, Refusal } from '@/lib/rules/refusal';
 import { latestTerms } from '@/lib/rules/scheduling/terms';
 import { checkAmount } from '@/lib/rules/typedNumbers';
-import { act } from './action';
+import { act } from './transaction';
 import type { App } from './app';
 import { copyIfMany } from './copies';
 import { billIn, openAccounts, openLedger } from './ledger';

@@ -3,7 +3,7 @@ import type { Day } from '@/lib/rules/days';
 import { rebill, settle } from '@/lib/rules/ledger/account';
 import { type Bill, isLive, isUnpaid } from '@/lib/rules/ledger/bills';
 import { reopened } from '@/lib/rules/scheduling/reopening';
-import { act } from './action';
+import { act } from './transaction';
 import type { App } from './app';
 import { copyIfMany } from './copies';
 import { billIn, openAccounts } from './ledger';

@@ -8,7 +8,7 @@ import { byDueDate, isOpen, isOwed } from '@/lib/rules/charges';
 import type { Wordings } from '@/lib/rules/entities';
 import { totalOf } from '@/lib/rules/money';
 import { found } from '@/lib/rules/refusal';
-import { act } from './action';
+import { act } from './transaction';
 import { todayOf, type App } from './app';
 
 export function readDebt(app: App, clientId: string, chargeId?: string): Promise<Debt> {

@@ -12,13 +12,13 @@ import {
 import { calendar, type Day, earlier } from '@/lib/rules/days';
 import type { Client, Schedule } from '@/lib/rules/entities';
 import { duplicateKey, searchKey } from '@/lib/rules/text';
-import { FREE_CLIENT_LIMIT } from '@/lib/rules/plans';
+import { FREE_CLIENT_LIMIT } from '@/lib/rules/premium';
 import { found, Refusal } from '@/lib/rules/refusal';
 import { isYoung, openingOf, untilYesterday, withTerms } from '@/lib/rules/scheduling/newTerms';
 import { switchedTo } from '@/lib/rules/scheduling/pausing';
 import type { Revision } from '@/lib/rules/scheduling/revision';
 import { isActive } from '@/lib/rules/scheduling/terms';
-import { act } from './action';
+import { act } from './transaction';
 import type { App } from './app';
 import { copyBefore } from './copies';
 import { draftKey, type FormTarget } from './drafts';

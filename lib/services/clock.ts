@@ -13,7 +13,7 @@ import { isLong, type Leap, leapUndone } from '@/lib/rules/clock';
 import { type Day, instantsOf, later, timeOn } from '@/lib/rules/days';
 import { rebill } from '@/lib/rules/ledger/account';
 import { horizonsOf } from '@/lib/rules/scheduling/filling';
-import { doubtedSince } from './action';
+import { doubtedSince } from './transaction';
 import { type App, todayOf } from './app';
 import { catchUp, leapsOf, schedulesBehind } from './catchUp';
 import { copyBefore } from './copies';

@@ -11,7 +11,7 @@ import { paidInFull, sourceOf } from '@/lib/rules/ledger/payments';
 import { byId } from '@/lib/rules/lists';
 import { totalOf } from '@/lib/rules/money';
 import { found } from '@/lib/rules/refusal';
-import { act } from './action';
+import { act } from './transaction';
 import type { App } from './app';
 import { copyIfMany } from './copies';
 import { openLedger } from './ledger';

@@ -3,7 +3,7 @@ import { settle } from '@/lib/rules/ledger/account';
 import { isUnpaid } from '@/lib/rules/ledger/bills';
 import { refund, unrefund } from '@/lib/rules/ledger/payments';
 import { found } from '@/lib/rules/refusal';
-import { act } from './action';
+import { act } from './transaction';
 import type { App } from './app';
 import { billIn, openAccounts, openLedger } from './ledger';
 import { checkedPayment, type PaymentInput } from './payments';

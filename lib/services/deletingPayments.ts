@@ -5,7 +5,7 @@ import { putBack, restamp, sourceOf, takeOut } from '@/lib/rules/ledger/payments
 import { afterChangeOf, liveNumberOf, reinstated } from '@/lib/rules/ledger/receipts';
 import { totalOf } from '@/lib/rules/money';
 import { found } from '@/lib/rules/refusal';
-import { act } from './action';
+import { act } from './transaction';
 import type { App } from './app';
 import { openLedger } from './ledger';
 

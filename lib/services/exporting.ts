@@ -6,7 +6,7 @@ import { chargesCsv } from '@/lib/documents/chargesCsv';
 import { clientsCsv } from '@/lib/documents/clientsCsv';
 import { paymentsCsv } from '@/lib/documents/paymentsCsv';
 import { Refusal } from '@/lib/rules/refusal';
-import { doubtedSince } from './action';
+import { doubtedSince } from './transaction';
 import { type App, localeOf, todayOf } from './app';
 import { readBack, withDraft, writeWhole } from './storedFiles';
 

@@ -10,7 +10,7 @@ import { restamp, sourceOf } from '@/lib/rules/ledger/payments';
 import { afterChangeOf, liveNumberOf } from '@/lib/rules/ledger/receipts';
 import { byId, groupedBy } from '@/lib/rules/lists';
 import { datedToday, misdatedOn } from '@/lib/rules/scheduling/stepBack';
-import { act } from './action';
+import { act } from './transaction';
 import { type App, todayOf } from './app';
 import { copyBefore } from './copies';
 import { openLedger } from './ledger';

@@ -15,7 +15,7 @@ import { MAX_PAYMENT, taxOf, totalOf } from '@/lib/rules/money';
 import { found } from '@/lib/rules/refusal';
 import { fillWindow } from '@/lib/rules/scheduling/filling';
 import { checkAmount } from '@/lib/rules/typedNumbers';
-import { act } from './action';
+import { act } from './transaction';
 import { type App, todayOf } from './app';
 import { type Collected, instantPaid } from './collecting';
 import { openLedger } from './ledger';

@@ -1,9 +1,9 @@
 import type { Sql } from '@/lib/db/database';
 import { getEntitlement } from '@/lib/db/singletons';
 import { clients } from '@/lib/db/tables';
-import { hasPremium, mayAddClient } from '@/lib/rules/plans';
+import { hasPremium, mayAddClient } from '@/lib/rules/premium';
 import { Refusal } from '@/lib/rules/refusal';
-import { refresh } from './action';
+import { refresh } from './transaction';
 import type { App } from './app';
 
 export const isPremium = async (app: App, sql: Sql) => hasPremium(await getEntitlement(sql), app.now());

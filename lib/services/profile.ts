@@ -16,7 +16,7 @@ import { MAX_AMOUNT, type Tax } from '@/lib/rules/money';
 import { found, Refusal } from '@/lib/rules/refusal';
 import { profileSchema } from '@/lib/rules/schemas';
 import { TEXT_LIMITS } from '@/lib/rules/text';
-import { act } from './action';
+import { act } from './transaction';
 import type { App } from './app';
 import { copyBefore } from './copies';
 import { checkedTaxRate } from './taxRates';

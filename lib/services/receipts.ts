@@ -10,7 +10,7 @@ import { parseNote } from '@/lib/rules/inputs';
 import { factsOf, itemsOf, replacedBy } from '@/lib/rules/ledger/receipts';
 import { isSame } from '@/lib/rules/lists';
 import { found, Refusal } from '@/lib/rules/refusal';
-import { act } from './action';
+import { act } from './transaction';
 import { type App, localeOf, todayOf } from './app';
 import { openLedger } from './ledger';
 import { requirePremium } from './premium';

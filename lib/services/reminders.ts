@@ -1,7 +1,7 @@
 import { getAppState, getProfile } from '@/lib/db/singletons';
 import { notificationRecords } from '@/lib/db/tables';
 import type { NotificationRecord, Profile } from '@/lib/rules/entities';
-import { doubtedSince } from './action';
+import { doubtedSince } from './transaction';
 import { type App, localeOf, todayOf } from './app';
 import { wantedNotifications } from './wantedNotifications';
 

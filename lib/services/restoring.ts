@@ -7,7 +7,7 @@ import { checkBacklog } from '@/lib/rules/catchUpLimit';
 import type { CopyReason } from '@/lib/rules/copies';
 import { calendar, dayOf } from '@/lib/rules/days';
 import { type Book, countsOf, MAX_RECEIPT_NUMBER } from '@/lib/rules/entities';
-import { requireTrustedDate } from './action';
+import { requireTrustedDate } from './transaction';
 import { type App, todayOf } from './app';
 import { catchUp } from './catchUp';
 import { type Copy, copyBefore } from './copies';

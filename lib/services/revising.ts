@@ -15,7 +15,7 @@ import type { Situation } from '@/lib/rules/scheduling/newTerms';
 import { wholeCycles } from '@/lib/rules/scheduling/pairing';
 import { type Offer, OFFERS } from '@/lib/rules/scheduling/replan';
 import type { Answers, Revision } from '@/lib/rules/scheduling/revision';
-import { act } from './action';
+import { act } from './transaction';
 import { type App, todayOf } from './app';
 import { copyBefore, copyIfMany } from './copies';
 import { openLedger } from './ledger';

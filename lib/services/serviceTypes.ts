@@ -10,7 +10,7 @@ import { withPrices } from '@/lib/rules/scheduling/priceRise';
 import { latestTerms } from '@/lib/rules/scheduling/terms';
 import { duplicateKey, inNameOrder, TEXT_LIMITS } from '@/lib/rules/text';
 import { checkAmount } from '@/lib/rules/typedNumbers';
-import { act } from './action';
+import { act } from './transaction';
 import { type App, todayOf } from './app';
 import { copyBefore } from './copies';
 import { forEach } from './edits';

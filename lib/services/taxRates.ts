@@ -10,7 +10,7 @@ import { found, Refusal } from '@/lib/rules/refusal';
 import { stretchesOf } from '@/lib/rules/scheduling/terms';
 import { taxRateSchema } from '@/lib/rules/schemas';
 import { duplicateKey, TEXT_LIMITS } from '@/lib/rules/text';
-import { act } from './action';
+import { act } from './transaction';
 import { type App, todayOf } from './app';
 import { forEach } from './edits';
 import type { Edit } from './revising';

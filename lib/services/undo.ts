@@ -5,7 +5,7 @@ import type { Day } from '@/lib/rules/days';
 import type { Charge } from '@/lib/rules/entities';
 import { byId, isSame } from '@/lib/rules/lists';
 import { Refusal } from '@/lib/rules/refusal';
-import { act } from './action';
+import { act } from './transaction';
 import type { App } from './app';
 
 /** What one action stored, kept by its toast so that Undo can take all of it back. */

@@ -3,7 +3,7 @@ import { countBook } from '@/lib/db/book';
 import { type AppState, getAppState, updateAppState } from '@/lib/db/singletons';
 import { pacer, type Pause } from '@/lib/pace';
 import { dayOf } from '@/lib/rules/days';
-import { doubtedSince } from './action';
+import { doubtedSince } from './transaction';
 import { type App, todayOf } from './app';
 import { rememberBelongings } from './belongings';
 import { addCopy, type Copy, listCopies, tidyCopies, verdictOn } from './copies';

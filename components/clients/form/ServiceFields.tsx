@@ -1,4 +1,4 @@
-import { ServiceSelect } from '@/components/services/ServiceSelect';
+import { ServiceSelect } from '@/components/serviceTypes/ServiceSelect';
 import { TaxSelect } from '@/components/taxes/TaxSelect';
 import { DaySelect, FrequencyChips, WeekdayChips } from '@/components/terms/RhythmFields';
 import { askForRhythm, type Timing } from '@/components/terms/RhythmSheet';

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { seededBook } from '@/testing/books';
 import { makeWorld } from '@/testing/world';
-import { refresh } from '../action';
+import { refresh } from '../transaction';
 import { adjustCharge, saveNote } from '../adjusting';
 import { skip } from '../callingOff';
 import { deleteClient } from '../clients';

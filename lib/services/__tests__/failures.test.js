@@ -1,6 +1,6 @@
 import { gardenRound } from '@/testing/books';
 import { makeWorld } from '@/testing/world';
-import { refresh } from '../action';
+import { refresh } from '../transaction';
 import { addOneOff, adjustCharge, moveCharges, saveNote } from '../adjusting';
 import { reopen, skip, writeOff } from '../callingOff';
 import { deleteClient } from '../clients';

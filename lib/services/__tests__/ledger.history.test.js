@@ -4,7 +4,7 @@ import { shift } from '@/testing/calendar';
 import { histories, play } from '@/testing/histories';
 import { runs } from '@/testing/runs';
 import { makeWorld } from '@/testing/world';
-import { refresh } from '../action';
+import { refresh } from '../transaction';
 
 const sum = (records, field = 'total') => records.reduce((total, record) => total + record[field], 0);
 const isOpen = ({ status }) => status === 'pending' || status === 'overdue';

@@ -1,6 +1,6 @@
 import { clientOn, monthly } from '@/testing/service';
 import { makeWorld } from '@/testing/world';
-import { refresh } from '../action';
+import { refresh } from '../transaction';
 import { saveNote } from '../adjusting';
 import { dateThemToday } from '../misdated';
 import { previewEdit } from '../revising';

@@ -133,6 +133,6 @@ test('a client’s history leaves as CSV or as a document', async ({ garden: pho
   await phone.press('Export history');
   await phone.press('PDF');
   await expect(phone.page.frameLocator('iframe').locator('body')).toContainText(
-    /Total collected\$360\.00.*Total owed\$120\.00/,
+    /Payments-\$360\.00Closing balance\$120\.00/,
   );
 });

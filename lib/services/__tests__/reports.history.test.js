@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { parse } from 'papaparse';
 import { addDays } from '@/lib/rules/days';
 import { periodAround, stepped } from '@/lib/rules/periods';

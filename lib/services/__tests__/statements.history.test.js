@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { addMonths, calendar } from '@/lib/rules/days';
 import { statementOf } from '@/lib/rules/ledger/statement';
 import { totalOf } from '@/lib/rules/money';

@@ -5,6 +5,7 @@ import { SelectButton } from '@/components/charges/SelectButton';
 import { SelectionBar } from '@/components/charges/SelectionBar';
 import { shownGroups } from '@/components/charges/shownGroups';
 import { useSelection } from '@/components/charges/useSelection';
+import { RemindAllButton } from '@/components/chasing/ReminderSheet';
 import { PaidAsBanner, PaidAsButton, usePaidAs } from '@/components/payments/PaidAs';
 import { Select } from '@/components/sheets/Picker';
 import { Chips } from '@/components/ui/Chips';
@@ -91,7 +92,14 @@ export function ChargeListScreen({ route: { params }, navigation }: ScreenProps<
       {kind === 'overdue' && (
         <SwitchRow label={t('lists.byClient')} value={byClient} onChange={setByClient} />
       )}
-      {kind !== 'week' && data.count > 0 && <PaidAsButton {...paidAs} />}
+      {kind !== 'week' && data.count > 0 && (
+        <Columns>
+          {data.query.kind === 'overdue' && (
+            <RemindAllButton filter={data.query.filter} count={data.clientCount} />
+          )}
+          {!paidAs.value && <PaidAsButton {...paidAs} />}
+        </Columns>
+      )}
     </>
   );
   const groups = shownGroups(data.groups, { locale, today, selection, filter: data.query.filter });

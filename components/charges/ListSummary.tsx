@@ -6,7 +6,6 @@ import { capitalised, joined } from '@/lib/i18n/phrases';
 import { addDays, addMonths, calendar, type Day } from '@/lib/rules/days';
 import { sumTallies } from '@/lib/rules/money';
 import type { ChargeListData } from '@/lib/services/reads/chargeList';
-import { RemindAllButton } from '../chasing/ReminderSheet';
 import { Stepper } from '../ui/Stepper';
 
 interface ListSummaryProps {
@@ -65,9 +64,6 @@ export function ListSummary({ data, onStep }: ListSummaryProps) {
         </Text>
       )}
       {(kind === 'week' || kind === 'month') && <ListStepper data={data} onStep={onStep} />}
-      {kind === 'overdue' && data.count > 0 && (
-        <RemindAllButton filter={data.query.filter} count={data.clientCount} />
-      )}
     </Block>
   );
 }

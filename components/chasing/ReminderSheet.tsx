@@ -102,6 +102,7 @@ export function RemindAllButton({ filter, count }: { filter: ClientFilter; count
     <Button
       testID="remind-all"
       compact
+      kind="second"
       icon="message-circle"
       label={useLocale().t('remind.all', { count })}
       onPress={start}

@@ -31,7 +31,8 @@ export async function* csvOf<Row>(
   const cells = columns.map((column) => {
     if ('amount' in column) return (row: Row) => signed(column.amount(row));
     if ('number' in column) return (row: Row) => column.number(row)?.toString().replace('.', decimalMark);
-    return 'typed' in column ? column.typed : column.plain;
+    // Papa passes over a null at once, but searches an empty text for what to escape.
+    return 'typed' in column ? (row: Row) => column.typed(row) || null : column.plain;
   });
   const isTyped = columns.map((column) => 'typed' in column);
   const linesOf = (lines: unknown[][]) =>

@@ -11,9 +11,10 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Frame, PageTitle } from '@/components/ui/Screen';
 import { useAddClient, useNavigator } from '@/hooks/navigation';
 import { useLocale } from '@/hooks/useLocale';
-import { usePagedRead } from '@/hooks/useRead';
+import { usePagedRead, useRead } from '@/hooks/useRead';
 import { totalOf } from '@/lib/rules/money';
 import { readDashboard } from '@/lib/services/reads/dashboard';
+import { readFigures } from '@/lib/services/reads/figures';
 import { useSession } from '@/stores/session';
 
 export function DashboardScreen() {
@@ -24,8 +25,10 @@ export function DashboardScreen() {
   const search = () =>
     navigator.navigate('Tabs', { screen: 'clients', params: { searchAt: performance.now() } });
   const businessName = useSession((session) => session.profile?.name);
+  // Apart and first, so that after a tap the figures do not wait for the list.
+  const figures = useRead(readFigures);
   const { data, loadMore } = usePagedRead(readDashboard);
-  if (!data) return <Frame aboveTabs />;
+  if (!data || !figures) return <Frame aboveTabs />;
 
   const header = (
     <>
@@ -48,7 +51,7 @@ export function DashboardScreen() {
       />
       <DateBanner misdated={data.notices?.misdated ?? false} />
       {data.hasDraft && <Banner icon="edit-3" text={t('dashboard.draft')} onPress={addClient} />}
-      <FigureCards {...data} />
+      <FigureCards figures={figures} {...data} />
       <RunningOutBanner clients={data.runningOut} />
       {data.notices && <DataBanners {...data.notices} />}
     </>

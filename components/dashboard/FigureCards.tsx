@@ -14,6 +14,7 @@ import { joined } from '@/lib/i18n/phrases';
 import type { ListKind } from '@/lib/rules/chargeLists';
 import { percentIn } from '@/lib/rules/reports';
 import type { Dashboard } from '@/lib/services/reads/dashboard';
+import type { Figures } from '@/lib/services/reads/figures';
 import { FigureCard } from './FigureCard';
 
 /** A third of the width, so that today's visits are in view below. With no total it is locked. */
@@ -41,7 +42,7 @@ export function FigureCards({
   lateNames,
   lateCount,
   projection,
-}: Dashboard) {
+}: Dashboard & { figures: Figures }) {
   const { t, money } = useLocale();
   const unnamed = lateCount - lateNames.length;
   const percent = month ? percentIn(month.collected, month.total) : 0;

@@ -12,6 +12,9 @@ const idOf = (item: { id: string }) => item.id;
 // Filtering would otherwise hold on to a row and scroll the header away.
 const FOLLOW_NO_ROW = { disabled: true };
 
+// Each batch of first rows costs a pass of layout, and the default batch is two.
+const A_SCREEN_AT_ONCE = { initialDrawBatchSize: 8 };
+
 export function List<Item extends { id: string }>({ header, ...props }: ListProps<Item>) {
   return (
     <FlashList
@@ -23,6 +26,7 @@ export function List<Item extends { id: string }>({ header, ...props }: ListProp
       onEndReachedThreshold={1}
       // The phone's default. A browser's is twice that, which makes every list slower to open.
       drawDistance={250}
+      overrideProps={A_SCREEN_AT_ONCE}
       {...props}
     />
   );

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { seededBook } from '@/testing/books';
 import { makeWorld } from '@/testing/world';
+import { readFigures } from '../reads/figures';
 import { refresh } from '../transaction';
 import { adjustCharge, saveNote } from '../adjusting';
 import { skip } from '../callingOff';
@@ -13,7 +14,7 @@ import { readDashboard } from '../reads/dashboard';
 import { alignReminders } from '../reminders';
 import { keepCopies } from '../upkeep';
 
-const figures = async (world) => (await readDashboard(world.app, 0)).figures;
+const figures = async (world) => await readFigures(world.app);
 const isAsked = (world) =>
   refresh(world.app).then(
     () => false,

@@ -7,7 +7,7 @@ import { takeBackPayments } from '../deletingPayments';
 import { makeHistoryCsv } from '../documents';
 import { recordPayment, setUsualMethod } from '../payments';
 import { readChargeList } from '../reads/chargeList';
-import { readDashboard } from '../reads/dashboard';
+import { readFigures } from '../reads/figures';
 import { saveTaxRate } from '../taxRates';
 import { undo } from '../undo';
 
@@ -15,7 +15,7 @@ const today = '2027-01-06';
 const VAT = { name: 'VAT', percent: 21, inclusive: false };
 let world, app, client, owed;
 
-const figures = async () => (await readDashboard(app, 0)).figures;
+const figures = async () => await readFigures(app);
 const takeBack = ({ payments }) =>
   takeBackPayments(
     app,

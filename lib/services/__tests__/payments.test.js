@@ -12,6 +12,7 @@ import { readChargeList } from '../reads/chargeList';
 import { readCharge, readPayment } from '../reads/charges';
 import { readClient } from '../reads/clients';
 import { readDashboard } from '../reads/dashboard';
+import { readFigures } from '../reads/figures';
 import { saveEdit } from '../revising';
 import { listTaxRates, saveTaxRate } from '../taxRates';
 import { undo } from '../undo';
@@ -186,7 +187,7 @@ test('P6: a lower amount comes off the tip, then the credit, then the latest vis
   ]);
   await editPayment(app, id, { amount: 8500, day: '2027-01-03', method: 'Cash', note: 'Ref 12' });
   expect(await world.dates('collected')).toEqual(['2026-12-30', '2027-01-06', '2027-01-13']);
-  expect((await readDashboard(app, 0)).figures).toMatchObject({
+  expect(await readFigures(app)).toMatchObject({
     week: { total: 0 },
     month: { collected: 8500 },
   });

@@ -3,6 +3,7 @@ import { collect, collectFromClient } from '../collecting';
 import { readSession } from '../profile';
 import { readChargeList } from '../reads/chargeList';
 import { readDashboard } from '../reads/dashboard';
+import { readFigures } from '../reads/figures';
 import { alignReminders } from '../reminders';
 
 // These indexes hold only what is overdue or credit, so walking them does not read the history.
@@ -20,6 +21,7 @@ test('opening the app, opening a list and collecting never scan the charges or t
 
   await world.openOn('2027-01-20');
   await readSession(app);
+  await readFigures(app);
   await readDashboard(app, 30);
   await alignReminders(app);
   for (const kind of ['pending', 'overdue', 'week', 'month'])

@@ -12,6 +12,7 @@ import { readChargeList } from '../reads/chargeList';
 import { readClients } from '../reads/clientList';
 import { readClient } from '../reads/clients';
 import { readDashboard } from '../reads/dashboard';
+import { readFigures } from '../reads/figures';
 import { makeReceipt } from '../receipts';
 import { alignReminders } from '../reminders';
 import { previewEdit, saveEdit } from '../revising';
@@ -36,7 +37,7 @@ test('T2: eight January visits are due together at month end, as one row, and no
   await world.openOn('2027-01-31');
   expect(await world.dates('overdue')).toEqual([]);
   await world.openOn('2027-02-01');
-  expect((await readDashboard(app, 0)).figures.overdue).toEqual({ count: 6, total: 12000 });
+  expect((await readFigures(app)).overdue).toEqual({ count: 6, total: 12000 });
 });
 
 test('T2: a new price and "Paid up to" go by the visit, and a new due term moves future charges', async () => {

@@ -5,7 +5,7 @@ import { collect } from '../collecting';
 import { makeHistoryCsv, makeHistoryPdf } from '../documents';
 import { changeCurrency, readSession } from '../profile';
 import { readChargeList } from '../reads/chargeList';
-import { readDashboard } from '../reads/dashboard';
+import { readFigures } from '../reads/figures';
 import { makeReceipt } from '../receipts';
 import { saveEdit } from '../revising';
 import {
@@ -172,7 +172,7 @@ describe('the free tier', () => {
     ]) {
       await expect(call()).rejects.toMatchObject({ code: 'premiumNeeded' });
     }
-    expect((await readDashboard(app, 9)).figures.month).toBeNull();
+    expect((await readFigures(app)).month).toBeNull();
   });
 
   test('after a lapse every client stays editable and collectable, and none can be added', async () => {

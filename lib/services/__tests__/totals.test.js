@@ -12,6 +12,7 @@ import { collect } from '../collecting';
 import { readChargeList } from '../reads/chargeList';
 import { readClients } from '../reads/clientList';
 import { readDashboard } from '../reads/dashboard';
+import { readFigures } from '../reads/figures';
 
 const ALL = 100_000;
 const list = (world, kind, more = {}, limit = ALL) =>
@@ -36,7 +37,7 @@ test('each card equals the sum of its list and of its groups, on random books an
         week: (charge) => charge.status === 'collected' && within(charge, week),
         month: (charge) => charge.status !== 'cancelled' && within(charge, month),
       };
-      const { figures } = await readDashboard(world.app, ALL);
+      const figures = await readFigures(world.app);
       for (const kind of LIST_KINDS) {
         const expected = charges.filter(belongs[kind]);
         const shown = await list(world, kind);
@@ -107,7 +108,8 @@ test('weeks and months are local', async () => {
 test('the dashboard lists today through today + 7, and projects daily clients apart', async () => {
   const world = await makeWorld();
   await world.add({ frequency: 'daily', amount: 1000, workDays: [1, 2, 3, 4, 5] });
-  const { upcoming, figures, projection } = await readDashboard(world.app, ALL);
+  const figures = await readFigures(world.app);
+  const { upcoming, projection } = await readDashboard(world.app, ALL);
   expect([upcoming[0].from, upcoming.at(-1).from]).toEqual(['2027-01-06', '2027-01-13']);
   expect([figures.month.total, projection]).toEqual([11000, 7000]);
 });

@@ -1,7 +1,7 @@
 import type { Sql } from '@/lib/db/database';
 import { visitsDueLater } from '@/lib/db/queries/chargeRows';
 import { clientsRunningOut, lateClients } from '@/lib/db/queries/clientRows';
-import { chargesInSlice, countClientsIn, pendingDueDate } from '@/lib/db/queries/slices';
+import { chargesInSlice, countClientsIn, pendingDueDate, tallySlices } from '@/lib/db/queries/slices';
 import { clientDrafts, clients } from '@/lib/db/tables';
 import { slicesOf, upcomingGroups, upcomingSlice } from '@/lib/rules/chargeLists';
 import type { Day } from '@/lib/rules/days';
@@ -9,7 +9,7 @@ import { type App, todayOf } from '../app';
 import { draftKey } from '../drafts';
 import { isPremium } from '../premium';
 import { withRows } from './chargeGroups';
-import { readFigures, readProjection } from './figures';
+import { readProjection } from './figures';
 import { readDataNotices } from './yourData';
 
 const NAMES_ON_CARD = 3;
@@ -23,27 +23,26 @@ async function readLate(sql: Sql, today: Day) {
   };
 }
 
+/** All but the cards' figures. */
 export function readDashboard(app: App, limit: number) {
   return app.db.read(async (sql) => {
     const today = todayOf(app);
     const week = upcomingSlice(today);
     // Asked together: each round trip to SQLite costs more than its query.
-    const [{ figures, more: days }, projection, rows, late, dueLater, runningOut, notices, draft] =
-      await Promise.all([
-        readFigures(app, sql, today, upcomingGroups(today)),
-        isPremium(app, sql).then((premium) => (premium ? readProjection(sql, today) : 0)),
-        chargesInSlice(sql, week, {}, limit),
-        readLate(sql, today),
-        visitsDueLater(sql, today),
-        clientsRunningOut(sql, today, week.to),
-        readDataNotices(sql, today),
-        clientDrafts.get(sql, draftKey({ clientId: null })),
-      ]);
+    const [days, projection, rows, late, dueLater, runningOut, notices, draft] = await Promise.all([
+      tallySlices(sql, upcomingGroups(today)),
+      isPremium(app, sql).then((premium) => (premium ? readProjection(sql, today) : 0)),
+      chargesInSlice(sql, week, {}, limit),
+      readLate(sql, today),
+      visitsDueLater(sql, today),
+      clientsRunningOut(sql, today, week.to),
+      readDataNotices(sql, today),
+      clientDrafts.get(sql, draftKey({ clientId: null })),
+    ]);
     const upcoming = withRows(days, rows);
-    const hasClients = figures.pending.count > 0 || (await clients.count(sql)) > 0;
+    const hasClients = rows.length > 0 || (await clients.count(sql)) > 0;
     return {
       today,
-      figures,
       projection,
       upcoming,
       dueLater,

@@ -6,7 +6,7 @@ import { calendar, type Day, isWithin } from '@/lib/rules/days';
 import { sumTallies, type Tally, totalOf } from '@/lib/rules/money';
 import { dueDateOf } from '@/lib/rules/scheduling/terms';
 import { priceOfVisit } from '@/lib/rules/scheduling/visits';
-import type { App } from '../app';
+import { todayOf, type App } from '../app';
 import { findVisitsToCome } from '../catchUp';
 import { isPremium } from '../premium';
 
@@ -19,26 +19,25 @@ export interface Figures extends Record<Exclude<ListKind, 'month'>, Tally> {
   month: MonthFigures | null;
 }
 
-/** The four cards. `more` is tallied in the same statement. */
-export async function readFigures<More extends Slice>(
-  app: App,
-  sql: Sql,
-  today: Day,
-  more: readonly More[] = [],
-) {
-  const premium = await isPremium(app, sql);
-  const kinds = LIST_KINDS.filter((kind) => premium || kind !== 'month');
-  const slices = kinds.flatMap((kind) => slicesOf(kind, today).map((slice) => ({ ...slice, kind })));
-  const tallies = await tallySlices<Slice & { kind?: ListKind }>(sql, [...slices, ...more]);
-  const sumOf = (kind: ListKind, status?: Slice['status']) =>
-    sumTallies(tallies.filter((tally) => tally.kind === kind && (!status || tally.status === status)));
-  const figures: Figures = {
-    pending: sumOf('pending'),
-    overdue: sumOf('overdue'),
-    week: sumOf('week'),
-    month: premium ? { ...sumOf('month'), collected: sumOf('month', 'collected').total } : null,
-  };
-  return { figures, more: tallies.slice(slices.length) as (More & Tally)[] };
+/** The four cards, in one statement. */
+export function readFigures(app: App): Promise<Figures> {
+  return app.db.read(async (sql) => {
+    const premium = await isPremium(app, sql);
+    const today = todayOf(app);
+    const kinds = LIST_KINDS.filter((kind) => premium || kind !== 'month');
+    const tallies = await tallySlices(
+      sql,
+      kinds.flatMap((kind) => slicesOf(kind, today).map((slice) => ({ ...slice, kind }))),
+    );
+    const sumOf = (kind: ListKind, status?: Slice['status']) =>
+      sumTallies(tallies.filter((tally) => tally.kind === kind && (!status || tally.status === status)));
+    return {
+      pending: sumOf('pending'),
+      overdue: sumOf('overdue'),
+      week: sumOf('week'),
+      month: premium ? { ...sumOf('month'), collected: sumOf('month', 'collected').total } : null,
+    };
+  });
 }
 
 /** What clients will add to the month of `day` beyond the charges made so far. In this month, only daily ones can. */

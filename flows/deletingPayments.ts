@@ -1,6 +1,6 @@
 import { notices } from '@/lib/feedback/notices';
 import { ask, confirm } from '@/lib/feedback/sheets';
-import { dayOf } from '@/lib/rules/days';
+import { dayPaid } from '@/lib/rules/charges';
 import type { DeletedPayment, Payment } from '@/lib/rules/entities';
 import { liveNumberOf } from '@/lib/rules/ledger/receipts';
 import type { App } from '@/lib/services/app';
@@ -15,7 +15,7 @@ const locale = () => useSession.getState().locale;
 
 const named = ({ amount, paidAt }: Payment) => ({
   amount: locale().money(amount),
-  date: locale().date(dayOf(new Date(paidAt))),
+  date: locale().date(dayPaid({ paidAt })),
 });
 
 export const bringBack = ({ id, payment }: DeletedPayment) =>

@@ -17,7 +17,7 @@ import { askToDeletePayment } from '@/flows/deletingPayments';
 import type { ScreenProps } from '@/hooks/navigation';
 import { useLocale } from '@/hooks/useLocale';
 import { useRead } from '@/hooks/useRead';
-import { dayOf } from '@/lib/rules/days';
+import { dayPaid } from '@/lib/rules/charges';
 import { parseNote } from '@/lib/rules/inputs';
 import { editPayment } from '@/lib/services/payments';
 import { readPayment } from '@/lib/services/reads/charges';
@@ -54,7 +54,7 @@ export function PaymentScreen({ route, navigation }: ScreenProps<'Payment'>) {
     <Screen title={title} action={edit} footer={footer}>
       <Block testID="payment-summary">
         <Spread>
-          <Text variant="caption">{date(dayOf(new Date(payment.paidAt)), 'full')}</Text>
+          <Text variant="caption">{date(dayPaid(payment), 'full')}</Text>
           {payment.method !== '' && <Badge tone="collected" label={payment.method} />}
         </Spread>
         <Amount value={payment.amount} size={48} />

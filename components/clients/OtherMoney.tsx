@@ -2,7 +2,7 @@ import { Caption, LinkRow, RowGroup } from '@/components/ui/Rows';
 import { openDeletedPayment, openRefund } from '@/flows/deletingPayments';
 import { useLocale } from '@/hooks/useLocale';
 import { joined } from '@/lib/i18n/phrases';
-import { dayOf } from '@/lib/rules/days';
+import { dayPaid } from '@/lib/rules/charges';
 import type { Payment } from '@/lib/rules/entities';
 import type { ClientDetail } from '@/lib/services/reads/clients';
 
@@ -11,7 +11,7 @@ export function OtherMoney({ refunds, deleted }: NonNullable<ClientDetail['money
   const { t, money, date } = useLocale();
   const described = ({ amount, paidAt, method }: Payment) => ({
     title: money(amount),
-    detail: joined(date(dayOf(new Date(paidAt))), method),
+    detail: joined(date(dayPaid({ paidAt })), method),
   });
   const lists = [
     {

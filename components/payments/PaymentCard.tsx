@@ -10,7 +10,7 @@ import { useLocale, useToday } from '@/hooks/useLocale';
 import { useRoom } from '@/hooks/useRoom';
 import type { PaymentRow } from '@/lib/db/queries/paymentRows';
 import { capitalised, joined } from '@/lib/i18n/phrases';
-import { dayOf } from '@/lib/rules/days';
+import { dayPaid } from '@/lib/rules/charges';
 
 /**
  * What a row's surroundings say already. `byDay`: its caption gives the date. `dueLater`: it gives the day of the
@@ -26,7 +26,7 @@ export const PaymentCard = memo(function PaymentCard({
   const today = useToday();
   const navigator = useNavigator();
   const { cramped } = useRoom();
-  const paidOn = dayOf(new Date(row.paidAt));
+  const paidOn = dayPaid(row);
   const isRefund = row.total < 0;
   const paidFor =
     row.count > 1

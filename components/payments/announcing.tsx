@@ -4,7 +4,7 @@ import { SwitchRow } from '@/components/ui/Rows';
 import { mindingReceipt } from '@/flows/undoing';
 import { type NoticeAction, notices } from '@/lib/feedback/notices';
 import { joined } from '@/lib/i18n/phrases';
-import { dayOf } from '@/lib/rules/days';
+import { dayPaid } from '@/lib/rules/charges';
 import type { App } from '@/lib/services/app';
 import type { Collected } from '@/lib/services/collecting';
 import { takeBackPayments } from '@/lib/services/deletingPayments';
@@ -59,7 +59,7 @@ export function announceCollected(done: Collected, action?: NoticeAction): void 
   if (!first) return;
   const isOne = payments.length === 1;
   const amount = money(payments.reduce((sum, payment) => sum + payment.amount, 0));
-  const paidOn = dayOf(new Date(first.paidAt));
+  const paidOn = dayPaid(first);
   const byMethod: NoticeAction = {
     label: first.method || t('methods.ask'),
     onPress: () => attempt((app) => changeMethod(app, done, first)),

@@ -1,5 +1,5 @@
 import { mindingReceipt, offerUndo } from '@/flows/undoing';
-import { dayOf } from '@/lib/rules/days';
+import { dayPaid } from '@/lib/rules/charges';
 import type { Client, Payment } from '@/lib/rules/entities';
 import { refundCredit } from '@/lib/services/credit';
 import { editPayment } from '@/lib/services/payments';
@@ -11,7 +11,7 @@ export function askToEdit({ id, amount, method, paidAt }: Payment) {
   return askForPayment({
     title: t('payments.edit'),
     message: t('payments.editHint'),
-    initial: { amount, method, day: dayOf(new Date(paidAt)) },
+    initial: { amount, method, day: dayPaid({ paidAt }) },
     withoutNote: true,
     save: (app, { note: _note, ...changes }) =>
       mindingReceipt((mayVoid) => editPayment(app, id, changes, { mayVoid })),

@@ -1,6 +1,7 @@
 import type { Locale } from '@/lib/i18n/locale';
 import type { OnProgress } from '@/lib/pace';
-import { byDay, dayOf, type Day } from '@/lib/rules/days';
+import { dayPaid } from '@/lib/rules/charges';
+import { byDay, type Day } from '@/lib/rules/days';
 import type { Receipt } from '@/lib/rules/entities';
 import type { Entry } from '@/lib/rules/reports';
 import { csvOf, type Column } from './csv';
@@ -30,7 +31,7 @@ export function accountantCsv(
         method,
         receiptNumber,
         entry,
-        day: dayOf(new Date(paidAt)),
+        day: dayPaid({ paidAt }),
         kind: total < 0 ? refund : payment,
       };
     }),

@@ -1,6 +1,7 @@
 import type { Locale } from '@/lib/i18n/locale';
 import type { OnProgress } from '@/lib/pace';
-import { byDay, dayOf } from '@/lib/rules/days';
+import { dayPaid } from '@/lib/rules/charges';
+import { byDay } from '@/lib/rules/days';
 import type { Book, Charge, Payment } from '@/lib/rules/entities';
 import { byId, groupedBy } from '@/lib/rules/lists';
 import { type Column, csvOf } from './csv';
@@ -32,7 +33,7 @@ export function paymentsCsv(
   const kinds = { 1: locale.t('payments.title'), [-1]: locale.t('refunds.title') };
   const columns: Column<Entry>[] = [
     { header: 'columns.client', typed: ({ record }) => clients.get(record.clientId)?.name },
-    { header: 'columns.datePaid', plain: ({ record }) => dayOf(new Date(record.paidAt)) },
+    { header: 'columns.datePaid', plain: ({ record }) => dayPaid(record) },
     { header: 'columns.kind', plain: ({ sign }) => kinds[sign] },
     { header: 'columns.method', typed: ({ record }) => record.method },
     { header: 'columns.subtotal', amount: sumOf(({ subtotal }) => subtotal) },

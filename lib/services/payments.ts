@@ -3,8 +3,9 @@ import { lastChargeOf } from '@/lib/db/queries/accounts';
 import { receiptsOfPayments } from '@/lib/db/queries/paymentRows';
 import { getRates, schedulesOf } from '@/lib/db/queries/scheduling';
 import { clients, payments } from '@/lib/db/tables';
+import { dayPaid } from '@/lib/rules/charges';
 import { parseLabel } from '@/lib/rules/clientInput';
-import { type Day, dayOf, earlier } from '@/lib/rules/days';
+import { type Day, earlier } from '@/lib/rules/days';
 import type { Payment } from '@/lib/rules/entities';
 import { parseNote } from '@/lib/rules/inputs';
 import { restOf } from '@/lib/rules/ledger/bills';
@@ -115,7 +116,7 @@ export function editPayment(
 ): Promise<void> {
   return act(app, async (sql, today) => {
     const saved = found(await payments.get(sql, id));
-    const paidOn = dayOf(new Date(saved.paidAt));
+    const paidOn = dayPaid(saved);
     const { amount = saved.amount, day = paidOn, method = saved.method, note = saved.note } = changes;
     const payment = {
       ...saved,

@@ -1,14 +1,15 @@
 import type { Sql } from '@/lib/db/database';
 import { type ListRow, rowsInSlice, tallySlices } from '@/lib/db/queries/slices';
 import type { ClientFilter, Group, Slice } from '@/lib/rules/chargeLists';
-import { dayOf, isWithin } from '@/lib/rules/days';
+import { dayPaid } from '@/lib/rules/charges';
+import { isWithin } from '@/lib/rules/days';
 import type { Tally } from '@/lib/rules/money';
 
 export type Filled<G> = G & Tally & { rows: ListRow[] };
 
 const isIn = (slice: Slice, row: ListRow) =>
   'paidAt' in row
-    ? slice.status === 'collected' && isWithin(dayOf(new Date(row.paidAt)), slice)
+    ? slice.status === 'collected' && isWithin(dayPaid(row), slice)
     : slice.status === row.status && isWithin(row.dueDate, slice);
 
 /** Gives each group the rows that fall in it. Empty groups go. */

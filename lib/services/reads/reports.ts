@@ -3,7 +3,8 @@ import { lateClients } from '@/lib/db/queries/clientRows';
 import { incomeBy, ratesAndLateness, refundsIn, tipsAndWriteOffs } from '@/lib/db/queries/income';
 import { tallySlices } from '@/lib/db/queries/slices';
 import { slicesOf, type Slice } from '@/lib/rules/chargeLists';
-import { dayOf, isWithin, type DayRange } from '@/lib/rules/days';
+import { dayPaid } from '@/lib/rules/charges';
+import { isWithin, type DayRange } from '@/lib/rules/days';
 import { sumTallies, totalOf } from '@/lib/rules/money';
 import { barsOf, type Period, type YearStart } from '@/lib/rules/periods';
 import type { Breakdown, PeriodFigures } from '@/lib/rules/reports';
@@ -26,7 +27,7 @@ export async function figuresOf(sql: Sql, period: Period, yearStart: YearStart):
     tipsAndWriteOffs(sql, period),
   ]);
   const refundedIn = (range: DayRange) =>
-    totalOf(refunds.filter(({ paidAt }) => isWithin(dayOf(new Date(paidAt)), range)));
+    totalOf(refunds.filter(({ paidAt }) => isWithin(dayPaid({ paidAt }), range)));
   const collected = totalOf(received.filter((bar) => bar.from >= from));
   const open = { overdue: overdue?.total ?? 0, pending: pending?.total ?? 0 };
   return {

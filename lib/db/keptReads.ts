@@ -1,3 +1,4 @@
+import { remembering } from '@/lib/rules/remembering';
 import type { Connection, SqlValue } from './connection';
 
 /** Almost every action and screen reads these, and almost none changes them. */
@@ -6,19 +7,17 @@ const NAMES_ONE = new RegExp(`\\b(?:${SETTINGS_TABLES})\\b`);
 const READS_ONE_ALONE = new RegExp(`^SELECT [\\w., ]+ FROM (?:${SETTINGS_TABLES})\\b(?![^]*(?:FROM|JOIN))`);
 const CHANGES_NOTHING = ['BEGIN IMMEDIATE', 'COMMIT'];
 
-function effectOf(source: string): 'kept' | 'forgets' | 'none' {
+const effectOf = remembering((source: string) => {
   if (READS_ONE_ALONE.test(source)) return 'kept';
   return NAMES_ONE.test(source) && /\b(?:INSERT|UPDATE|DELETE)\b/.test(source) ? 'forgets' : 'none';
-}
+});
 
 /** Answers a repeated read of the settings from memory. A write that names one, a rollback or a script forgets all. */
 export function withKeptReads(connection: Connection): Connection {
   const kept = new Map<string, unknown[]>();
-  const effects = new Map<string, ReturnType<typeof effectOf>>();
   return {
     async getAllAsync<Row>(source: string, params: SqlValue[]) {
-      const effect = effects.get(source) ?? effectOf(source);
-      effects.set(source, effect);
+      const effect = effectOf(source);
       if (effect === 'none') return connection.getAllAsync<Row>(source, params);
       if (effect === 'forgets')
         return connection.getAllAsync<Row>(source, params).finally(() => kept.clear());

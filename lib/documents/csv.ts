@@ -4,6 +4,7 @@ import type { TextKey } from '@/lib/i18n/translator';
 import { batchesOf, type OnProgress, pacer } from '@/lib/pace';
 import { plainAmount } from '@/lib/rules/money';
 import { regionalDecimalMark } from '@/lib/rules/regions';
+import { remembering } from '@/lib/rules/remembering';
 
 /** A column holds what the user typed, an amount in minor units, another number, or the app's own words and dates. */
 export type Column<Row> = { header: TextKey } & (
@@ -26,29 +27,30 @@ export async function* csvOf<Row>(
   onProgress?: OnProgress,
 ): AsyncGenerator<string> {
   const decimalMark = region ? regionalDecimalMark(region) : locale.decimalMark;
-  const signed = (minor?: number) =>
-    minor === undefined ? '' : (minor < 0 ? '-' : '') + plainAmount(Math.abs(minor), decimals, decimalMark);
-  const cells = columns.map((column) => {
-    if ('amount' in column) return (row: Row) => signed(column.amount(row));
-    if ('number' in column) return (row: Row) => column.number(row)?.toString().replace('.', decimalMark);
-    // Papa passes over a null at once, but searches an empty text for what to escape.
-    return 'typed' in column ? (row: Row) => column.typed(row) || null : column.plain;
-  });
-  const isTyped = columns.map((column) => 'typed' in column);
-  const linesOf = (lines: unknown[][]) =>
-    unparse(lines, {
-      delimiter: decimalMark === ',' ? ';' : ',',
-      newline: '\r\n',
-      escapeFormulae: FORMULA,
-      // Also for the separator not in use: a spreadsheet set to it would split the text and could run a piece.
-      quotes: (value: string, column: number) => isTyped[column] === true && /[,;\t]/.test(value),
-    });
+  const delimiter = decimalMark === ',' ? ';' : ',';
+  const escaped = (value: unknown, quotes = false) =>
+    unparse([[value]], { delimiter, quotes, escapeFormulae: FORMULA });
 
-  yield `${BYTE_ORDER_MARK}${linesOf([columns.map(({ header }) => t(header))])}\r\n`;
+  // A book repeats its names, days and amounts thousands of times, so each is spelled and escaped once.
+  const plain = remembering((value: unknown) => escaped(value));
+  // Also quoted for the separator not in use: a spreadsheet set to it would split the text and could run a piece.
+  const typed = remembering((text: string = '') => escaped(text, /[,;\t]/.test(text)));
+  const amount = remembering((minor?: number) =>
+    minor === undefined ? '' : (minor < 0 ? '-' : '') + plainAmount(Math.abs(minor), decimals, decimalMark),
+  );
+  const cells = columns.map((column): ((row: Row) => string) => {
+    if ('amount' in column) return (row) => amount(column.amount(row));
+    if ('typed' in column) return (row) => typed(column.typed(row));
+    if ('plain' in column) return (row) => plain(column.plain(row));
+    return (row) => plain(column.number(row)?.toString().replace('.', decimalMark));
+  });
+  const lineOf = (texts: string[]) => `${texts.join(delimiter)}\r\n`;
+
+  yield BYTE_ORDER_MARK + lineOf(columns.map(({ header }) => plain(t(header))));
   const pause = pacer();
   let done = 0;
   for (const batch of batchesOf(rows, ROWS_PER_PIECE)) {
-    yield `${linesOf(batch.map((row) => cells.map((cell) => cell(row))))}\r\n`;
+    yield batch.map((row) => lineOf(cells.map((cell) => cell(row)))).join('');
     onProgress?.((done += batch.length) / rows.length);
     await pause();
   }

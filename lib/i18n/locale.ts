@@ -4,6 +4,7 @@ import type { Language } from '@/lib/rules/entities';
 import { wallClockAt } from '@/lib/rules/localTime';
 import { plainAmount, type Tax } from '@/lib/rules/money';
 import type { Refusal } from '@/lib/rules/refusal';
+import { remembering } from '@/lib/rules/remembering';
 import { flawText } from './flawText';
 import { capitalised } from './phrases';
 import { translatorFor } from './translator';
@@ -45,17 +46,14 @@ function build({ language, region, currency }: LocaleChoice) {
   });
   const numberFormat = new Intl.NumberFormat(tag, { minimumFractionDigits: 0, maximumFractionDigits: 3 });
   const decimalMark = numberFormat.format(1.5).includes(',') ? ',' : '.';
-  const dateFormats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
 
   // Formatted as UTC, because a formatter keeps the time zone that it was made in.
-  function clock(local: Date, style: DateStyle): string {
-    const format = (dateFormats[style] ??= new Intl.DateTimeFormat(tag, {
-      ...DATE_STYLES[style],
-      timeZone: 'UTC',
-    }));
-    return format.format(wallClockAt(local));
-  }
-  const date = (day: Day, style: DateStyle = 'medium') => clock(timeOn(day), style);
+  const formatOf = remembering(
+    (style: DateStyle) => new Intl.DateTimeFormat(tag, { ...DATE_STYLES[style], timeZone: 'UTC' }),
+  );
+  const clock = (local: Date, style: DateStyle) => formatOf(style).format(wallClockAt(local));
+  const datesIn = remembering((style: DateStyle) => remembering((day: Day) => clock(timeOn(day), style)));
+  const date = (day: Day, style: DateStyle = 'medium') => datesIn(style)(day);
   const money = (minor: number) => moneyFormat.format(minor / 10 ** decimals);
   const number = (value: number) => numberFormat.format(value);
 

@@ -1,5 +1,6 @@
 import { I18n } from 'i18n-js';
 import type { Language } from '@/lib/rules/entities';
+import { remembering } from '@/lib/rules/remembering';
 import en from '@/locales/en.json';
 import es from '@/locales/es.json';
 
@@ -22,5 +23,6 @@ export function translatorFor(language: Language): Translate {
   // In one pass. The built-in version rescans what it inserted, and would expand a name such as "%{amount}".
   i18n.interpolate = (_, message, values) =>
     message.replace(/%\{(\w+)\}/g, (__, name: string) => String(values[name]));
-  return (key, values) => i18n.t(key, values);
+  const fixedText = remembering((key: TextKey) => i18n.t(key));
+  return (key, values) => (values ? i18n.t(key, values) : fixedText(key));
 }

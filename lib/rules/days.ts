@@ -4,6 +4,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { getISODay } from 'date-fns/getISODay';
 import { clockChanges, instantOf, wallClockAt } from './localTime';
+import { remembering } from './remembering';
 
 /** A calendar day as `YYYY-MM-DD`. Days compare as text, and no time zone moves one. */
 export type Day = string;
@@ -63,16 +64,12 @@ export interface CalendarDay {
 
 const A_MONDAY: Day = '2001-01-01';
 // Every client walks the same days, and local date arithmetic is slow on Hermes.
-const knownDays = new Map<Day, CalendarDay>();
-
-export function calendar(day: Day): CalendarDay {
-  const known = knownDays.get(day);
-  if (known) return known;
+export const calendar = remembering((day: Day): CalendarDay => {
   const noon = noonOf(day);
   const weekday = getISODay(noon);
   const monday = addDays(day, 1 - weekday);
   const month = day.slice(0, 8);
-  const described: CalendarDay = {
+  return {
     day,
     previous: addDays(day, -1),
     next: addDays(day, 1),
@@ -82,20 +79,12 @@ export function calendar(day: Day): CalendarDay {
     month: { from: `${month}01`, to: `${month}${getDaysInMonth(noon)}` },
     weekNumber: daysBetween(A_MONDAY, monday) / 7,
   };
-  knownDays.set(day, described);
-  return described;
-}
-
-const knownWeeks = new Map<number, Day[]>();
+});
 
 /** Monday to Sunday of the week with this `weekNumber`. */
-export function daysOfWeek(weekNumber: number): Day[] {
-  const days =
-    knownWeeks.get(weekNumber) ??
-    Array.from({ length: 7 }, (_, index) => addDays(A_MONDAY, 7 * weekNumber + index));
-  knownWeeks.set(weekNumber, days);
-  return days;
-}
+export const daysOfWeek = remembering((weekNumber: number) =>
+  Array.from({ length: 7 }, (_, index) => addDays(A_MONDAY, 7 * weekNumber + index)),
+);
 
 export const monthNumberOf = (day: Day) => 12 * Number(day.slice(0, 4)) + Number(day.slice(5, 7)) - 1;
 

@@ -1,5 +1,6 @@
 // The one place that turns instants into the phone's wall clock and back. Hermes keeps the time zone that the
 // process began in, so once the phone has left it, offsets come from Intl instead of from Date.
+import { remembering } from './remembering';
 
 const DAY_MS = 86_400_000;
 
@@ -23,12 +24,7 @@ function zoneOffset(timeZone: string): OffsetAt {
     return Date.UTC(year, month - 1, day, hour % 24, minute) - 60_000 * Math.floor(instant / 60_000);
   }
   // Formatting is slow, and all but two days a year have one offset throughout.
-  const atMidnight = new Map<number, number>();
-  function atStartOf(day: number): number {
-    const offset = atMidnight.get(day) ?? exact(day * DAY_MS);
-    atMidnight.set(day, offset);
-    return offset;
-  }
+  const atStartOf = remembering((day: number) => exact(day * DAY_MS));
   return (instant) => {
     const day = Math.floor(instant / DAY_MS);
     return atStartOf(day) === atStartOf(day + 1) ? atStartOf(day) : exact(instant);

@@ -4,6 +4,7 @@ import type { ServiceType } from '../entities';
 import { parseDay } from '../inputs';
 import { priceOf, type Tax } from '../money';
 import { orRefusal, Refusal } from '../refusal';
+import { remembering } from '../remembering';
 import type { WantedTerms } from '../scheduling/newTerms';
 import { anchoredAt, daysOf, type Rhythm } from '../scheduling/rhythm';
 import { duplicateKey } from '../text';
@@ -13,7 +14,6 @@ import { type DateOrder, parseDate } from './dates';
 import { parseRhythmWords } from './rhythmWords';
 import type { RowField, RowText } from './rowTexts';
 import { meaningKey, type Meanings, rhythmSaid, timingOf } from './timing';
-import { remembering } from './words';
 
 export interface ImportedService extends Omit<WantedTerms, 'taxRateId'> {
   /** Empty for none. */
@@ -58,7 +58,7 @@ export interface ReadRow {
 function oneSpelling(known: readonly string[]) {
   const keyOf = (name: string) => duplicateKey(name.normalize('NFKC')).replace(/\.$/, '');
   const spellings = new Map([...known].reverse().map((name) => [keyOf(name), name]));
-  return remembering((typed) => {
+  return remembering((typed: string) => {
     const key = keyOf(typed);
     spellings.set(key, spellings.get(key) ?? typed);
     return spellings.get(key) ?? typed;
@@ -74,10 +74,10 @@ export function rowReader(reading: Reading) {
     oneSpelling(reading.serviceTypes.map(({ name }) => name)),
   ];
   const rhythmOf = remembering(parseRhythmWords);
-  const dateOf = remembering((text) =>
+  const dateOf = remembering((text: string) =>
     text === '' ? null : orRefusal(() => parseDate(text, reading.order, today)),
   );
-  const taxOf = remembering((text) =>
+  const taxOf = remembering((text: string) =>
     orRefusal(() => parseTax(meanings[meaningKey('tax', text)] ?? text, reading)),
   );
   const stoppedOf = remembering(parseStopped);

@@ -10,12 +10,3 @@ export const anyOf = (alternatives: string, flags?: string) => new RegExp(`\\b(?
 /** What people put in a cell that they have nothing for. */
 export const saysNothing = (text: string) =>
   /^(?:[-–—?.\s]*|n\/?[ad]|none|nil|tb[acd]|ningun[oa])$/i.test(text);
-
-/** A file says the same few things in thousands of cells. */
-export function remembering<Result>(work: (text: string) => Result): (text: string) => Result {
-  const known = new Map<string, Result>();
-  return (text) => {
-    if (!known.has(text)) known.set(text, work(text));
-    return known.get(text) as Result;
-  };
-}

@@ -1,51 +1,23 @@
 import { pacer } from '@/lib/pace';
 import { type BookCounts, countsOf } from '@/lib/rules/entities';
-import { Refusal } from '@/lib/rules/refusal';
 import { checkerFor, type Loose } from './checking';
-import { BACKUP_VERSION, LONG_LISTS } from './format';
-import { salvageBackup } from './reader';
+import { BACKUP_VERSION } from './format';
+import { salvageParsed } from './reader';
+import { joinParts, partsOf } from './lines';
 import { checkRecords } from './records';
-
-async function* linesOf(text: AsyncIterable<string>): AsyncGenerator<string> {
-  let begun = '';
-  for await (const piece of text) {
-    const [first = '', ...others] = piece.split('\n');
-    begun += first;
-    for (const next of others) {
-      yield begun;
-      begun = next;
-    }
-  }
-  yield begun;
-}
-
-function parsed<Value>(json: string): Value {
-  try {
-    return JSON.parse(json) as Value;
-  } catch {
-    throw new Refusal('backupCutOff');
-  }
-}
-
-/** The copy from before an update is the one file of an older version that the app writes. */
-async function auditOlder(first: string, rest: AsyncIterable<string>) {
-  async function* again() {
-    yield first;
-    yield* rest;
-  }
-  const { book, flaws } = await salvageBackup(again());
-  return { isWhole: flaws.length === 0, counts: countsOf(book) };
-}
 
 /**
  * Checks every record of a backup that this app wrote, and that each payment equals its rows. It keeps none of
  * the long lists: with all of a large book in memory, collecting the garbage holds up a tap.
  */
 export async function auditBackup(text: AsyncIterable<string>, pause = pacer()) {
-  const lines = linesOf(text);
-  const first: string = (await lines.next()).value;
-  const head = parsed<Loose>(`${first}]}`);
-  if (head.version !== BACKUP_VERSION) return auditOlder(first, lines);
+  const parts = partsOf(text);
+  const head: Loose = (await parts.next()).value.fields;
+  // The copy from before an update is the one file of an older version that the app writes.
+  if (head.version !== BACKUP_VERSION) {
+    const { book, flaws } = await salvageParsed(await joinParts(parts, pause, head));
+    return { isWhole: flaws.length === 0, counts: countsOf(book) };
+  }
 
   let isWhole = true;
   const { short, readers } = await checkRecords(head, checkerFor({ pause, onFlaw: () => (isWhole = false) }));
@@ -56,27 +28,19 @@ export async function auditBackup(text: AsyncIterable<string>, pause = pacer()) 
     if (id !== null) void (left === 0 ? unplaced.delete(id) : unplaced.set(id, left));
   }
 
-  let [listIndex, last] = [0, ''];
-  for await (const line of lines) {
-    const list = LONG_LISTS[listIndex];
-    if (line.startsWith(']') || !list) {
-      [listIndex, last] = [listIndex + 1, line];
-      continue;
-    }
-    const records = parsed(`[${line.replace(/^,/, '')}]`);
-    if (list === 'receipts') await readers.receipts(records);
-    else if (list === 'payments')
-      for (const { id, amount } of await readers.payments(records)) {
+  for await (const part of parts) {
+    if ('fields' in part) isWhole &&= !part.fields.unreadable;
+    else if (part.list === 'receipts') await readers.receipts(part.records);
+    else if (part.list === 'payments')
+      for (const { id, amount } of await readers.payments(part.records)) {
         counts.payments += 1;
         place(id, -amount);
       }
     else
-      for (const { paymentId, total } of await readers.charges(records)) {
+      for (const { paymentId, total } of await readers.charges(part.records)) {
         counts.charges += 1;
         place(paymentId, total);
       }
   }
-  if (listIndex !== LONG_LISTS.length) throw new Refusal('backupCutOff');
-  const { unreadable } = parsed<Loose>(`{"charges":[${last}`);
-  return { isWhole: isWhole && !unreadable && unplaced.size === 0, counts };
+  return { isWhole: isWhole && unplaced.size === 0, counts };
 }

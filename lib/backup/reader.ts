@@ -1,10 +1,11 @@
 import { parseChunked } from '@discoveryjs/json-ext';
 import * as z from 'zod/mini';
-import { type OnProgress, pacer, type Pause } from '@/lib/pace';
+import { type OnProgress, pacer } from '@/lib/pace';
 import type { Flaw } from '@/lib/rules/flaws';
 import { Refusal } from '@/lib/rules/refusal';
 import { checkerFor, type Checking } from './checking';
 import { type Backup, BACKUP_FORMAT, BACKUP_VERSION, type Source } from './format';
+import { joinParts, partsOf } from './lines';
 import { reconciled } from './reconciling';
 import { checkRecords } from './records';
 import { parseVersion1 } from './version1/reader';
@@ -39,7 +40,9 @@ export async function* textOf(source: Source, onProgress?: OnProgress): AsyncGen
 
 const label = z.looseObject({ format: z.literal(BACKUP_FORMAT) });
 
-async function parse(text: AsyncIterable<string>, pause: Pause) {
+/** For a file of any layout. */
+async function parseJson(text: AsyncIterable<string>): Promise<unknown> {
+  const pause = pacer();
   async function* paced() {
     for await (const piece of text) {
       yield piece;
@@ -53,6 +56,10 @@ async function parse(text: AsyncIterable<string>, pause: Pause) {
     json = undefined;
   });
   if (json === undefined) throw new Refusal('backupCutOff');
+  return json;
+}
+
+function ofKnownVersion(json: unknown) {
   const { data } = label.safeParse(json);
   if (!data) throw new Refusal('backupForeign');
   if (typeof data.version === 'number' && data.version > BACKUP_VERSION) throw new Refusal('backupNewer');
@@ -60,9 +67,9 @@ async function parse(text: AsyncIterable<string>, pause: Pause) {
   return data;
 }
 
-async function read(text: AsyncIterable<string>, checking: Checking): Promise<Backup> {
-  const json = await parse(text, checking.pause);
-  const checker = checkerFor(checking);
+async function backupIn(parsed: unknown, onFlaw: Checking['onFlaw']): Promise<Backup> {
+  const json = ofKnownVersion(parsed);
+  const checker = checkerFor({ onFlaw, pause: pacer() });
   if (json.version === 1) return parseVersion1(json, checker);
   const { exportedAt, short, readers } = await checkRecords(json, checker);
   const long = {
@@ -74,12 +81,9 @@ async function read(text: AsyncIterable<string>, checking: Checking): Promise<Ba
 }
 
 /** Checks all of a backup and turns it into a book, or refuses it with the cause and the record. */
-export function parseBackup(text: AsyncIterable<string>): Promise<Backup> {
-  return read(text, {
-    pause: pacer(),
-    onFlaw(flaw) {
-      throw new Refusal('backupFlawed', { flaw });
-    },
+export async function parseBackup(text: AsyncIterable<string>): Promise<Backup> {
+  return backupIn(await parseJson(text), (flaw) => {
+    throw new Refusal('backupFlawed', { flaw });
   });
 }
 
@@ -88,8 +92,11 @@ export interface Salvage extends Backup {
   flaws: Flaw[];
 }
 
-/** Like `parseBackup`, but saves what it can. It is for the app's own records, which have no better original. */
-export async function salvageBackup(text: AsyncIterable<string>): Promise<Salvage> {
+export async function salvageParsed(json: unknown): Promise<Salvage> {
   const flaws: Flaw[] = [];
-  return { ...(await read(text, { pause: pacer(), onFlaw: (flaw) => flaws.push(flaw) })), flaws };
+  return { ...(await backupIn(json, (flaw) => flaws.push(flaw))), flaws };
 }
+
+/** Like `parseBackup`, but saves what it can. It is for the app's own text, which has no better original. */
+export const salvageBackup = async (text: AsyncIterable<string>) =>
+  salvageParsed(await joinParts(partsOf(text), pacer()));

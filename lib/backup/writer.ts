@@ -49,7 +49,7 @@ function withSpecTerms(lists: Contents['lists'], exportedAt: string): Contents['
 
 /**
  * A backup's text, a piece at a time, so that no book is too large to write. Each piece of a long list is on a
- * line of its own, which lets `auditBackup` read them back the same way.
+ * line of its own, which lets `lines.ts` read them back the same way.
  */
 export async function* backupText({ profile, lists, missedRows, ...head }: Contents): AsyncGenerator<string> {
   const businessProfile = { ...profile, logoUri: head.logo && 'logo.png' };

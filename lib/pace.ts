@@ -45,3 +45,21 @@ export function oneAtATime() {
     return turn;
   };
 }
+
+/** Asks for each item while the one before it is being used. */
+export async function* oneAhead<Item>(items: AsyncIterator<Item>): AsyncGenerator<Item> {
+  const ask = () => Promise.allSettled([items.next()]);
+  let coming = ask();
+  try {
+    for (;;) {
+      const [next] = await coming;
+      if (next.status === 'rejected') throw next.reason;
+      if (next.value.done) return;
+      coming = ask();
+      yield next.value.value;
+    }
+  } finally {
+    // Nothing may be left running: it could join a later transaction.
+    await coming;
+  }
+}

@@ -1,6 +1,6 @@
 import { BACKUP_VERSION } from '@/lib/backup/format';
 import { backupText, LISTS, ROWS_PER_PIECE } from '@/lib/backup/writer';
-import type { OnProgress } from '@/lib/pace';
+import { oneAhead, type OnProgress } from '@/lib/pace';
 import type { SqlValue } from './connection';
 import { saysDamaged } from './damage';
 import type { Sql } from './database';
@@ -100,10 +100,12 @@ export async function* storedBookText(turn: Turn, options: Options): AsyncGenera
   let missed = false;
   let done = 0;
   const list = (table: string) =>
-    piecesOf(turn, prefix + table, (count) => {
-      if (count === 'missed') missed = true;
-      else if (table === 'charges') onProgress?.((done += count) / Math.max(1, chargeCount));
-    });
+    oneAhead(
+      piecesOf(turn, prefix + table, (count) => {
+        if (count === 'missed') missed = true;
+        else if (table === 'charges') onProgress?.((done += count) / Math.max(1, chargeCount));
+      }),
+    );
   // What a restore does not need is no loss to the book.
   const extra = (table: string) => piecesOf(turn, table, () => undefined);
   async function firstOf<Row>(pieces: AsyncIterable<string>): Promise<Row | undefined> {

@@ -2,6 +2,8 @@ import type { Source } from '@/lib/backup/format';
 import { typeOf } from './fileTypes';
 import type { Files, Folder, PickedFile, StoredFile } from './ports';
 
+// Each read is a slow trip to the browser's own process, but a chunk is decoded and parsed without a break.
+const READ_BYTES = 4 * 1024 * 1024;
 const CHUNK_BYTES = 256 * 1024;
 
 // Every browser that can run SQLite from these files has `move`, but TypeScript's library does not list it.
@@ -15,8 +17,10 @@ const handleOf = async ({ folder, name }: StoredFile, options?: { create: boolea
 
 export function sourceOf(blob: Blob): Source {
   async function* chunks() {
-    for (let start = 0; start < blob.size; start += CHUNK_BYTES)
-      yield new Uint8Array(await blob.slice(start, start + CHUNK_BYTES).arrayBuffer());
+    for (let start = 0; start < blob.size; start += READ_BYTES) {
+      const bytes = new Uint8Array(await blob.slice(start, start + READ_BYTES).arrayBuffer());
+      for (let at = 0; at < bytes.length; at += CHUNK_BYTES) yield bytes.subarray(at, at + CHUNK_BYTES);
+    }
   }
   return { size: blob.size, chunks };
 }
@@ -55,7 +59,7 @@ export const files: Files = {
   async share(file) {
     const stored = await (await handleOf(file)).getFile();
     const type = typeOf(file.name).mimeType;
-    const href = URL.createObjectURL(new Blob([await stored.arrayBuffer()], { type }));
+    const href = URL.createObjectURL(new Blob([stored], { type }));
     Object.assign(document.createElement('a'), { href, download: file.name }).click();
     setTimeout(() => URL.revokeObjectURL(href), 60_000);
   },

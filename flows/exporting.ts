@@ -20,10 +20,10 @@ export async function exportReadable(phone: Phone, salvage: Salvage): Promise<vo
   if (salvage.flaws.length === 0 || (await confirm(question))) await shareSalvage(phone, salvage);
 }
 
-function share(make: (app: App) => Promise<Exported>, which: keyof Exported): Promise<boolean> {
+function runExport(work: (app: App) => Promise<unknown>): Promise<boolean> {
   return attempt(async (app) => {
     try {
-      await app.files.share((await make(app))[which]);
+      await work(app);
     } catch (error) {
       if (!(error instanceof Refusal && error.code === 'bookFlawed')) throw error;
       await exportReadable(app, await salvageDatabase(app, app.db));
@@ -31,6 +31,12 @@ function share(make: (app: App) => Promise<Exported>, which: keyof Exported): Pr
   }, 'file');
 }
 
-export const exportAndShare = () => share(exportAll, 'backup');
+export const exportAndShare = () =>
+  runExport(async (app) => {
+    let sharing: Promise<boolean> | undefined;
+    await exportAll(app, (backup) => (sharing = attempt(() => app.files.share(backup), 'file')));
+    await sharing;
+  });
 
-export const shareExported = (which: keyof Exported) => share(currentExport, which);
+export const shareExported = (which: keyof Exported) =>
+  runExport(async (app) => app.files.share((await currentExport(app))[which]));

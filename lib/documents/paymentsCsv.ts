@@ -27,6 +27,7 @@ export function paymentsCsv(
     link: 'paymentId' | 'refundId',
     sign: Entry['sign'],
   ): Entry[] {
+    if (records.length === 0) return [];
     const rows = groupedBy(book.charges, (charge) => charge[link]);
     return records.map((record) => ({ record, sign, rows: rows.get(record.id) ?? [] }));
   }

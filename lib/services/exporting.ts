@@ -29,8 +29,11 @@ function exportedOn(day: string): Exported {
   return Object.fromEntries(files) as Exported;
 }
 
-/** Writes the backup, reads it back as Restore would, and makes the spreadsheets from that. */
-export async function exportAll(app: App): Promise<Exported> {
+/**
+ * Writes the backup, checks it as Restore would, and makes the spreadsheets from that. `onBackup` is called as soon
+ * as the backup and the charges are in place, so that sharing need not wait for the other two files.
+ */
+export async function exportAll(app: App, onBackup?: (file: StoredFile) => void): Promise<Exported> {
   const { db, files } = app;
   const exportedAt = app.now().toISOString();
   const exported = exportedOn(todayOf(app));
@@ -50,9 +53,10 @@ export async function exportAll(app: App): Promise<Exported> {
         if (flaws[0]) throw new Refusal('bookFlawed', { flaw: flaws[0] });
         const locale = localeOf(app, book.profile);
         await writeWhole(app, exported.spreadsheet, chargesCsv(book, locale, stage(2)));
+        await files.move(draft, exported.backup);
+        onBackup?.(exported.backup);
         await writeWhole(app, exported.payments, paymentsCsv(book, locale, stage(3)));
         await writeWhole(app, exported.clients, clientsCsv(book, locale, todayOf(app)));
-        await files.move(draft, exported.backup);
       });
       return stored;
     }),

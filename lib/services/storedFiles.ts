@@ -33,7 +33,7 @@ function asUnreadable(error: unknown): never {
   throw isSound ? refusal : new UnreadableFile(`The file did not read back: ${refusal.code}`);
 }
 
-/** Reads a backup that the app wrote into a book, by the same steps as Restore. */
+/** Reads a backup that the app wrote into a book, with the same checks as Restore. */
 export const readBack = async ({ files }: Phone, file: StoredFile, onProgress?: OnProgress) =>
   salvageBackup(textOf(await files.open(file), onProgress)).catch(asUnreadable);
 

@@ -31,6 +31,15 @@ test.each([
   expect((await audit(spoiled())).isWhole).toBe(false);
 });
 
+test.each([
+  ['no comma between two pieces', () => text.replace('\n,', '\n')],
+  ['a comma before the first piece', () => text.replace('"charges":[\n', '"charges":[\n,')],
+  ['text after the end', () => `${text}\n{}`],
+])('%s is refused, as Restore would refuse it', async (_, spoiled) => {
+  expect(() => JSON.parse(spoiled())).toThrow();
+  await expect(audit(spoiled())).rejects.toMatchObject({ code: 'backupCutOff' });
+});
+
 test('a file that ends early is refused, also at the end of a piece', async () => {
   const breaks = [...text.matchAll(/\n/g)].map(({ index }) => index);
   expect(breaks.length).toBeGreaterThan(3);

@@ -4,7 +4,7 @@ import { gardenRound, randomFrom } from '@/testing/books';
 import { fileOf } from '@/testing/files';
 import { makeWorld } from '@/testing/world';
 import { collect } from '../collecting';
-import { currentExport, dismissExportNudge } from '../exporting';
+import { currentExport, dismissExportNudge, exportAll } from '../exporting';
 import { chooseFolder } from '../outsideFolder';
 import { editPayment } from '../payments';
 import { makeReceipt } from '../receipts';
@@ -35,6 +35,20 @@ test('an export replaces older files only once it is whole, and leaves the userâ
     'exports/payments-2027-01-07.csv',
     'exports/payments-2027-01-07.json',
   ]);
+});
+
+test('the backup can be shared before the last two spreadsheets, and if those fail they are made again', async () => {
+  const world = await gardenRound();
+  await world.exportText();
+  await world.add({ name: 'Newcomer' });
+  const holdsNewcomer = () => ON_THE_6TH.map((path) => world.files.get(path).includes('Newcomer'));
+  const onBackup = jest.fn(() =>
+    jest.spyOn(world.app.files, 'write').mockRejectedValueOnce(new Error('disk full')),
+  );
+  await expect(exportAll(world.app, onBackup)).rejects.toThrow('disk full');
+  expect(onBackup.mock.calls).toEqual([[{ folder: 'exports', name: 'payments-2027-01-06.json' }]]);
+  expect(holdsNewcomer()).toEqual([true, false, false, true]);
+  expect(world.textOf((await currentExport(world.app)).clients)).toContain('Newcomer');
 });
 
 test('an export that the disk cut short is not called done', async () => {

@@ -48,7 +48,12 @@ function unlessDamaged<Row>(turn: Turn, query: string, params?: SqlValue[]): Pro
 }
 
 /** A table as JSON arrays that SQLite writes itself. It uses no index, and steps over damaged rows. */
-async function* piecesOf(turn: Turn, table: string, onRows: (count: number | 'missed') => void) {
+async function* piecesOf(
+  turn: Turn,
+  table: string,
+  size: number,
+  onRows: (count: number | 'missed') => void,
+) {
   const columns = await turn((sql) => columnsOf(sql, table));
   const fields = columns.filter((column) => /^\w+$/.test(column) && !column.endsWith('Key'));
   if (fields.length === 0) return onRows('missed');
@@ -56,7 +61,7 @@ async function* piecesOf(turn: Turn, table: string, onRows: (count: number | 'mi
     SELECT json_group_array(json_object(${fields.map((field) => `'${field}', ${jsonOf(field)}`).join(', ')})) AS json,
       count(*) AS count, json_group_array(position) ->> '$[#-1]' AS last
     FROM (SELECT rowid AS position, * FROM ${table} NOT INDEXED WHERE rowid >= ? ORDER BY rowid LIMIT ?)`;
-  let [from, limit, skipped, found] = [0, ROWS_PER_PIECE, 0, 0];
+  let [from, limit, skipped, found] = [0, size, 0, 0];
   while (from < LAST_ROWID) {
     const piece = await unlessDamaged<{ json: string; count: number; last: number }>(turn, query, [
       from,
@@ -67,7 +72,7 @@ async function* piecesOf(turn: Turn, table: string, onRows: (count: number | 'mi
       onRows(piece.count);
       found += piece.count;
       if (piece.count < limit) break;
-      [from, limit, skipped] = [Math.max(from, piece.last) + 1, Math.min(ROWS_PER_PIECE, 2 * limit), 0];
+      [from, limit, skipped] = [Math.max(from, piece.last) + 1, Math.min(size, 2 * limit), 0];
     } else if (limit > 1) {
       limit = Math.floor(limit / 2);
     } else {
@@ -92,22 +97,23 @@ interface Options {
   onProgress?: OnProgress;
   /** What the progress is measured against. */
   chargeCount?: number;
+  rowsPerPiece?: number;
 }
 
 /** The stored book as a backup's text. It goes by the columns that it finds, so it can run before a migration. */
 export async function* storedBookText(turn: Turn, options: Options): AsyncGenerator<string> {
-  const { exportedAt, prefix = '', onProgress, chargeCount = 0 } = options;
+  const { exportedAt, prefix = '', onProgress, chargeCount = 0, rowsPerPiece = ROWS_PER_PIECE } = options;
   let missed = false;
   let done = 0;
   const list = (table: string) =>
     oneAhead(
-      piecesOf(turn, prefix + table, (count) => {
+      piecesOf(turn, prefix + table, rowsPerPiece, (count) => {
         if (count === 'missed') missed = true;
         else if (table === 'charges') onProgress?.((done += count) / Math.max(1, chargeCount));
       }),
     );
   // What a restore does not need is no loss to the book.
-  const extra = (table: string) => piecesOf(turn, table, () => undefined);
+  const extra = (table: string) => piecesOf(turn, table, rowsPerPiece, () => undefined);
   async function firstOf<Row>(pieces: AsyncIterable<string>): Promise<Row | undefined> {
     for await (const piece of pieces) return (JSON.parse(piece) as Row[])[0];
   }

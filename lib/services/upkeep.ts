@@ -22,9 +22,10 @@ function isFresh(newest: Copy | undefined, savedAt: string, now: Date): boolean 
 
 /** Dated by the last change, so that a copy taken the next morning still stands for the day before. */
 async function copyTheDay(app: App, { revision, refreshedOn }: AppState, at: string, pause: Pause) {
-  // A turn for each piece, so that a tap waits for one piece at most.
+  // A turn for each piece, so that a tap waits for one small piece at most.
   const turn: Turn = (work) => pause().then(() => app.db.readAside(work));
-  await addCopy(app, { at, reason: 'daily' }, storedBookText(turn, { exportedAt: at }), async (draft) => {
+  const text = storedBookText(turn, { exportedAt: at, rowsPerPiece: 125 });
+  await addCopy(app, { at, reason: 'daily' }, text, async (draft) => {
     const after = await turn(getAppState);
     if (after.revision !== revision || after.refreshedOn !== refreshedOn) throw new BookChanged();
     return verdictOn(app, draft, { pause });

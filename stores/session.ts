@@ -4,7 +4,7 @@ import { deviceLocale } from '@/lib/device/deviceLocale';
 import type { NotificationPermission } from '@/lib/device/ports';
 import { type Locale, localeFor } from '@/lib/i18n/locale';
 import { type Day, dayOf, timeOn } from '@/lib/rules/days';
-import type { Entitlement, Profile } from '@/lib/rules/entities';
+import type { Entitlement, Profile, ServiceType } from '@/lib/rules/entities';
 import { sharedWith } from '@/lib/rules/lists';
 import { hasPremium } from '@/lib/rules/premium';
 import { found } from '@/lib/rules/refusal';
@@ -20,6 +20,7 @@ interface Session {
   /** Null until onboarding is done. */
   profile: Profile | null;
   entitlement: Entitlement | null;
+  serviceTypes: ServiceType[];
   premium: boolean;
   today: Day;
   locale: Locale;
@@ -37,6 +38,7 @@ export const useSession = create<Session>(() => ({
   trouble: null,
   profile: null,
   entitlement: null,
+  serviceTypes: [],
   premium: false,
   today: dayOf(new Date()),
   locale: localeFor(deviceLocale()),
@@ -55,10 +57,11 @@ export function forReading(app: App): App {
 }
 
 export async function followDatabase(app: App): Promise<void> {
-  const { profile, entitlement } = await readSession(app);
+  const { profile, entitlement, serviceTypes } = await readSession(app);
   useSession.setState((session) => ({
     profile: sharedWith(session.profile, profile),
     entitlement: sharedWith(session.entitlement, entitlement),
+    serviceTypes: sharedWith(session.serviceTypes, serviceTypes),
     premium: hasPremium(entitlement, forReading(app).now()),
     today: todayOf(forReading(app)),
     locale: profile ? localeOf(app, profile) : session.locale,

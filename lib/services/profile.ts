@@ -8,7 +8,7 @@ import {
   setLogo,
   updateAppState,
 } from '@/lib/db/singletons';
-import { clients, profiles, taxRates } from '@/lib/db/tables';
+import { clients, profiles, serviceTypes, taxRates } from '@/lib/db/tables';
 import { decimalsOf } from '@/lib/rules/currencies';
 import { BLANK_DETAILS, type BusinessDetails, type Profile } from '@/lib/rules/entities';
 import { parseLine, parseNote } from '@/lib/rules/inputs';
@@ -22,7 +22,14 @@ import { copyBefore } from './copies';
 import { checkedTaxRate } from './taxRates';
 
 export const readSession = (app: App) =>
-  app.db.read(async (sql) => ({ profile: await getProfile(sql), entitlement: await getEntitlement(sql) }));
+  app.db.read(async (sql) => {
+    const [profile, entitlement, types] = await Promise.all([
+      getProfile(sql),
+      getEntitlement(sql),
+      serviceTypes.list(sql),
+    ]);
+    return { profile, entitlement, serviceTypes: types };
+  });
 
 export const BUSINESS_RULES: Record<keyof BusinessDetails | 'howToPay', (typed: string) => string> = {
   name: (typed) => parseLine(typed, TEXT_LIMITS.name),

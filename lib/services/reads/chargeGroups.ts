@@ -26,7 +26,7 @@ export function withRows<G extends Group & Tally>(
 export async function readGroups<G extends Group>(
   sql: Sql,
   slices: readonly Slice[],
-  groups: readonly G[],
+  groups: readonly G[] | Promise<G[]>,
   filter: ClientFilter,
   limit: number,
 ): Promise<Filled<G>[]> {
@@ -36,5 +36,6 @@ export async function readGroups<G extends Group>(
       if (rows.length < limit) rows.push(...(await rowsInSlice(sql, slice, filter, limit - rows.length)));
     return rows;
   }
-  return withRows(...(await Promise.all([tallySlices(sql, groups, filter), firstRows()])));
+  const tallies = async () => tallySlices(sql, await groups, filter);
+  return withRows(...(await Promise.all([tallies(), firstRows()])));
 }

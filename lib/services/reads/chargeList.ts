@@ -22,9 +22,10 @@ export function readChargeList(app: App, query: ListQuery, limit: number) {
     if (kind === 'month') await requirePremium(app, sql);
     const today = todayOf(app);
     const slices = slicesOf(kind, day);
-    const lastDue = (kind === 'pending' && (await pendingDueDate(sql, 'max'))) || today;
+    const lastDue = kind === 'pending' ? pendingDueDate(sql, 'max') : Promise.resolve(null);
+    const cuts = lastDue.then((last) => groupsOf(kind, day, today, last ?? today));
     const [groups, clientCount, late, projection] = await Promise.all([
-      readGroups(sql, slices, groupsOf(kind, day, today, lastDue), filter, byClient ? 0 : limit),
+      readGroups(sql, slices, cuts, filter, byClient ? 0 : limit),
       countClientsIn(sql, slices, filter),
       byClient ? lateClients(sql, filter, limit) : [],
       kind === 'month' ? readProjection(sql, day, filter) : 0,

@@ -7,7 +7,7 @@ import { useOpenSheets } from '@/lib/feedback/sheets';
 import { useTapShield } from '@/lib/feedback/tapShield';
 import { Coverable } from './Coverable';
 import { ProgressCard } from './ProgressCard';
-import { SheetStack } from './SheetStack';
+import { Sheet } from './Sheet';
 import { Toasts } from './Toasts';
 
 const SHIELD_RADIUS = 32;
@@ -23,6 +23,13 @@ function TapShield() {
       />
     )
   );
+}
+
+function SheetStack({ covered }: { covered: boolean }) {
+  const { sheets } = useOpenSheets();
+  return sheets.map((sheet, index) => (
+    <Sheet key={sheet.id} sheet={sheet} covered={covered || index < sheets.length - 1} />
+  ));
 }
 
 /** The one host, at the root, for everything that stands above the screens. */

@@ -18,11 +18,13 @@ export type Translate = (key: TextKey, values?: Record<string, string | number |
 // Typed, so that a text missing from one language fails the build.
 const catalogues: Record<Language, Catalogue> = { en, es };
 
-export function translatorFor(language: Language): Translate {
-  const i18n = new I18n(catalogues, { locale: language });
+export const translatorFor = remembering((language: Language): Translate => {
+  const i18n = new I18n({}, { locale: language });
+  // Not through the constructor, which would copy every text at each launch.
+  i18n.translations = catalogues;
   // In one pass. The built-in version rescans what it inserted, and would expand a name such as "%{amount}".
   i18n.interpolate = (_, message, values) =>
     message.replace(/%\{(\w+)\}/g, (__, name: string) => String(values[name]));
   const fixedText = remembering((key: TextKey) => i18n.t(key));
   return (key, values) => (values ? i18n.t(key, values) : fixedText(key));
-}
+});

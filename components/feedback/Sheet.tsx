@@ -7,7 +7,8 @@ import { Button } from '@/components/ui/Button';
 import { InputContext } from '@/components/ui/Field';
 import { RADIUS, SIZE } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
-import { noteTyping, type OpenSheet, useOpenSheets } from '@/lib/feedback/sheets';
+import { noteTyping, type OpenSheet } from '@/lib/feedback/sheets';
+import { filled } from '../ui/looks';
 import { Coverable } from './Coverable';
 import { SHEET_FRAME, SheetInput } from './sheetPlatform';
 
@@ -42,7 +43,7 @@ function NotedInput({ onChangeText, ...props }: TextInputProps) {
 
 const OPENING = { duration: 200 };
 
-function Sheet({ sheet, covered }: { sheet: OpenSheet; covered: boolean }) {
+export function Sheet({ sheet, covered }: { sheet: OpenSheet; covered: boolean }) {
   const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
@@ -54,7 +55,7 @@ function Sheet({ sheet, covered }: { sheet: OpenSheet; covered: boolean }) {
         aria-hidden
         tabIndex={-1}
         onPress={holdsTyping ? undefined : dismiss}
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+        style={[StyleSheet.absoluteFill, filled(colors.scrim)]}
       />
       <BottomSheet
         // The library's defaults would make the whole sheet one slider, with an English label.
@@ -63,7 +64,7 @@ function Sheet({ sheet, covered }: { sheet: OpenSheet; covered: boolean }) {
         accessibilityLabel={null}
         backgroundComponent={null}
         handleComponent={null}
-        style={[styles.sheet, { backgroundColor: colors.card }]}
+        style={[styles.sheet, filled(colors.card)]}
         detached={SHEET_FRAME.detached}
         topInset={top}
         maxDynamicContentSize={height - top - 24}
@@ -75,7 +76,7 @@ function Sheet({ sheet, covered }: { sheet: OpenSheet; covered: boolean }) {
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View style={[styles.content, { paddingBottom: bottom + 12 }]}>
-            <View style={[styles.grip, { backgroundColor: colors.line }]} />
+            <View style={[styles.grip, filled(colors.line)]} />
             <SheetId value={sheet.id}>
               <InputContext value={NotedInput}>
                 <SheetContent {...sheet} />
@@ -86,13 +87,6 @@ function Sheet({ sheet, covered }: { sheet: OpenSheet; covered: boolean }) {
       </BottomSheet>
     </Coverable>
   );
-}
-
-export function SheetStack({ covered }: { covered: boolean }) {
-  const { sheets } = useOpenSheets();
-  return sheets.map((sheet, index) => (
-    <Sheet key={sheet.id} sheet={sheet} covered={covered || index < sheets.length - 1} />
-  ));
 }
 
 const styles = StyleSheet.create({

@@ -1,10 +1,16 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useCallback, useContext, useEffect, useState } from 'react';
+import { createStore, useStore } from 'zustand';
 import { sharedWith } from '@/lib/rules/lists';
 import { Refusal } from '@/lib/rules/refusal';
 import type { App } from '@/lib/services/app';
 import { reportFailure } from '@/stores/attempt';
 import { currentApp, forReading, useSession } from '@/stores/session';
+
+interface Result<Data> {
+  data?: Data;
+  error?: unknown;
+}
 
 /**
  * Reads now and after each commit while the screen is in view, and again when it comes back into view.
@@ -15,7 +21,9 @@ export function useRead<Data>(read: (app: App) => Promise<Data>, version?: numbe
   const navigation = useContext(NavigationContext);
   const premium = useSession((session) => session.premium);
   const doubtedSince = useSession((session) => session.doubtedSince);
-  const [result, setResult] = useState<{ data: Data } | { error: unknown }>();
+  // A store, because React draws its changes at once. State would wait for what is being drawn in the background.
+  const [store] = useState(() => createStore<Result<Data>>(() => ({})));
+  const result = useStore(store);
 
   useEffect(() => {
     const app = forReading(currentApp());
@@ -26,12 +34,12 @@ export function useRead<Data>(read: (app: App) => Promise<Data>, version?: numbe
       loaded = true;
       const turn = (latest += 1);
       read(app).then(
-        (data) => turn === latest && setResult((last) => sharedWith(last, { data })),
+        (data) => turn === latest && store.setState((last) => sharedWith(last, { data }), true),
         (error) => {
           // A refusal here means the screen is on its way out: its record went, or premium lapsed.
           if (turn !== latest || error instanceof Refusal) return;
           void reportFailure(error, 'read');
-          setResult({ error });
+          store.setState({ error });
         },
       );
     }
@@ -46,11 +54,11 @@ export function useRead<Data>(read: (app: App) => Promise<Data>, version?: numbe
       stopBlur?.();
       stopFocus?.();
     };
-  }, [read, navigation, premium, doubtedSince, version]);
+  }, [read, store, navigation, premium, doubtedSince, version]);
 
   // Stale figures must not pass for current ones, so the error boundary takes over.
-  if (result && 'error' in result) throw result.error;
-  return result?.data;
+  if ('error' in result) throw result.error;
+  return result.data;
 }
 
 const FIRST_PAGE = 30;

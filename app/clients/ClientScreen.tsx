@@ -60,6 +60,7 @@ export function ClientScreen({ route, navigation }: ScreenProps<'Client'>) {
       <ChargeGroups
         header={header}
         groups={groups}
+        rowsInView={3}
         empty={<EmptyState icon="inbox" title={t(`clients.${empty}`)} hint={t(`clients.${empty}Hint`)} />}
         loadMore={loadMore}
       />

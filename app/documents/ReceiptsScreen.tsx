@@ -20,9 +20,7 @@ export function ReceiptsScreen() {
         <List
           data={data}
           renderItem={({ item }) => <ReceiptRow receipt={item} style={style} />}
-          ListEmptyComponent={
-            <EmptyState icon="file-text" title={t('receipts.none')} hint={t('receipts.noneHint')} />
-          }
+          empty={<EmptyState icon="file-text" title={t('receipts.none')} hint={t('receipts.noneHint')} />}
           onEndReached={() => loadMore(data.length)}
         />
       )}

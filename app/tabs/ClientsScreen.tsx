@@ -126,7 +126,7 @@ export function ClientsScreen({ route }: BottomTabScreenProps<TabRoutes, 'client
         header={header}
         data={data.rows}
         renderItem={({ item }) => <ClientCard {...item} selected={chosen?.has(item.id)} onToggle={toggle} />}
-        ListEmptyComponent={
+        empty={
           all === 0 ? (
             <FirstClientPrompt />
           ) : (

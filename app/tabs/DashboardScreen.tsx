@@ -2,7 +2,7 @@ import { ChargeGroups, type ShownGroup } from '@/components/charges/ChargeGroups
 import { groupTitle } from '@/components/charges/rowText';
 import { FirstClientPrompt } from '@/components/clients/FirstClientPrompt';
 import { DateBanner } from '@/components/clock/DateBanner';
-import { FigureCards } from '@/components/dashboard/FigureCards';
+import { FigureCards, WithFigures } from '@/components/dashboard/FigureCards';
 import { RunningOutBanner } from '@/components/dashboard/RunningOutBanner';
 import { DataBanners } from '@/components/data/DataBanners';
 import { Banner } from '@/components/ui/Banner';
@@ -11,10 +11,9 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Frame, PageTitle } from '@/components/ui/Screen';
 import { useAddClient, useNavigator } from '@/hooks/navigation';
 import { useLocale } from '@/hooks/useLocale';
-import { usePagedRead, useRead } from '@/hooks/useRead';
+import { usePagedRead } from '@/hooks/useRead';
 import { totalOf } from '@/lib/rules/money';
 import { readDashboard } from '@/lib/services/reads/dashboard';
-import { readFigures } from '@/lib/services/reads/figures';
 import { useSession } from '@/stores/session';
 
 export function DashboardScreen() {
@@ -25,10 +24,13 @@ export function DashboardScreen() {
   const search = () =>
     navigator.navigate('Tabs', { screen: 'clients', params: { searchAt: performance.now() } });
   const businessName = useSession((session) => session.profile?.name);
-  // Apart and first, so that after a tap the figures do not wait for the list.
-  const figures = useRead(readFigures);
   const { data, loadMore } = usePagedRead(readDashboard);
-  if (!data || !figures) return <Frame aboveTabs />;
+  if (!data)
+    return (
+      <WithFigures>
+        <Frame aboveTabs />
+      </WithFigures>
+    );
 
   const header = (
     <>
@@ -51,7 +53,7 @@ export function DashboardScreen() {
       />
       <DateBanner misdated={data.notices?.misdated ?? false} />
       {data.hasDraft && <Banner icon="edit-3" text={t('dashboard.draft')} onPress={addClient} />}
-      <FigureCards figures={figures} {...data} />
+      <FigureCards {...data} />
       <RunningOutBanner clients={data.runningOut} />
       {data.notices && <DataBanners {...data.notices} />}
     </>
@@ -73,19 +75,22 @@ export function DashboardScreen() {
     ? t('dashboard.nextDue', { date: date(data.nextDue, 'heading') })
     : t('dashboard.nothingAhead');
   return (
-    <Frame holdsList aboveTabs>
-      <ChargeGroups
-        header={header}
-        groups={groups}
-        empty={
-          data.hasClients ? (
-            <EmptyState icon="coffee" title={t('dashboard.quietWeek')} hint={nextHint} />
-          ) : (
-            <FirstClientPrompt />
-          )
-        }
-        loadMore={loadMore}
-      />
-    </Frame>
+    <WithFigures>
+      <Frame holdsList aboveTabs>
+        <ChargeGroups
+          header={header}
+          groups={groups}
+          rowsInView={6}
+          empty={
+            data.hasClients ? (
+              <EmptyState icon="coffee" title={t('dashboard.quietWeek')} hint={nextHint} />
+            ) : (
+              <FirstClientPrompt />
+            )
+          }
+          loadMore={loadMore}
+        />
+      </Frame>
+    </WithFigures>
   );
 }

@@ -106,6 +106,7 @@ export function ReportsScreen() {
       <List
         header={header}
         data={late}
+        rowsInView={0}
         renderItem={({ item }) => <LateClientCard {...item} />}
         onEndReached={() => loadMore(late.length)}
       />

@@ -32,6 +32,7 @@ interface ChargeGroupsProps {
   clients?: LateClient[];
   header: ReactNode;
   empty?: ReactElement | null;
+  rowsInView?: number;
   loadMore: (rowsShown: number) => void;
   selection?: Selection;
   paidAs?: PaidAs;
@@ -58,12 +59,11 @@ function itemsOf(group: ShownGroup): Item[] {
 export function ChargeGroups({
   groups,
   clients,
-  header,
-  empty,
   loadMore,
   selection,
   paidAs,
   serviceTypeId,
+  ...list
 }: ChargeGroupsProps) {
   const { t, money } = useLocale();
   const navigator = useNavigator();
@@ -128,8 +128,7 @@ export function ChargeGroups({
       data={shown}
       renderItem={renderItem}
       getItemType={typeOf}
-      header={header}
-      ListEmptyComponent={empty}
+      {...list}
       onEndReached={() => loadMore(items.filter((item) => typeOf(item) !== 'caption').length)}
     />
   );

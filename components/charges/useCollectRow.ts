@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { startTransition, useCallback, useState } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { runCollect } from '@/components/payments/announcing';
@@ -24,7 +24,7 @@ export function useCollectRow<Item>(items: Item[], paidAs: PaidAs | undefined) {
       underWay.add(id);
       const renewShield = shieldTap(tap);
       if (await runCollect((app) => collect(app, chargeIds, paidAs))) {
-        setLeavingIds((ids) => [...ids, id]);
+        startTransition(() => setLeavingIds((ids) => [...ids, id]));
         if (!reducedMotion) await new Promise((slid) => setTimeout(slid, SLIDE_MS));
         renewShield();
       }

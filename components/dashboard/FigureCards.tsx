@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { Amount } from '@/components/ui/Amount';
 import { Badge } from '@/components/ui/Badge';
@@ -9,12 +9,13 @@ import { Meter } from '@/components/ui/Meter';
 import { Text } from '@/components/ui/Text';
 import { useNavigator } from '@/hooks/navigation';
 import { useLocale } from '@/hooks/useLocale';
+import { useRead } from '@/hooks/useRead';
 import { useRoom } from '@/hooks/useRoom';
 import { joined } from '@/lib/i18n/phrases';
 import type { ListKind } from '@/lib/rules/chargeLists';
 import { percentIn } from '@/lib/rules/reports';
 import type { Dashboard } from '@/lib/services/reads/dashboard';
-import type { Figures } from '@/lib/services/reads/figures';
+import { readFigures, type Figures } from '@/lib/services/reads/figures';
 import { FigureCard } from './FigureCard';
 
 /** A third of the width, so that today's visits are in view below. With no total it is locked. */
@@ -37,13 +38,18 @@ function SmallCard({ kind, total, children }: { kind: ListKind; total?: number; 
   );
 }
 
-export function FigureCards({
-  figures: { overdue, pending, week, month },
-  lateNames,
-  lateCount,
-  projection,
-}: Dashboard & { figures: Figures }) {
+const FiguresContext = createContext<Figures | undefined>(undefined);
+
+/** Reads the cards' figures apart from the list that they head, so that after a tap they wait for none of it. */
+export function WithFigures({ children }: { children: ReactNode }) {
+  return <FiguresContext value={useRead(readFigures)}>{children}</FiguresContext>;
+}
+
+export function FigureCards({ lateNames, lateCount, projection }: Dashboard) {
   const { t, money } = useLocale();
+  const figures = useContext(FiguresContext);
+  if (!figures) return null;
+  const { overdue, pending, week, month } = figures;
   const unnamed = lateCount - lateNames.length;
   const percent = month ? percentIn(month.collected, month.total) : 0;
   const progress =

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import { pick } from '@/components/sheets/Picker';
 import { SwitchRow } from '@/components/ui/Rows';
 import { mindingReceipt } from '@/flows/undoing';
@@ -86,9 +86,7 @@ export function announceCollected(done: Collected, action?: NoticeAction): void 
 export function runCollect(collect: (app: App) => Promise<Collected>): Promise<boolean> {
   return attempt(async (app) => {
     const done = await collect(app);
-    // The screen's own read is next in the queue. Drawing the toast first would hold the new figures back.
-    await app.db.read(async () => undefined);
-    await new Promise((drawn) => setTimeout(drawn, 0));
-    announceCollected(done);
+    // In React's background, so that the new figures are drawn before the toast.
+    startTransition(() => announceCollected(done));
   });
 }

@@ -1,32 +1,54 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactElement, type ReactNode, useDeferredValue, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import { Column, layout } from './Layout';
 
-interface ListProps<Item> extends FlashListProps<Item> {
+interface ListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'onEndReached'> {
+  data: readonly Item[];
+  renderItem: (row: { item: Item }) => ReactElement;
   header?: ReactNode;
+  empty?: ReactNode;
+  /** About how many rows are in view under the header when the screen opens. */
+  rowsInView?: number;
 }
 
 const idOf = (item: { id: string }) => item.id;
 // Filtering would otherwise hold on to a row and scroll the header away.
 const FOLLOW_NO_ROW = { disabled: true };
 
-// Each batch of first rows costs a pass of layout, and the default batch is two.
-const A_SCREEN_AT_ONCE = { initialDrawBatchSize: 8 };
-
-export function List<Item extends { id: string }>({ header, ...props }: ListProps<Item>) {
+/**
+ * The first rows are drawn with the header, and the others a moment later. FlashList alone would draw and measure
+ * them in four or five passes before it showed any.
+ */
+export function List<Item extends { id: string }>({
+  data,
+  header,
+  empty,
+  rowsInView = 7,
+  ...props
+}: ListProps<Item>) {
+  const isOpen = useDeferredValue(true, false);
+  const others = useMemo(() => (isOpen ? data.slice(rowsInView) : []), [isOpen, data, rowsInView]);
   return (
     <FlashList
+      data={others}
       keyExtractor={idOf}
-      ListHeaderComponent={<Column style={layout.spaced}>{header}</Column>}
+      ListHeaderComponent={
+        <>
+          <Column style={layout.spaced}>{header}</Column>
+          {data.length === 0 && empty}
+          {data.slice(0, rowsInView).map((item) => (
+            <Fragment key={item.id}>{props.renderItem({ item })}</Fragment>
+          ))}
+        </>
+      }
       contentContainerStyle={styles.content}
       maintainVisibleContentPosition={FOLLOW_NO_ROW}
       keyboardShouldPersistTaps="handled"
       onEndReachedThreshold={1}
       // The phone's default. A browser's is twice that, which makes every list slower to open.
       drawDistance={250}
-      overrideProps={A_SCREEN_AT_ONCE}
       {...props}
     />
   );

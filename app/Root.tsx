@@ -14,6 +14,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '@/components/feedback/ErrorBoundary';
 import { Overlays } from '@/components/feedback/Overlays';
 import { layout } from '@/components/ui/Layout';
+import { filled } from '@/components/ui/looks';
 import { PALETTES } from '@/constants/theme';
 import { ColorsContext } from '@/hooks/useColors';
 import { useProgress } from '@/lib/feedback/progress';
@@ -57,7 +58,7 @@ export function Root() {
   }, [language]);
 
   return (
-    <GestureHandlerRootView style={[layout.fill, { backgroundColor: colors.page }]}>
+    <GestureHandlerRootView style={[layout.fill, filled(colors.page)]}>
       <SafeAreaProvider>
         <ColorsContext value={colors}>
           <StatusBar style="auto" />

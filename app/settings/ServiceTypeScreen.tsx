@@ -95,7 +95,7 @@ export function ServiceTypeScreen({ route, navigation }: ScreenProps<'ServiceTyp
     <Screen holdsList title={title}>
       <List
         header={header}
-        data={data?.rows}
+        data={data?.rows ?? []}
         renderItem={renderClient}
         onEndReached={() => loadMore(data?.rows.length ?? 0)}
       />

@@ -14,6 +14,7 @@ import { useRoom } from '@/hooks/useRoom';
 import type { ChargeRow } from '@/lib/db/queries/chargeRows';
 import { isOpen } from '@/lib/rules/charges';
 import type { RowContext } from '../payments/PaymentCard';
+import { edged } from '../ui/looks';
 import { rowText } from './rowText';
 import { SwipeToCollect } from './SwipeToCollect';
 
@@ -50,63 +51,60 @@ function Card({ row, context, selected, leaving, onPress, onCollect }: ChargeRow
   const onSwipe = useCallback(() => onCollect(row), [onCollect, row]);
 
   return (
-    <View testID="charge-row" style={layout.spaced}>
-      <SwipeToCollect
-        chargeId={row.id}
-        enabled={collectable}
-        leaving={leaving}
-        onDrag={onDrag}
-        onSwipe={onSwipe}
+    <SwipeToCollect
+      chargeId={row.id}
+      enabled={collectable}
+      leaving={leaving}
+      onDrag={onDrag}
+      onSwipe={onSwipe}
+      style={[useCardStyle(), layout.row, selected && edged(colors.ink)]}
+    >
+      <Touchable
+        role={selecting ? 'checkbox' : 'button'}
+        aria-checked={selected}
+        accessibilityActions={collectable ? [{ name: 'collect', label: collectLabel }] : undefined}
+        onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'collect' && onSwipe()}
+        onPress={() => !dragging.current && onPress(row)}
+        style={[layout.fill, layout.row, styles.main, collectable && styles.beforeButton]}
       >
-        <View style={[useCardStyle(), layout.row, selected && { borderColor: colors.ink }]}>
-          <Touchable
-            role={selecting ? 'checkbox' : 'button'}
-            aria-checked={selected}
-            accessibilityActions={collectable ? [{ name: 'collect', label: collectLabel }] : undefined}
-            onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'collect' && onSwipe()}
-            onPress={() => !dragging.current && onPress(row)}
-            style={[layout.fill, layout.row, styles.main, collectable && styles.beforeButton]}
-          >
-            <View style={layout.fill}>
-              <Text>{title}</Text>
-              {detail !== '' && (
-                <Text variant="small" numberOfLines={context === 'ofClient' ? 3 : cramped ? undefined : 2}>
-                  {detail}
-                </Text>
-              )}
-              {standing.text !== '' && (
-                <Text variant="tag" tone={standing.tone}>
-                  {standing.text}
-                </Text>
-              )}
-              {reminded !== '' && <Text variant="tag">{reminded}</Text>}
-              {cramped && <Amount value={row.total} size={22} share={0.75} />}
-            </View>
-            {!cramped && (
-              <Amount
-                value={row.total}
-                size={22}
-                share={0.38}
-                tone={row.status === 'cancelled' ? 'muted' : 'ink'}
-              />
-            )}
-            {selecting && (
-              <Icon name={selected ? 'check-square' : 'square'} size={24} tone={selected ? 'ink' : 'muted'} />
-            )}
-          </Touchable>
-          {collectable && (
-            <Touchable
-              testID="charge-collect"
-              aria-label={collectLabel}
-              onPress={(tap) => !dragging.current && onCollect(row, tap)}
-              style={[layout.center, styles.collect, { borderColor: colors.collected }]}
-            >
-              <Icon name="check" size={20} tone="collected" />
-            </Touchable>
+        <View style={layout.fill}>
+          <Text>{title}</Text>
+          {detail !== '' && (
+            <Text variant="small" numberOfLines={context === 'ofClient' ? 3 : cramped ? undefined : 2}>
+              {detail}
+            </Text>
           )}
+          {standing.text !== '' && (
+            <Text variant="tag" tone={standing.tone}>
+              {standing.text}
+            </Text>
+          )}
+          {reminded !== '' && <Text variant="tag">{reminded}</Text>}
+          {cramped && <Amount value={row.total} size={22} share={0.75} />}
         </View>
-      </SwipeToCollect>
-    </View>
+        {!cramped && (
+          <Amount
+            value={row.total}
+            size={22}
+            share={0.38}
+            tone={row.status === 'cancelled' ? 'muted' : 'ink'}
+          />
+        )}
+        {selecting && (
+          <Icon name={selected ? 'check-square' : 'square'} size={24} tone={selected ? 'ink' : 'muted'} />
+        )}
+      </Touchable>
+      {collectable && (
+        <Touchable
+          testID="charge-collect"
+          aria-label={collectLabel}
+          onPress={(tap) => !dragging.current && onCollect(row, tap)}
+          style={[layout.center, styles.collect, edged(colors.collected)]}
+        >
+          <Icon name="check" size={20} tone="collected" />
+        </Touchable>
+      )}
+    </SwipeToCollect>
   );
 }
 

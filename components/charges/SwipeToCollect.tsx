@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type StyleProp, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { RADIUS } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 import { useLocale } from '@/hooks/useLocale';
+import { filled } from '../ui/looks';
 
 export const SLIDE_MS = 180;
 const DISTANCE_TO_COLLECT = 80;
@@ -20,6 +21,7 @@ interface SwipeToCollectProps {
   leaving: boolean;
   onDrag: (dragging: boolean) => void;
   onSwipe: () => void;
+  style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
@@ -30,6 +32,7 @@ export function SwipeToCollect({
   leaving,
   onDrag,
   onSwipe,
+  style,
   children,
 }: SwipeToCollectProps) {
   const colors = useColors();
@@ -71,16 +74,16 @@ export function SwipeToCollect({
 
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
-      <View collapsable={false} style={styles.frame}>
+      <View testID="charge-row" collapsable={false} style={[layout.spaced, styles.frame]}>
         {(wasDragged || leaving) && (
-          <View aria-hidden style={[layout.row, styles.behind, { backgroundColor: colors.go }]}>
+          <View aria-hidden style={[layout.row, styles.behind, filled(colors.go)]}>
             <Icon name="check" tone="onGo" />
             <Text variant="strong" tone="onGo">
               {t('charges.collect')}
             </Text>
           </View>
         )}
-        <Animated.View style={sliding}>{children}</Animated.View>
+        <Animated.View style={[style, sliding]}>{children}</Animated.View>
       </View>
     </GestureDetector>
   );

@@ -3,10 +3,11 @@ import { layout } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useColors } from '@/hooks/useColors';
 import { initialsOf } from '@/lib/rules/text';
+import { filled } from '../ui/looks';
 
 export function Initials({ name }: { name: string }) {
   return (
-    <View aria-hidden style={[layout.center, styles.initials, { backgroundColor: useColors().well }]}>
+    <View aria-hidden style={[layout.center, styles.initials, filled(useColors().well)]}>
       <Text variant="strong" allowFontScaling={false}>
         {initialsOf(name)}
       </Text>

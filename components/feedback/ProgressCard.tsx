@@ -5,6 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { useColors } from '@/hooks/useColors';
 import { useLocale } from '@/hooks/useLocale';
 import { useProgress } from '@/lib/feedback/progress';
+import { filled } from '../ui/looks';
 
 /** Covers the screen, so that nobody acts on a book that is being replaced. */
 export function ProgressCard() {
@@ -18,7 +19,7 @@ export function ProgressCard() {
       aria-modal
       role="dialog"
       aria-label={label}
-      style={[StyleSheet.absoluteFill, styles.cover, { backgroundColor: colors.scrim }]}
+      style={[StyleSheet.absoluteFill, styles.cover, filled(colors.scrim)]}
     >
       <Card>
         <Text aria-live="polite">{label}</Text>

@@ -22,6 +22,7 @@ import {
 import { listTaxRates } from '@/lib/services/taxRates';
 import { attempt } from '@/stores/attempt';
 import { offerNewRate } from '../taxes/TaxSelect';
+import { filled } from '../ui/looks';
 import { currencyChoice } from './choices';
 
 export function BusinessSettings({ profile }: { profile: Profile }) {
@@ -70,7 +71,7 @@ export function BusinessSettings({ profile }: { profile: Profile }) {
                 aria-hidden
                 source={{ uri: logo }}
                 resizeMode="contain"
-                style={[styles.logo, { backgroundColor: colors.paper }]}
+                style={[styles.logo, filled(colors.paper)]}
               />
             )
           }

@@ -3,6 +3,7 @@ import { FACES, type Tone } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 import { useLocale } from '@/hooks/useLocale';
 import { useRoom } from '@/hooks/useRoom';
+import { inked, styleFor } from './looks';
 
 interface AmountProps {
   /** Minor units. */
@@ -17,6 +18,12 @@ interface AmountProps {
 const GLYPH_WIDTH_EM = 0.42;
 const PAGE_AND_CARD_PADDING = 76;
 
+const sized = styleFor((fontSize: number) => ({
+  fontFamily: FACES.display,
+  fontSize,
+  lineHeight: Math.round(fontSize * 1.18),
+}));
+
 /** Shrinks to fit on one line: a cut or wrapped amount could be misread. */
 export function Amount({ value, size, share = 1, tone = 'ink', testID }: AmountProps) {
   const colors = useColors();
@@ -27,16 +34,7 @@ export function Amount({ value, size, share = 1, tone = 'ink', testID }: AmountP
     ((width - PAGE_AND_CARD_PADDING) * share) / (text.length * GLYPH_WIDTH_EM),
   );
   return (
-    <Text
-      testID={testID}
-      allowFontScaling={false}
-      style={{
-        fontFamily: FACES.display,
-        fontSize,
-        lineHeight: Math.round(fontSize * 1.18),
-        color: colors[tone],
-      }}
-    >
+    <Text testID={testID} allowFontScaling={false} style={[sized(fontSize), inked(colors[tone])]}>
       {text}
     </Text>
   );

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '@/hooks/useColors';
 import { layout } from './Layout';
+import { filled } from './looks';
 import { Text } from './Text';
 
 export type BadgeTone = 'collected' | 'pending' | 'overdue' | 'muted';
@@ -9,8 +10,8 @@ export type BadgeTone = 'collected' | 'pending' | 'overdue' | 'muted';
 export function Badge({ label, tone }: { label: string; tone: BadgeTone }) {
   const color = useColors()[tone];
   return (
-    <View style={[layout.row, styles.badge, { backgroundColor: `${color}1A` }]}>
-      <View style={[styles.dot, { backgroundColor: color }]} />
+    <View style={[layout.row, styles.badge, filled(`${color}1A`)]}>
+      <View style={[styles.dot, filled(color)]} />
       <Text variant="tag" tone={tone}>
         {label}
       </Text>

@@ -4,6 +4,7 @@ import { useColors } from '@/hooks/useColors';
 import { useOnePress } from '@/hooks/useOnePress';
 import { Icon, type IconName, IconWell } from './Icon';
 import { layout } from './Layout';
+import { filled } from './looks';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -47,12 +48,7 @@ export function Button({
 
       disabled={disabled}
       {...pressing}
-      style={[
-        layout.row,
-        styles.button,
-        (compact || !fill) && styles.compact,
-        fill && { backgroundColor: colors[fill] },
-      ]}
+      style={[layout.row, styles.button, (compact || !fill) && styles.compact, fill && filled(colors[fill])]}
     >
       {icon && <Icon name={icon} tone={text} />}
       <Text variant="strong" tone={text} style={layout.centerText}>

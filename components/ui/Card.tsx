@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { PALETTES, RADIUS } from '@/constants/theme';
 import { ColorsContext, useColors } from '@/hooks/useColors';
+import { edged, filled } from './looks';
 import { Touchable } from './Touchable';
 
 interface CardProps {
@@ -17,7 +18,7 @@ function Surface({ onPress, ...props }: CardProps) {
 
 export function useCardStyle() {
   const colors = useColors();
-  return [styles.card, { backgroundColor: colors.card, borderColor: colors.line }];
+  return [styles.card, filled(colors.card), edged(colors.line)];
 }
 
 export function Card({ style, ...props }: CardProps) {
@@ -27,7 +28,7 @@ export function Card({ style, ...props }: CardProps) {
 /** The one dark block of a screen, for what matters now. */
 export function Block({ style, children, ...props }: CardProps) {
   return (
-    <Surface style={[styles.block, { backgroundColor: useColors().block }, style]} {...props}>
+    <Surface style={[styles.block, filled(useColors().block), style]} {...props}>
       <ColorsContext value={PALETTES.onBlock}>{children}</ColorsContext>
     </Surface>
   );

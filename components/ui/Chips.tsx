@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useColors } from '@/hooks/useColors';
 import { Icon, type IconName } from './Icon';
 import { layout } from './Layout';
+import { edged, filled } from './looks';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -37,7 +38,7 @@ export function Chip({ label, icon, selected, round, ...props }: ChipProps) {
           layout.row,
           styles.chip,
           round && styles.round,
-          selected ? { backgroundColor: colors.ink, borderColor: colors.ink } : { borderColor: colors.line },
+          selected ? [filled(colors.ink), edged(colors.ink)] : edged(colors.line),
         ]}
       >
         {icon && <Icon name={icon} size={13} tone={tone} />}

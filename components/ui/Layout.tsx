@@ -2,15 +2,18 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import { useRoom } from '@/hooks/useRoom';
+import { styleFor } from './looks';
 
 type GapProps = ViewProps & { gap?: number };
 
+const spacedBy = styleFor((gap: number) => ({ gap }));
+
 export function Column({ gap = SPACE.gap, style, ...props }: GapProps) {
-  return <View style={[{ gap }, style]} {...props} />;
+  return <View style={[spacedBy(gap), style]} {...props} />;
 }
 
 export function Row({ gap = SPACE.gap, style, ...props }: GapProps) {
-  return <View style={[layout.row, { gap }, style]} {...props} />;
+  return <View style={[layout.row, spacedBy(gap), style]} {...props} />;
 }
 
 /** Two ends of a line. The second drops below the first when both do not fit. */

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '@/hooks/useColors';
+import { filled } from './looks';
 
 export function Meter({ fraction, label, thin }: { fraction: number; label: string; thin?: boolean }) {
   const colors = useColors();
@@ -11,7 +12,7 @@ export function Meter({ fraction, label, thin }: { fraction: number; label: stri
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.track, thin && styles.thin, { backgroundColor: colors.well }]}
+      style={[styles.track, thin && styles.thin, filled(colors.well)]}
     >
       <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.go }]} />
     </View>

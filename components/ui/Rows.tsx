@@ -7,6 +7,7 @@ import { useRoom } from '@/hooks/useRoom';
 import { useCardStyle } from './Card';
 import { Icon, type IconName, IconWell } from './Icon';
 import { layout, Spread } from './Layout';
+import { filled } from './looks';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -98,7 +99,7 @@ export function SwitchRow({ label, value, onChange, testID }: SwitchRowProps) {
     >
       <Text style={layout.fill}>{label}</Text>
       <View style={[styles.track, { backgroundColor: value ? colors.go : colors.muted }, value && styles.on]}>
-        <View style={[styles.thumb, { backgroundColor: colors.paper }]} />
+        <View style={[styles.thumb, filled(colors.paper)]} />
       </View>
     </Touchable>
   );

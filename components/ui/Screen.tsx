@@ -8,6 +8,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useFooterClearance } from '@/hooks/useFooterClearance';
 import { IconButton } from './Button';
 import { Column, layout, Row } from './Layout';
+import { filled } from './looks';
 import { Text } from './Text';
 
 interface FrameProps {
@@ -34,10 +35,10 @@ export function Frame({ children, header, footer, holdsList, aboveTabs, clearanc
   };
   return (
     // Padding on both systems: edge-to-edge Android does not shrink for the keyboard.
-    <KeyboardAvoidingView behavior="padding" style={[layout.fill, { backgroundColor: useColors().page }]}>
+    <KeyboardAvoidingView behavior="padding" style={[layout.fill, filled(useColors().page)]}>
       <View style={[layout.fill, styles.page, edges]}>
         {header}
-        {holdsList ? (
+        {holdsList || !children ? (
           <View style={layout.fill}>{children}</View>
         ) : (
           <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

@@ -1,12 +1,8 @@
-import {
-  StyleSheet,
-  Text as NativeText,
-  type TextProps as NativeTextProps,
-  type TextStyle,
-} from 'react-native';
+import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { FACES, type Tone } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 import { ownTextScale } from '@/lib/device/textScale';
+import { inked, styleFor } from './looks';
 
 const VARIANTS = {
   title: { fontFamily: FACES.display, fontSize: 34, leading: 1.15, maxScale: 1.4 },
@@ -60,11 +56,7 @@ export function textStyle(variant: Variant): TextStyle {
   };
 }
 
-const made: Record<string, TextStyle> = {};
-
-/** One object for each look, which is far cheaper to draw than styles put together for each text. */
-const lookOf = (variant: Variant, color: string) =>
-  (made[variant + color] ??= StyleSheet.create({ text: { ...textStyle(variant), color } }).text);
+const lookOf = styleFor(textStyle);
 
 export function Text({ variant = 'body', tone, style, ...props }: TextProps) {
   const colors = useColors();
@@ -73,7 +65,7 @@ export function Text({ variant = 'body', tone, style, ...props }: TextProps) {
   return (
     <NativeText
       maxFontSizeMultiplier={maxScaleOf(variant)}
-      style={style ? [lookOf(variant, color), style] : lookOf(variant, color)}
+      style={[lookOf(variant), inked(color), style]}
       {...props}
     />
   );

@@ -129,8 +129,9 @@ test('a tap on the spot of the last tick, a second later, is a second collection
     await phone.page.touchscreen.tap(box.x + 22, box.y + 22);
     await expect(phone.id('toast')).toContainText(name);
     await expect(phone.id('card-week')).toContainText(total);
+    // The next row has taken its place.
+    await expect(phone.id('charge-row').nth(1)).not.toContainText(name);
     await expect(phone.page.getByTestId('tap-shield')).toHaveCount(0);
-    await phone.page.waitForTimeout(800);
   }
 });
 

@@ -3,13 +3,24 @@ import { translatorFor } from '@/lib/i18n/translator';
 import { sample } from '@/testing/importing';
 import { spoil, untilCopied } from './storage';
 
+/** Runs in the page, until every sheet is in view and nothing has moved or faded for a few frames. */
+async function untilStill() {
+  const isBelow = (sheet) => sheet.getBoundingClientRect().top >= innerHeight;
+  for (let stillFor = 0, last; stillFor < 5;) {
+    await new Promise(requestAnimationFrame);
+    const now = document.body.innerHTML;
+    const isComing = [...document.querySelectorAll('[role="dialog"]')].some(isBelow);
+    [stillFor, last] = [now === last && !isComing ? stillFor + 1 : 0, now];
+  }
+}
+
 /** Visits every screen and sheet with the garden round, calling `look` with a name at each. */
 export async function tour(phone, backup, language, look) {
   const t = translatorFor(language);
   async function see(name, shown) {
     await expect(shown.first()).toBeVisible();
     // A sheet is still sliding up when it first shows.
-    await phone.page.waitForTimeout(450);
+    await phone.page.evaluate(untilStill);
     await look(name);
   }
   async function seeSheet(name) {

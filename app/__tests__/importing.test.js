@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { sample } from '@/testing/importing';
-import { launchApp, settle, tap, tapText } from '@/testing/phone/app';
+import { launchApp, tap, tapText } from '@/testing/phone/app';
 import { device } from '@/testing/phone/device';
 import { makeWorld } from '@/testing/world';
 
@@ -16,7 +16,6 @@ test.each(['alumnos-es.csv', 'alumnos-es.xlsx'])(
     await tap('confirm');
     expect(await screen.findByText('3 clients imported')).toBeOnTheScreen();
     expect(await screen.findByText('Carmen Núñez')).toBeOnTheScreen();
-    await settle(8);
     await tapText('Undo');
     expect(await screen.findByText('Add your first client')).toBeOnTheScreen();
   },

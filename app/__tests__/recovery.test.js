@@ -45,7 +45,6 @@ async function restoreFile(content = fixture('backup-v1.json')) {
   device.pickedFile = content;
   await tap('data-restore');
   await tap('confirm');
-  await settle(8);
 }
 
 test('with an index page damaged, everything can be exported, and the app carries on with it', async () => {

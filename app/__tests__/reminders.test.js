@@ -27,7 +27,7 @@ test('check 5: collecting an overdue charge cancels its notifications', async ()
   fireEvent(screen.getByRole('button', { name: /^Ana Ruiz/ }), 'accessibilityAction', {
     nativeEvent: { actionName: 'collect' },
   });
-  await settle(12);
+  await settle();
   expect((await world.on('2027-01-05')).status).toBe('collected');
   expect([scheduledFor(charge), device.notifications.size]).toEqual([[], scheduled - 1]);
 });

@@ -1,5 +1,5 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { rowText } from '@/components/charges/rowText';
 import { gardenRound } from '@/testing/books';
@@ -16,8 +16,7 @@ test('one collection redraws only the rows that changed', async () => {
   expect(screen.getAllByTestId('charge-row')).toHaveLength(4);
   rowText.mockClear();
   await tap('charge-collect', 1);
-  await settle(16);
-  expect(screen.getAllByTestId('charge-row')).toHaveLength(3);
+  await waitFor(() => expect(screen.getAllByTestId('charge-row')).toHaveLength(3));
   expect(new Set(rowText.mock.calls.map(([row]) => row.dueDate))).toEqual(new Set(['2026-12-21']));
 });
 

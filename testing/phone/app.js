@@ -4,13 +4,14 @@ import { Root } from '@/app/Root';
 import { dismissSheets } from '@/lib/feedback/sheets';
 import { useSession } from '@/stores/session';
 import { BOOK, device, HOME } from './device';
+import { waitingTimers } from './timers';
 
 configure({ asyncUtilTimeout: 20_000 });
 
-/** Lets the queue, the screens and the reminders catch up. */
-export async function settle(rounds = 4) {
-  for (let round = 0; round < rounds; round += 1)
-    await act(() => new Promise((later) => setTimeout(later, 25)));
+/** Runs the queue, the screens and the reminders until none has work left, however long that takes. */
+export async function settle() {
+  do await act(() => new Promise((next) => setTimeout(next)));
+  while (waitingTimers.size > 0);
 }
 
 /** Starts the real app. With a `world`, on that world's database. */
@@ -19,12 +20,7 @@ export async function launchApp(world) {
   dismissSheets();
   useSession.setState(useSession.getInitialState(), true);
   render(<Root />);
-  for (
-    let round = 0;
-    round < 200 && !useSession.getState().ready && !useSession.getState().trouble;
-    round += 1
-  )
-    await settle(1);
+  await waitFor(() => expect(useSession.getState().ready || useSession.getState().trouble).toBeTruthy());
   await settle();
 }
 
@@ -39,7 +35,7 @@ export const tapText = (text) => press(screen.getAllByText(text)[0]);
 
 export async function type(testID, text) {
   fireEvent.changeText(screen.getByTestId(testID), text);
-  await settle(2);
+  await settle();
 }
 
 export function grantNotifications() {
@@ -74,5 +70,5 @@ export async function returnToApp() {
       ([event, listener]) => event === 'change' && listener('active'),
     ),
   );
-  await settle(8);
+  await settle();
 }

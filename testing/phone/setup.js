@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { resetDevice } from './device';
+import { watchTimers } from './timers';
 
 jest.mock('expo-notifications', () => require('./notifications'));
 jest.mock('expo-file-system', () => require('./fileSystem'));
@@ -55,6 +56,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: size(80),
   };
 });
+
+watchTimers();
 
 beforeEach(async () => {
   resetDevice();

@@ -1,11 +1,11 @@
 import { useCallback, useEffect, useState } from 'react';
 import { ContactFields } from '@/components/clients/form/ContactFields';
-import { FormField } from '@/components/clients/form/FormField';
 import { ServiceFields } from '@/components/clients/form/ServiceFields';
 import { type FormStart, useClientForm } from '@/components/clients/form/useClientForm';
 import { saveAfterReview } from '@/components/terms/ChangesSheet';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { FormField } from '@/components/ui/FormField';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { askToDelete } from '@/flows/deletingClient';
@@ -16,14 +16,7 @@ import { useRead } from '@/hooks/useRead';
 import { notices } from '@/lib/feedback/notices';
 import { confirm } from '@/lib/feedback/sheets';
 import { joined } from '@/lib/i18n/phrases';
-import {
-  blankForm,
-  type ClientDraft,
-  type ClientFormValues,
-  formOf,
-  parseForm,
-  usableDraft,
-} from '@/lib/rules/clientForm';
+import { blankForm, type ClientDraft, formOf, usableDraft } from '@/lib/rules/clientForm';
 import type { App } from '@/lib/services/app';
 import { clientEdit, findTwin } from '@/lib/services/clients';
 import { type FormTarget, saveDraft } from '@/lib/services/drafts';
@@ -47,7 +40,7 @@ interface EditorProps extends Pick<ScreenProps<'ClientForm'>, 'navigation'> {
 }
 
 function Editor({ data, kept, onRestart, navigation }: EditorProps) {
-  const { t, typedAmount, decimals } = useLocale();
+  const { t, typedAmount } = useLocale();
   const today = useToday();
   const defaultTaxId = useSession((session) => session.profile?.defaultTaxId ?? null);
   const [start] = useState<FormStart>(() => ({
@@ -62,6 +55,7 @@ function Editor({ data, kept, onRestart, navigation }: EditorProps) {
     draft: kept ? {} : usableDraft(data.draft, data, today),
   }));
   const state = useClientForm(start);
+  const { form } = state;
   const { target, parts, schedule, initial } = start;
   const id = target.clientId;
   const [leave, setLeave] = useState<(() => void) | null>(null);
@@ -85,8 +79,8 @@ function Editor({ data, kept, onRestart, navigation }: EditorProps) {
     return confirm({ title: t('form.twinTitle'), message, label: t('form.saveAnyway') });
   }
 
-  async function save(app: App, values: ClientFormValues, next: 'close' | 'another') {
-    const { input, answers } = parseForm(values, parts, decimals, today, schedule);
+  async function save(app: App, { input, answers }: typeof form.reading, next: 'close' | 'another') {
+    await state.saver.flush();
     const name = input.contact?.name ?? initial.name;
     if (!(await isMeant(app, name))) return;
     const edit = clientEdit(target, input);
@@ -98,16 +92,12 @@ function Editor({ data, kept, onRestart, navigation }: EditorProps) {
     if (id === null && data.clientCount === 0) void offerReminders(app);
     if (next === 'close') return setLeave(() => navigation.goBack);
     if (!(await canAddClient(app))) return navigation.replace('Paywall');
-    const { serviceTypeId, rhythm, due } = values;
+    const { serviceTypeId, rhythm, due } = form.typed;
     const usual = data.serviceTypes.find((type) => type.id === serviceTypeId)?.usualAmount;
     onRestart({ serviceTypeId, rhythm, due, amount: usual ? typedAmount(usual) : '' });
   }
 
-  const submit = (next: 'close' | 'another') =>
-    state.form.handleSubmit(async (values) => {
-      await state.saver.flush();
-      await attempt((app) => save(app, values, next));
-    })();
+  const submit = (next: 'close' | 'another') => form.submit((app, _, reading) => save(app, reading, next))();
 
   const remove = (clientId: string) =>
     attempt(async (app) => {
@@ -142,8 +132,9 @@ function Editor({ data, kept, onRestart, navigation }: EditorProps) {
       )}
       {parts.contact ? (
         <FormField
-          state={state}
+          form={form}
           name="name"
+          testID="client-name"
           label={t('form.name')}
           autoCapitalize="words"
           autoCorrect={false}

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { saveImport } from '@/flows/importing';
 import { useNavigator } from '@/hooks/navigation';
 import { useLocale } from '@/hooks/useLocale';
-import { useShortForm } from '@/hooks/useShortForm';
+import { useReviewedForm } from '@/hooks/useReviewedForm';
 import { confirm } from '@/lib/feedback/sheets';
 import { joined } from '@/lib/i18n/phrases';
 import { calendar, type Day } from '@/lib/rules/days';
@@ -20,6 +20,7 @@ import { type Choices, type Destination, previewImport } from '@/lib/rules/impor
 import { rowTextsOf } from '@/lib/rules/importing/rowTexts';
 import type { Table } from '@/lib/rules/importing/table';
 import { parsePaidDay } from '@/lib/rules/inputs';
+import { reviewed } from '@/lib/rules/review';
 import type { OpenedFile } from '@/stores/offeredFile';
 
 interface ImportPreviewProps {
@@ -35,7 +36,6 @@ export function ImportPreview({ file, table, today, destination, onPage }: Impor
   const navigator = useNavigator();
   const [fields, setFields] = useState(table.fields);
   const [choices, setChoices] = useState<Choices>({});
-  const [balanceDay, setBalanceDay] = useState(calendar(today).previous);
   const [isSaved, setSaved] = useState(false);
   const choose = (more: Choices) => setChoices((before) => ({ ...before, ...more }));
 
@@ -59,8 +59,10 @@ export function ImportPreview({ file, table, today, destination, onPage }: Impor
     if (isSaved) navigator.navigate('Tabs', { screen: 'dashboard' }, { pop: true });
   }, [isSaved, navigator]);
 
-  const { errors, submit } = useShortForm({ day: () => parsePaidDay(balanceDay, today) });
-  const save = submit(async (app, { day }) => {
+  const form = useReviewedForm({ day: calendar(today).previous }, (typed) =>
+    reviewed(typed, { day: (day) => parsePaidDay(day, today) }),
+  );
+  const save = form.submit(async (app, { day }) => {
     const latest = settled === choices ? preview : previewImport(texts, fields, choices, destination);
     const outcome = await saveImport(app, latest, day);
     if (outcome === 'needsPremium') navigator.navigate('Paywall');
@@ -88,7 +90,7 @@ export function ImportPreview({ file, table, today, destination, onPage }: Impor
       <FileQuestions
         {...{ file, table, fields, choices, preview, choose, onPage }}
         onFields={setFields}
-        balances={{ value: balanceDay, onChange: setBalanceDay, error: errors.day }}
+        balances={form.bind('day')}
       />
     </>
   );

@@ -1,20 +1,20 @@
-import { useState } from 'react';
 import { currencyChoice, LANGUAGE_OPTIONS } from '@/components/settings/choices';
 import { pick } from '@/components/sheets/Picker';
-import { useShortForm } from '@/hooks/useShortForm';
-import { TaxFields, taxRules, typedTax } from '@/components/taxes/TaxFields';
+import { reviewTax, TaxFields, typedTax } from '@/components/taxes/TaxFields';
 import { Button } from '@/components/ui/Button';
 import { Block } from '@/components/ui/Card';
 import { Chips } from '@/components/ui/Chips';
-import { Field, FieldButton, Labelled } from '@/components/ui/Field';
+import { FieldButton, Labelled } from '@/components/ui/Field';
+import { FormField } from '@/components/ui/FormField';
 import { Frame, PageTitle } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { restoreFromFile } from '@/flows/restoring';
 import { useLocale } from '@/hooks/useLocale';
+import { useReviewedForm } from '@/hooks/useReviewedForm';
 import { currencyName, type LocaleChoice, localeFor } from '@/lib/i18n/locale';
 import { parseLine } from '@/lib/rules/inputs';
-import type { Tax } from '@/lib/rules/money';
 import { standardTax } from '@/lib/rules/regions';
+import { reviewed } from '@/lib/rules/review';
 import { TEXT_LIMITS } from '@/lib/rules/text';
 import { completeOnboarding } from '@/lib/services/profile';
 import { useSession } from '@/stores/session';
@@ -22,21 +22,21 @@ import { useSession } from '@/stores/session';
 export function OnboardingScreen() {
   const locale = useLocale();
   const { t, language, currency } = locale;
-  const [name, setName] = useState('');
-  // Many sole traders charge no tax, and a tax that nobody chose would make every total wrong.
-  const [taxed, setTaxed] = useState(false);
-  const [typed, setTyped] = useState(() => typedTax(locale));
   const regional = standardTax(locale.region);
   const adopt = (choice: Partial<LocaleChoice>) =>
     useSession.setState({ locale: localeFor({ ...locale, ...choice }) });
 
-  const { errors, submit } = useShortForm<Partial<Tax> & { business: string }>({
-    business: () => parseLine(name, TEXT_LIMITS.name),
-    ...(taxed && taxRules(typed)),
+  // Many sole traders charge no tax, and a tax that nobody chose would make every total wrong.
+  const form = useReviewedForm({ business: '', taxed: false, ...typedTax(locale) }, (typed) => {
+    const own = reviewed(typed, { business: (name) => parseLine(name, TEXT_LIMITS.name) });
+    const tax = typed.taxed ? reviewTax(typed) : null;
+    return {
+      input: { name: own.input.business, tax: tax?.input ?? null },
+      problems: { ...own.problems, ...tax?.problems },
+    };
   });
-  const finish = submit((app, { business, ...tax }) =>
-    completeOnboarding(app, { name: business, language, currency, tax: taxed ? (tax as Tax) : null }),
-  );
+  const { taxed } = form.typed;
+  const finish = form.submit((app, input) => completeOnboarding(app, { ...input, language, currency }));
 
   return (
     <Frame footer={<Button testID="onboarding-finish" label={t('onboarding.finish')} onPress={finish} />}>
@@ -53,12 +53,11 @@ export function OnboardingScreen() {
           onChange={(next) => adopt({ language: next })}
         />
       </Labelled>
-      <Field
+      <FormField
+        form={form}
+        name="business"
         label={t('settings.businessName')}
         aside={t('common.optional')}
-        value={name}
-        onChangeText={setName}
-        error={errors.business}
       />
       <Labelled label={t('settings.currency')}>
         <FieldButton
@@ -78,11 +77,10 @@ export function OnboardingScreen() {
               label: regional && !taxed ? locale.taxLabel(regional) : t('onboarding.chargeTax'),
             },
           ]}
-          value={taxed}
-          onChange={setTaxed}
+          {...form.bind('taxed')}
         />
       </Labelled>
-      {taxed && <TaxFields typed={typed} errors={errors} onChange={setTyped} />}
+      {taxed && <TaxFields form={form} />}
       <Button
         testID="onboarding-restore"
         kind="quiet"

@@ -1,15 +1,13 @@
-import { useState } from 'react';
 import { Select } from '@/components/sheets/Picker';
 import { SheetBody } from '@/components/sheets/SheetBody';
 import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
-import { AmountField, Field } from '@/components/ui/Field';
 import { Columns } from '@/components/ui/Layout';
 import { PriceLines } from '@/components/ui/PriceLines';
 import { Text } from '@/components/ui/Text';
 import { offerUndo } from '@/flows/undoing';
 import { useLocale, useToday } from '@/hooks/useLocale';
-import { useShortForm } from '@/hooks/useShortForm';
+import { useReviewedForm } from '@/hooks/useReviewedForm';
 import { showSheet } from '@/lib/feedback/sheets';
 import { partPaidText } from '@/lib/i18n/chargeText';
 import { serviceTitle } from '@/lib/i18n/termsText';
@@ -17,47 +15,38 @@ import type { Day } from '@/lib/rules/days';
 import { parseDay, parseNote } from '@/lib/rules/inputs';
 import { type Bill, hasMoney } from '@/lib/rules/ledger/bills';
 import { agreedAmountOf, priceOf, taxOf, totalOf } from '@/lib/rules/money';
+import { reviewed } from '@/lib/rules/review';
 import { latestTerms } from '@/lib/rules/scheduling/terms';
 import { parseAmount } from '@/lib/rules/typedNumbers';
 import { addOneOff, adjustCharge } from '@/lib/services/adjusting';
 import type { ClientDetail } from '@/lib/services/reads/clients';
+import { AmountField, FormField } from '../ui/FormField';
 
 function AdjustSheet({ bill, close }: { bill: Bill; close: () => void }) {
   const locale = useLocale();
   const { t, money, decimals, typedAmount } = locale;
   const today = useToday();
-  const [amount, setAmount] = useState(typedAmount(agreedAmountOf(bill)));
-  const [dueDate, setDueDate] = useState(bill.dueDate);
-  const [visitDate, setVisitDate] = useState(bill.visitDate === bill.dueDate ? undefined : bill.visitDate);
-  const unlessSame = (day: Day, saved: Day) => (day === saved ? day : parseDay(day, today));
-  const { values, errors, submit } = useShortForm({
-    amount: () => parseAmount(amount, decimals),
-    dueDate: () => unlessSame(dueDate, bill.dueDate),
-    visitDate: () => (visitDate === undefined ? undefined : unlessSame(visitDate, bill.visitDate)),
-  });
-  const price =
-    values && (values.amount === agreedAmountOf(bill) ? bill : priceOf(values.amount, taxOf(bill)));
+  const unlessSame = (saved: Day) => (day: Day) => (day === saved ? day : parseDay(day, today));
+  const { dueDate, visitDate } = bill;
+  const isApart = visitDate !== dueDate;
+  const form = useReviewedForm({ amount: typedAmount(agreedAmountOf(bill)), dueDate, visitDate }, (typed) =>
+    reviewed(typed, {
+      amount: (text) => parseAmount(text, decimals),
+      dueDate: unlessSame(dueDate),
+      visitDate: (day) => (isApart ? unlessSame(visitDate)(day) : undefined),
+    }),
+  );
+  const { input } = form;
+  const price = input && (input.amount === agreedAmountOf(bill) ? bill : priceOf(input.amount, taxOf(bill)));
   const paid = totalOf(bill.paid);
 
   return (
     <SheetBody title={t('charges.adjust')} message={t('charges.adjustHint')} onCancel={close}>
       <Columns>
-        <AmountField testID="charge-amount" value={amount} onChangeText={setAmount} error={errors.amount} />
-        <DateField
-          label={t('columns.dueDate')}
-          value={dueDate}
-          onChange={setDueDate}
-          error={errors.dueDate}
-        />
+        <AmountField form={form} name="amount" testID="charge-amount" />
+        <DateField label={t('columns.dueDate')} {...form.bind('dueDate')} />
       </Columns>
-      {visitDate !== undefined && (
-        <DateField
-          label={t('columns.visitDate')}
-          value={visitDate}
-          onChange={setVisitDate}
-          error={errors.visitDate}
-        />
-      )}
+      {isApart && <DateField label={t('columns.visitDate')} {...form.bind('visitDate')} />}
       {price && <PriceLines price={price} />}
       {price && hasMoney(bill) && (
         <Text variant="small" tone="pending">
@@ -69,7 +58,7 @@ function AdjustSheet({ bill, close }: { bill: Bill; close: () => void }) {
       <Button
         testID="charge-save"
         label={t('common.save')}
-        onPress={submit(async (app, adjustment) => {
+        onPress={form.submit(async (app, adjustment) => {
           const done = await adjustCharge(app, bill.id, adjustment);
           close();
           offerUndo(done, t('charges.adjusted'));
@@ -86,41 +75,40 @@ function OneOffSheet({ client, services, rates, close }: ClientDetail & { close:
   const locale = useLocale();
   const { t, decimals } = locale;
   const today = useToday();
-  const [amount, setAmount] = useState('');
-  const [day, setDay] = useState(today);
-  const [note, setNote] = useState('');
-  const [schedule, setSchedule] = useState(services[0]?.schedule);
-  const { values, errors, submit } = useShortForm({
-    amount: () => parseAmount(amount, decimals),
-    day: () => parseDay(day, today),
-    note: () => parseNote(note),
-  });
+  const form = useReviewedForm(
+    { amount: '', day: today, note: '', scheduleId: services[0]?.schedule.id },
+    (typed) =>
+      reviewed(typed, {
+        amount: (text) => parseAmount(text, decimals),
+        day: (day) => parseDay(day, today),
+        note: parseNote,
+      }),
+  );
+  const schedule = services.find((service) => service.schedule.id === form.typed.scheduleId)?.schedule;
   const tax = (schedule && rates.get(latestTerms(schedule, today).taxRateId)) ?? null;
 
   return (
     <SheetBody title={t('charges.add')} onCancel={close}>
       <Columns>
-        <AmountField testID="charge-amount" value={amount} onChangeText={setAmount} error={errors.amount} />
-        <DateField label={t('columns.dueDate')} value={day} onChange={setDay} error={errors.day} />
+        <AmountField form={form} name="amount" testID="charge-amount" />
+        <DateField label={t('columns.dueDate')} {...form.bind('day')} />
       </Columns>
       {services.length > 1 && (
         <Select
           title={t('columns.service')}
           options={services.map((service) => ({
-            value: service.schedule,
-            id: service.schedule.id,
+            value: service.schedule.id,
             label: serviceTitle(locale, service),
           }))}
-          value={schedule}
-          onChange={setSchedule}
+          {...form.bind('scheduleId')}
         />
       )}
-      <Field label={t('columns.note')} value={note} onChangeText={setNote} error={errors.note} />
-      {values && <PriceLines price={priceOf(values.amount, tax)} />}
+      <FormField form={form} name="note" label={t('columns.note')} />
+      {form.input && <PriceLines price={priceOf(form.input.amount, tax)} />}
       <Button
         testID="charge-save"
         label={t('common.save')}
-        onPress={submit(async (app, oneOff) => {
+        onPress={form.submit(async (app, oneOff) => {
           const done = await addOneOff(app, client.id, { ...oneOff, scheduleId: schedule?.id });
           close();
           offerUndo(

@@ -1,7 +1,7 @@
 import { pick } from '@/components/sheets/Picker';
 import { askForRhythm } from '@/components/terms/RhythmSheet';
 import { DateField } from '@/components/ui/DateField';
-import { AmountField } from '@/components/ui/Field';
+import { Field as TextField } from '@/components/ui/Field';
 import { LinkRow, RowGroup } from '@/components/ui/Rows';
 import { useLocale } from '@/hooks/useLocale';
 import { rhythmText, taxText } from '@/lib/i18n/termsText';
@@ -188,7 +188,9 @@ export function FileQuestions({
         )}
       </RowGroup>
       {uses.amount > 0 && (
-        <AmountField
+        <TextField
+          placeholder={locale.money(0)}
+          inputMode="decimal"
           testID="import-amount"
           label={t('importing.priceFor', { count: uses.amount })}
           value={choices.amount ?? ''}

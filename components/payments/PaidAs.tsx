@@ -7,11 +7,12 @@ import { DateField } from '@/components/ui/DateField';
 import { Columns } from '@/components/ui/Layout';
 import { useLocale, useToday } from '@/hooks/useLocale';
 import { useRead } from '@/hooks/useRead';
-import { useShortForm } from '@/hooks/useShortForm';
+import { useReviewedForm } from '@/hooks/useReviewedForm';
 import { type Close, showSheet } from '@/lib/feedback/sheets';
 import { joined } from '@/lib/i18n/phrases';
 import { parseLabel } from '@/lib/rules/clientInput';
 import { parsePaidDay } from '@/lib/rules/inputs';
+import { reviewed } from '@/lib/rules/review';
 import type { PaidAs } from '@/lib/services/collecting';
 import { readMethods } from '@/lib/services/reads/charges';
 import { methodChoice } from './MethodSelect';
@@ -22,38 +23,29 @@ function PaidAsSheet({ initial, close }: { initial: PaidAs | undefined; close: C
   const locale = useLocale();
   const { t } = locale;
   const today = useToday();
-  const [day, setDay] = useState(initial?.day ?? today);
-  const [method, setMethod] = useState(initial?.method);
-  const choice = methodChoice(locale, useRead(readMethods) ?? [], method);
-  const { errors, submit } = useShortForm<PaidAs>({
-    day: () => (day === today ? undefined : parsePaidDay(day, today)),
-    method: () => method && parseLabel(method),
-  });
+  const form = useReviewedForm({ day: initial?.day ?? today, method: initial?.method ?? null }, (typed) =>
+    reviewed(typed, {
+      day: (day) => (day === today ? undefined : parsePaidDay(day, today)),
+      method: (method) => (method === null ? undefined : parseLabel(method)),
+    }),
+  );
+  const choice = methodChoice(locale, useRead(readMethods) ?? [], form.typed.method ?? undefined);
   return (
     <SheetBody title={t('paidAs.title')} message={t('paidAs.hint')} onCancel={close}>
       <Columns>
-        <DateField
-          testID="paid-on"
-          label={t('paidAs.on')}
-          value={day}
-          onChange={setDay}
-          max={today}
-          error={errors.day}
-        />
-        <Select<string | undefined>
+        <DateField testID="paid-on" label={t('paidAs.on')} {...form.bind('day')} max={today} />
+        <Select<string | null>
           {...choice}
           testID="paid-by"
           title={t('paidAs.by')}
-          options={[{ value: undefined, id: 'usual', label: t('paidAs.usual') }, ...choice.options]}
-          value={method}
-          onChange={setMethod}
-          error={errors.method}
+          options={[{ value: null, id: 'usual', label: t('paidAs.usual') }, ...choice.options]}
+          {...form.bind('method')}
         />
       </Columns>
       <Button
         testID="confirm"
         label={t('common.done')}
-        onPress={submit(async (_, paidAs) => close(paidAs))}
+        onPress={form.submit(async (_, paidAs) => close(paidAs))}
       />
     </SheetBody>
   );

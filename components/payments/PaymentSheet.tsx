@@ -1,18 +1,19 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { SheetBody } from '@/components/sheets/SheetBody';
 import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
-import { AmountField, Field } from '@/components/ui/Field';
 import { Columns } from '@/components/ui/Layout';
 import { useLocale, useToday } from '@/hooks/useLocale';
-import { useShortForm } from '@/hooks/useShortForm';
+import { useReviewedForm } from '@/hooks/useReviewedForm';
 import { type Close, showSheet } from '@/lib/feedback/sheets';
 import { parseLabel } from '@/lib/rules/clientInput';
 import { parseNote, parsePaidDay } from '@/lib/rules/inputs';
 import { MAX_PAYMENT } from '@/lib/rules/money';
+import { reviewed } from '@/lib/rules/review';
 import { parseAmount } from '@/lib/rules/typedNumbers';
 import type { App } from '@/lib/services/app';
 import type { PaymentInput } from '@/lib/services/payments';
+import { AmountField, FormField } from '../ui/FormField';
 import { MethodSelect } from './MethodSelect';
 
 interface PaymentRequest {
@@ -39,46 +40,39 @@ function PaymentSheet({
 }: PaymentRequest & { close: Close<void> }) {
   const { t, decimals, typedAmount } = useLocale();
   const today = useToday();
-  const [amount, setAmount] = useState(initial.amount ? typedAmount(initial.amount) : '');
-  const [day, setDay] = useState(initial.day ?? today);
-  const [method, setMethod] = useState(initial.method ?? '');
-  const [note, setNote] = useState(initial.note ?? '');
-  const { values, errors, submit } = useShortForm<PaymentInput>({
-    amount: () => parseAmount(amount, decimals, MAX_PAYMENT),
-    day: () => (day === initial.day ? day : parsePaidDay(day, today)),
-    method: () => parseLabel(method),
-    note: () => parseNote(note),
-  });
-
+  const form = useReviewedForm(
+    {
+      day: today,
+      method: '',
+      note: '',
+      ...initial,
+      amount: initial.amount ? typedAmount(initial.amount) : '',
+    },
+    (typed) =>
+      reviewed(typed, {
+        amount: (text) => parseAmount(text, decimals, MAX_PAYMENT),
+        day: (day) => (day === initial.day ? day : parsePaidDay(day, today)),
+        method: parseLabel,
+        note: parseNote,
+      }),
+  );
   return (
     <SheetBody title={title} message={message} onCancel={close}>
       <Columns>
-        <AmountField testID="payment-amount" value={amount} onChangeText={setAmount} error={errors.amount} />
-        <DateField
-          label={dayLabel ?? t('columns.datePaid')}
-          value={day}
-          onChange={setDay}
-          max={today}
-          error={errors.day}
-        />
+        <AmountField form={form} name="amount" testID="payment-amount" />
+        <DateField label={dayLabel ?? t('columns.datePaid')} {...form.bind('day')} max={today} />
       </Columns>
       <Columns>
-        <MethodSelect value={method} onChange={setMethod} error={errors.method} />
+        <MethodSelect {...form.bind('method')} />
         {!withoutNote && (
-          <Field
-            testID="payment-note"
-            label={t('payments.note')}
-            value={note}
-            onChangeText={setNote}
-            error={errors.note}
-          />
+          <FormField form={form} name="note" testID="payment-note" label={t('payments.note')} />
         )}
       </Columns>
-      {values && preview?.(values)}
+      {form.input && preview?.(form.input)}
       <Button
         testID="payment-save"
         label={t('common.save')}
-        onPress={submit(async (app, input) => (await save(app, input)) !== null && close())}
+        onPress={form.submit(async (app, input) => (await save(app, input)) !== null && close())}
       />
     </SheetBody>
   );

@@ -1,17 +1,17 @@
-import { useState } from 'react';
 import { SheetBody } from '@/components/sheets/SheetBody';
 import { Button } from '@/components/ui/Button';
-import { Field } from '@/components/ui/Field';
 import { useNavigator, usePremiumGate } from '@/hooks/navigation';
 import { useLocale } from '@/hooks/useLocale';
-import { useShortForm } from '@/hooks/useShortForm';
+import { useReviewedForm } from '@/hooks/useReviewedForm';
 import { type Close, showSheet } from '@/lib/feedback/sheets';
 import type { BusinessDetails } from '@/lib/rules/entities';
 import { found } from '@/lib/rules/refusal';
+import { reviewed } from '@/lib/rules/review';
 import { BUSINESS_RULES, saveBusinessDetails } from '@/lib/services/profile';
 import { needsBusinessDetails } from '@/lib/services/receipts';
 import { attempt } from '@/stores/attempt';
 import { useSession } from '@/stores/session';
+import { FormField } from '../ui/FormField';
 
 export const BUSINESS_FIELDS = [
   { field: 'name', label: 'settings.businessName', inputMode: 'text' },
@@ -22,32 +22,24 @@ export const BUSINESS_FIELDS = [
 
 function DetailsSheet({ saved, close }: { saved: BusinessDetails; close: Close<boolean> }) {
   const { t } = useLocale();
-  const [typed, setTyped] = useState(saved);
-  const rule = (field: keyof BusinessDetails) => () => BUSINESS_RULES[field](typed[field]);
-  const { errors, submit } = useShortForm<BusinessDetails>({
-    name: rule('name'),
-    taxNumber: rule('taxNumber'),
-    address: rule('address'),
-    phone: rule('phone'),
-    footer: rule('footer'),
-  });
+  const { howToPay: _, ...rules } = BUSINESS_RULES;
+  const form = useReviewedForm(saved, (typed) => reviewed(typed, rules));
   return (
     <SheetBody title={t('business.title')} message={t('business.beforeFirst')} onCancel={close}>
       {BUSINESS_FIELDS.filter(({ field }) => saved[field] === '').map(({ field, label, inputMode }) => (
-        <Field
+        <FormField
           key={field}
           label={t(label)}
           aside={t('common.optional')}
           inputMode={inputMode}
-          value={typed[field]}
-          onChangeText={(text) => setTyped({ ...typed, [field]: text })}
-          error={errors[field]}
+          form={form}
+          name={field}
         />
       ))}
       <Button
         testID="confirm"
         label={t('common.continue')}
-        onPress={submit((app, details) => saveBusinessDetails(app, details).then(() => close(true)))}
+        onPress={form.submit((app, details) => saveBusinessDetails(app, details).then(() => close(true)))}
       />
     </SheetBody>
   );

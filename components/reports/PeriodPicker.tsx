@@ -1,12 +1,12 @@
-import { useState } from 'react';
 import { useLocale, useToday } from '@/hooks/useLocale';
 import type { PeriodChoice } from '@/hooks/usePeriod';
-import { useShortForm } from '@/hooks/useShortForm';
+import { useReviewedForm } from '@/hooks/useReviewedForm';
 import { showSheet, type Close } from '@/lib/feedback/sheets';
 import { rangeText } from '@/lib/i18n/reportText';
 import type { DayRange } from '@/lib/rules/days';
 import { parseDay, parseLastDay } from '@/lib/rules/inputs';
 import { PERIOD_UNITS, type PeriodUnit } from '@/lib/rules/periods';
+import { reviewed } from '@/lib/rules/review';
 import { SheetBody } from '../sheets/SheetBody';
 import { Button } from '../ui/Button';
 import { Chips } from '../ui/Chips';
@@ -17,25 +17,23 @@ import { Stepper } from '../ui/Stepper';
 function RangeSheet({ initial, close }: { initial: DayRange; close: Close<DayRange> }) {
   const { t } = useLocale();
   const today = useToday();
-  const [from, setFrom] = useState(initial.from);
-  const [to, setTo] = useState(initial.to);
-  const { errors, submit } = useShortForm({
-    from: () => parseDay(from, today),
-    to: () => parseLastDay(to, from, today),
-  });
+  const form = useReviewedForm(initial, (typed) =>
+    reviewed(typed, {
+      from: (day) => parseDay(day, today),
+      to: (day) => parseLastDay(day, typed.from, today),
+    }),
+  );
   return (
     <SheetBody title={t('periods.pickDays')} onCancel={close}>
       <Columns>
-        <DateField
-          testID="period-from"
-          label={t('periods.from')}
-          value={from}
-          onChange={setFrom}
-          error={errors.from}
-        />
-        <DateField testID="period-to" label={t('periods.to')} value={to} onChange={setTo} error={errors.to} />
+        <DateField testID="period-from" label={t('periods.from')} {...form.bind('from')} />
+        <DateField testID="period-to" label={t('periods.to')} {...form.bind('to')} />
       </Columns>
-      <Button testID="confirm" label={t('common.done')} onPress={submit(async (_, range) => close(range))} />
+      <Button
+        testID="confirm"
+        label={t('common.done')}
+        onPress={form.submit(async (_, range) => close(range))}
+      />
     </SheetBody>
   );
 }

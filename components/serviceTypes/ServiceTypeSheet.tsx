@@ -3,17 +3,18 @@ import { SheetBody } from '@/components/sheets/SheetBody';
 import { saveAfterReview } from '@/components/terms/ChangesSheet';
 import { FrequencyChips } from '@/components/terms/RhythmFields';
 import { askForRhythm } from '@/components/terms/RhythmSheet';
-import { useShortForm } from '@/hooks/useShortForm';
 import { Button } from '@/components/ui/Button';
-import { Field, FieldButton } from '@/components/ui/Field';
+import { FieldButton } from '@/components/ui/Field';
 import { useLocale } from '@/hooks/useLocale';
+import { useReviewedForm } from '@/hooks/useReviewedForm';
 import { notices } from '@/lib/feedback/notices';
 import { ask, type Close, confirm, showSheet } from '@/lib/feedback/sheets';
 import { rhythmText } from '@/lib/i18n/termsText';
 import type { ServiceType } from '@/lib/rules/entities';
 import { parseName } from '@/lib/rules/inputs';
+import { reviewed } from '@/lib/rules/review';
 import { frequencyOf, RHYTHMS } from '@/lib/rules/scheduling/rhythm';
-import { TEXT_LIMITS } from '@/lib/rules/text';
+import { duplicateKey, TEXT_LIMITS } from '@/lib/rules/text';
 import { parseAmount } from '@/lib/rules/typedNumbers';
 import type { App } from '@/lib/services/app';
 import {
@@ -23,6 +24,7 @@ import {
   type ServiceTypeInput,
   usualAmountEdit,
 } from '@/lib/services/serviceTypes';
+import { FormField } from '../ui/FormField';
 
 interface EditRequest {
   saved?: ServiceType;
@@ -39,15 +41,22 @@ function ServiceTypeSheet({
 }: EditRequest & { close: Close<ServiceType> }) {
   const locale = useLocale();
   const { t, decimals, typedAmount, money, currency } = locale;
-  const [name, setName] = useState(saved?.name ?? typedName);
-  const [amount, setAmount] = useState(saved?.usualAmount ? typedAmount(saved.usualAmount) : '');
-  const [rhythm, setRhythm] = useState(saved?.usualRhythm ?? null);
-  const [existing, setExisting] = useState<ServiceType | null>(null);
-  const { values, errors, submit } = useShortForm<ServiceTypeInput>({
-    name: () => parseName(name, TEXT_LIMITS.label),
-    usualAmount: () => (amount.trim() === '' ? null : parseAmount(amount, decimals)),
-    usualRhythm: () => rhythm,
-  });
+  const form = useReviewedForm(
+    {
+      name: saved?.name ?? typedName,
+      usualAmount: saved?.usualAmount ? typedAmount(saved.usualAmount) : '',
+      usualRhythm: saved?.usualRhythm ?? null,
+    },
+    (typed) =>
+      reviewed(typed, {
+        name: (name) => parseName(name, TEXT_LIMITS.label),
+        usualAmount: (text) => (text.trim() === '' ? null : parseAmount(text, decimals)),
+        usualRhythm: (rhythm) => rhythm,
+      }),
+  );
+  const { value: rhythm, onChange: setRhythm } = form.bind('usualRhythm');
+  const [clash, setClash] = useState<ServiceType | null>(null);
+  const existing = clash && duplicateKey(clash.name) === duplicateKey(form.typed.name) ? clash : null;
 
   async function merge(app: App, from: ServiceType, into: ServiceType) {
     const names = { from: from.name, into: into.name };
@@ -70,7 +79,7 @@ function ServiceTypeSheet({
     if (namesake && saved) return merge(app, saved, namesake);
     // In a picker, a name alone loses nothing by being the type that exists.
     const isOnlyName = input.usualAmount === null && input.usualRhythm === null;
-    if (namesake) return onOpenExisting || !isOnlyName ? setExisting(namesake) : close(namesake);
+    if (namesake) return onOpenExisting || !isOnlyName ? setClash(namesake) : close(namesake);
     const answer =
       onOldAmount.length === 0
         ? 'keep'
@@ -98,15 +107,12 @@ function ServiceTypeSheet({
 
   return (
     <SheetBody title={t(saved ? 'services.edit' : 'services.new')} onCancel={close}>
-      <Field
+      <FormField
         testID="service-name"
         label={t('form.name')}
-        value={name}
-        onChangeText={(text) => {
-          setName(text);
-          setExisting(null);
-        }}
-        error={errors.name ?? (existing ? t('refusals.serviceExists', { name: existing.name }) : undefined)}
+        form={form}
+        name="name"
+        error={existing ? t('refusals.serviceExists', { name: existing.name }) : undefined}
       />
       {existing && (
         <Button
@@ -119,13 +125,12 @@ function ServiceTypeSheet({
           }}
         />
       )}
-      <Field
+      <FormField
+        form={form}
+        name="usualAmount"
         label={t('services.usualAmount')}
-        aside={values?.usualAmount ? money(values.usualAmount) : currency}
+        aside={form.input?.usualAmount ? money(form.input.usualAmount) : currency}
         inputMode="decimal"
-        value={amount}
-        onChangeText={setAmount}
-        error={errors.usualAmount}
       />
       <FrequencyChips
         label={t('services.usualFrequency')}
@@ -142,7 +147,7 @@ function ServiceTypeSheet({
           onPress={openMore}
         />
       )}
-      <Button testID="service-save" label={t('common.save')} onPress={submit(save)} />
+      <Button testID="service-save" label={t('common.save')} onPress={form.submit(save)} />
     </SheetBody>
   );
 }

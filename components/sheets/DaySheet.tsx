@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useReviewedForm } from '@/hooks/useReviewedForm';
+import { reviewed } from '@/lib/rules/review';
 import { SheetBody } from './SheetBody';
-import { useShortForm } from '@/hooks/useShortForm';
 import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
 import { useLocale, useToday } from '@/hooks/useLocale';
@@ -34,18 +34,13 @@ function DaySheet({
 }: DayRequest & { close: Close<boolean> }) {
   const { t } = useLocale();
   const today = useToday();
-  const [day, setDay] = useState(initial);
-  const form = useShortForm({ day: () => (paid ? parsePaidDay : parseDay)(day, today) });
-  const submit = form.submit(async (app, values) => (await save(app, values.day)) !== null && close(true));
+  const form = useReviewedForm({ day: initial }, (typed) =>
+    reviewed(typed, { day: (day) => (paid ? parsePaidDay : parseDay)(day, today) }),
+  );
+  const submit = form.submit(async (app, { day }) => (await save(app, day)) !== null && close(true));
   return (
     <SheetBody title={title} message={message} onCancel={close}>
-      <DateField
-        label={label}
-        value={day}
-        onChange={setDay}
-        max={paid ? today : undefined}
-        error={form.errors.day}
-      />
+      <DateField label={label} {...form.bind('day')} max={paid ? today : undefined} />
       <Button
         testID={action ? 'day-continue' : 'confirm'}
         label={action ?? t('common.save')}

@@ -1,11 +1,11 @@
-import { useState } from 'react';
 import { useLocale } from '@/hooks/useLocale';
-import { useShortForm } from '@/hooks/useShortForm';
+import { useReviewedForm } from '@/hooks/useReviewedForm';
 import { showSheet } from '@/lib/feedback/sheets';
 import { parseNote } from '@/lib/rules/inputs';
+import { reviewed } from '@/lib/rules/review';
 import type { App } from '@/lib/services/app';
 import { Button } from '../ui/Button';
-import { Field } from '../ui/Field';
+import { FormField } from '../ui/FormField';
 import { SheetBody } from './SheetBody';
 
 interface TextRequest {
@@ -19,15 +19,14 @@ interface TextRequest {
 }
 
 function TextSheet({ title, message, initial, save, close, ...field }: TextRequest & { close: () => void }) {
-  const [typed, setTyped] = useState(initial);
-  const { errors, submit } = useShortForm({ text: () => parseNote(typed) });
+  const form = useReviewedForm({ text: initial }, (typed) => reviewed(typed, { text: parseNote }));
   return (
     <SheetBody title={title} message={message} onCancel={close}>
-      <Field {...field} multiline value={typed} onChangeText={setTyped} error={errors.text} />
+      <FormField form={form} name="text" {...field} multiline />
       <Button
         testID="confirm"
         label={useLocale().t('common.save')}
-        onPress={submit((app, { text }) => save(app, text).then(close))}
+        onPress={form.submit((app, { text }) => save(app, text).then(close))}
       />
     </SheetBody>
   );

@@ -1,15 +1,17 @@
-import { Field } from '@/components/ui/Field';
 import { Columns } from '@/components/ui/Layout';
 import { SwitchRow } from '@/components/ui/Rows';
 import { useLocale } from '@/hooks/useLocale';
+import type { Form } from '@/hooks/useReviewedForm';
 import type { Locale } from '@/lib/i18n/locale';
 import { parseName } from '@/lib/rules/inputs';
 import type { Tax } from '@/lib/rules/money';
 import { standardTax } from '@/lib/rules/regions';
+import { asItIs, reviewed, type Review } from '@/lib/rules/review';
 import { TEXT_LIMITS } from '@/lib/rules/text';
 import { parsePercent } from '@/lib/rules/typedNumbers';
+import { FormField } from '../ui/FormField';
 
-export interface TypedTax {
+interface TypedTax {
   name: string;
   percent: string;
   inclusive: boolean;
@@ -25,44 +27,28 @@ export function typedTax({ number, region }: Locale, saved?: Tax): TypedTax {
   };
 }
 
-export const taxRules = (typed: TypedTax) => ({
-  name: () => parseName(typed.name, TEXT_LIMITS.label),
-  percent: () => parsePercent(typed.percent),
-  inclusive: () => typed.inclusive,
-});
+export const reviewTax = (typed: TypedTax): Review<Tax> =>
+  reviewed(typed, {
+    name: (name) => parseName(name, TEXT_LIMITS.label),
+    percent: parsePercent,
+    inclusive: asItIs,
+  });
 
-interface TaxFieldsProps {
-  typed: TypedTax;
-  errors: { name?: string; percent?: string };
-  onChange: (typed: TypedTax) => void;
-}
-
-export function TaxFields({ typed, errors, onChange }: TaxFieldsProps) {
+export function TaxFields<Typed extends TypedTax>({ form }: { form: Form<Typed> }) {
   const { t } = useLocale();
   return (
     <>
       <Columns>
-        <Field
-          label={t('columns.taxName')}
-          placeholder={t('taxes.example')}
-          value={typed.name}
-          onChangeText={(name) => onChange({ ...typed, name })}
-          error={errors.name}
-        />
-        <Field
+        <FormField form={form} name="name" label={t('columns.taxName')} placeholder={t('taxes.example')} />
+        <FormField
+          form={form}
+          name="percent"
           label={t('taxes.percent')}
           placeholder="%"
           inputMode="decimal"
-          value={typed.percent}
-          onChangeText={(percent) => onChange({ ...typed, percent })}
-          error={errors.percent}
         />
       </Columns>
-      <SwitchRow
-        label={t('taxes.inclusive')}
-        value={typed.inclusive}
-        onChange={(inclusive) => onChange({ ...typed, inclusive })}
-      />
+      <SwitchRow label={t('taxes.inclusive')} {...form.bind('inclusive')} />
     </>
   );
 }

@@ -1,10 +1,9 @@
-import { useState } from 'react';
 import { ReplaceSheet } from '@/components/sheets/ReplaceSheet';
 import { SheetBody } from '@/components/sheets/SheetBody';
 import { saveAfterReview } from '@/components/terms/ChangesSheet';
-import { useShortForm } from '@/hooks/useShortForm';
 import { Button } from '@/components/ui/Button';
 import { useLocale } from '@/hooks/useLocale';
+import { useReviewedForm } from '@/hooks/useReviewedForm';
 import { ask, type Close, confirm, showSheet } from '@/lib/feedback/sheets';
 import type { TaxRate } from '@/lib/rules/entities';
 import { sameTax, type Tax } from '@/lib/rules/money';
@@ -18,7 +17,7 @@ import {
 } from '@/lib/services/taxRates';
 import { attempt } from '@/stores/attempt';
 import { useSession } from '@/stores/session';
-import { TaxFields, taxRules, typedTax } from './TaxFields';
+import { reviewTax, TaxFields, typedTax } from './TaxFields';
 import { taxOptions } from './taxOptions';
 
 async function removeRate(app: App, rate: TaxRate): Promise<boolean | undefined> {
@@ -51,8 +50,7 @@ async function removeRate(app: App, rate: TaxRate): Promise<boolean | undefined>
 function TaxRateSheet({ saved, close }: { saved?: TaxRate; close: Close<TaxRate> }) {
   const locale = useLocale();
   const { t } = locale;
-  const [typed, setTyped] = useState(() => typedTax(locale, saved));
-  const { errors, submit } = useShortForm<Tax>(taxRules(typed));
+  const form = useReviewedForm(typedTax(locale, saved), reviewTax);
 
   async function save(app: App, tax: Tax) {
     const count = saved && !sameTax(saved, tax) ? await countTaxRateUsers(app, saved.id) : 0;
@@ -74,8 +72,8 @@ function TaxRateSheet({ saved, close }: { saved?: TaxRate; close: Close<TaxRate>
 
   return (
     <SheetBody title={t(saved ? 'taxes.edit' : 'taxes.new')} onCancel={close}>
-      <TaxFields typed={typed} errors={errors} onChange={setTyped} />
-      <Button testID="tax-save" label={t('common.save')} onPress={submit(save)} />
+      <TaxFields form={form} />
+      <Button testID="tax-save" label={t('common.save')} onPress={form.submit(save)} />
       {saved && (
         <Button
           kind="second"

@@ -1,27 +1,28 @@
-import { useState } from 'react';
 import { Select } from '@/components/sheets/Picker';
 import { SheetBody } from '@/components/sheets/SheetBody';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chips } from '@/components/ui/Chips';
 import { DateField } from '@/components/ui/DateField';
-import { Field } from '@/components/ui/Field';
 import { Columns } from '@/components/ui/Layout';
 import { Line } from '@/components/ui/PriceLines';
 import { Text } from '@/components/ui/Text';
 import { useLocale, useToday } from '@/hooks/useLocale';
-import { useShortForm } from '@/hooks/useShortForm';
+import { useReviewedForm } from '@/hooks/useReviewedForm';
 import { type Close, showSheet } from '@/lib/feedback/sheets';
 import { calendar, type Day } from '@/lib/rules/days';
 import { parseLaterDay } from '@/lib/rules/inputs';
 import { groupedBy } from '@/lib/rules/lists';
+import { reviewed } from '@/lib/rules/review';
 import { termsOn } from '@/lib/rules/scheduling/terms';
 import { parseAmount, parseRisePercent } from '@/lib/rules/typedNumbers';
 import { priceRiseEdit, type Services } from '@/lib/services/edits';
 import type { EditPreview } from '@/lib/services/revising';
+import { FormField } from '../ui/FormField';
 import { saveWithUndo } from './ChangesSheet';
 
 const PRICES_NAMED = 12;
+const KINDS = ['percent', 'amount'] as const;
 const STEPS = [1, 10, 50, 100, 500, 1000];
 
 /** Each old price beside its new one, with the client who pays it or how many do. */
@@ -57,54 +58,47 @@ function NewPrices({ preview: { revisions, clients }, from }: { preview: EditPre
 function PriceRiseSheet({ services, close }: { services: Services; close: Close<boolean> }) {
   const { t, money, decimals } = useLocale();
   const today = useToday();
-  const [kind, setKind] = useState<'percent' | 'amount'>('percent');
-  const [typed, setTyped] = useState('');
-  const [step, setStep] = useState(1);
-  const [day, setDay] = useState(calendar(today).next);
-  const { errors, submit } = useShortForm({
-    by: () =>
-      kind === 'percent' ? { percent: parseRisePercent(typed) } : { amount: parseAmount(typed, decimals) },
-    from: () => parseLaterDay(day, today),
-  });
-
+  const form = useReviewedForm(
+    { kind: 'percent' as (typeof KINDS)[number], by: '', step: 1, from: calendar(today).next },
+    (typed) =>
+      reviewed(typed, {
+        by: (text) =>
+          typed.kind === 'percent'
+            ? { percent: parseRisePercent(text) }
+            : { amount: parseAmount(text, decimals) },
+        from: (day) => parseLaterDay(day, today),
+      }),
+  );
+  const { kind, step } = form.typed;
   return (
     <SheetBody title={t('rises.title')} onCancel={close}>
       <Chips
         label={t('rises.title')}
         testIDPrefix="rise"
-        options={(['percent', 'amount'] as const).map((value) => ({ value, label: t(`rises.${value}`) }))}
-        value={kind}
-        onChange={setKind}
+        options={KINDS.map((value) => ({ value, label: t(`rises.${value}`) }))}
+        {...form.bind('kind')}
       />
       <Columns>
-        <Field
+        <FormField
+          form={form}
+          name="by"
           testID="rise-by"
           label={t(kind === 'percent' ? 'taxes.percent' : 'money.amount')}
           placeholder={kind === 'percent' ? '%' : money(0)}
           inputMode="decimal"
-          value={typed}
-          onChangeText={setTyped}
-          error={errors.by}
         />
         <Select
           testID="rise-step"
           title={t('rises.round')}
           options={STEPS.map((value) => ({ value, label: value === 1 ? t('rises.exact') : money(value) }))}
-          value={step}
-          onChange={setStep}
+          {...form.bind('step')}
         />
       </Columns>
-      <DateField
-        testID="rise-from"
-        label={t('rises.from')}
-        value={day}
-        onChange={setDay}
-        error={errors.from}
-      />
+      <DateField testID="rise-from" label={t('rises.from')} {...form.bind('from')} />
       <Button
         testID="rise-continue"
         label={t('common.continue')}
-        onPress={submit(async (app, { by, from }) => {
+        onPress={form.submit(async (app, { by, from }) => {
           const intro = (preview: EditPreview) => <NewPrices preview={preview} from={from} />;
           if (
             await saveWithUndo(app, priceRiseEdit(services, { by, step }, from), t('rises.saved'), { intro })

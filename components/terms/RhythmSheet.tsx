@@ -1,25 +1,26 @@
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { Select } from '@/components/sheets/Picker';
 import { SheetBody } from '@/components/sheets/SheetBody';
 import { Button } from '@/components/ui/Button';
 import { Block } from '@/components/ui/Card';
 import { DateField } from '@/components/ui/DateField';
-import { Field } from '@/components/ui/Field';
 import { Columns } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useLocale, useToday } from '@/hooks/useLocale';
 import { useRead } from '@/hooks/useRead';
-import { useShortForm } from '@/hooks/useShortForm';
+import { useReviewedForm } from '@/hooks/useReviewedForm';
 import { type Close, showSheet } from '@/lib/feedback/sheets';
 import { dueText, rhythmText } from '@/lib/i18n/termsText';
 import { withDaysFrom } from '@/lib/rules/clientForm';
 import type { Day } from '@/lib/rules/days';
 import { parseDay, parseDue, parseRhythm, parseUsualRhythm } from '@/lib/rules/inputs';
 import { keepRefusal, orRefusal, Refusal } from '@/lib/rules/refusal';
+import { reviewed } from '@/lib/rules/review';
 import { anchoredAt, fallingOn, type Rhythm, RHYTHMS } from '@/lib/rules/scheduling/rhythm';
 import type { Due } from '@/lib/rules/scheduling/terms';
 import { parseCount } from '@/lib/rules/typedNumbers';
 import type { App } from '@/lib/services/app';
+import { FormField } from '../ui/FormField';
 import { MonthDays, WeekdayChips } from './RhythmFields';
 
 export interface Timing {
@@ -47,22 +48,30 @@ function RhythmSheet({ initial, outlook, close }: RhythmRequest & { close: Close
   const locale = useLocale();
   const { t, nearDate, refusal } = locale;
   const today = useToday();
-  const [days, setDays] = useState(initial.rhythm);
-  const [every, setEvery] = useState(String(initial.rhythm.every));
-  const [dueKind, setDueKind] = useState<Due | 'days'>(
-    typeof initial.due === 'number' && initial.due > 0 ? 'days' : initial.due,
+  const isInDays = typeof initial.due === 'number' && initial.due > 0;
+  const form = useReviewedForm(
+    {
+      rhythm: initial.rhythm,
+      every: String(initial.rhythm.every),
+      dueKind: isInDays ? ('days' as const) : initial.due,
+      due: isInDays ? String(initial.due) : USUAL_DAYS_TO_PAY,
+      firstVisit: null as Day | null,
+    },
+    (typed) =>
+      reviewed(typed, {
+        rhythm: (days) =>
+          (outlook ? parseRhythm : parseUsualRhythm)({
+            ...days,
+            every: days.unit === 'day' ? 1 : parseCount(typed.every),
+          }),
+        due: (daysToPay) => parseDue(typed.dueKind === 'days' ? parseCount(daysToPay) : typed.dueKind),
+        firstVisit: (day) => (day === null ? null : parseDay(day, today)),
+      }),
   );
-  const [daysToPay, setDaysToPay] = useState(dueKind === 'days' ? String(initial.due) : USUAL_DAYS_TO_PAY);
-  const [firstVisit, setFirstVisit] = useState<Day | null>(null);
-
+  const { input: values, reading } = form;
+  const { dueKind, firstVisit } = form.typed;
+  const { value: days, onChange: setDays } = form.bind('rhythm');
   const isDaily = days.unit === 'day';
-  const parseTyped = () =>
-    (outlook ? parseRhythm : parseUsualRhythm)({ ...days, every: isDaily ? 1 : parseCount(every) });
-  const { values, errors, submit } = useShortForm<Timing>({
-    rhythm: parseTyped,
-    due: () => parseDue(dueKind === 'days' ? parseCount(daysToPay) : dueKind),
-    firstVisit: () => (firstVisit === null ? null : parseDay(firstVisit, today)),
-  });
   const request = values && JSON.stringify(values);
   const seen = useRead(
     useCallback(
@@ -71,7 +80,7 @@ function RhythmSheet({ initial, outlook, close }: RhythmRequest & { close: Close
     ),
   );
   const plan = seen instanceof Refusal || !seen ? null : seen;
-  const rhythm = orRefusal(parseTyped);
+  const rhythm = reading.problems.rhythm ?? reading.input.rhythm;
   const problem = rhythm instanceof Refusal ? rhythm : seen instanceof Refusal && seen;
 
   const reference = firstVisit || plan?.firstVisit || today;
@@ -80,7 +89,7 @@ function RhythmSheet({ initial, outlook, close }: RhythmRequest & { close: Close
     setDays(outlook ? withDaysFrom(blank, [days, initial.rhythm], reference) : blank);
   }
   function pickFirstVisit(day: Day) {
-    setFirstVisit(day);
+    form.set({ firstVisit: day });
     const isUsable = !(orRefusal(() => parseDay(day, today)) instanceof Refusal);
     if (isUsable && days.days.length === 1 && anchoredAt(days, day).anchor !== day)
       setDays(fallingOn(days, day));
@@ -95,13 +104,13 @@ function RhythmSheet({ initial, outlook, close }: RhythmRequest & { close: Close
     <SheetBody title={t('rhythm.title')} onCancel={close}>
       <Columns>
         {!isDaily && (
-          <Field
+          <FormField
+            form={form}
+            name="every"
             testID="rhythm-every"
             label={t('rhythm.every')}
             inputMode="numeric"
             selectTextOnFocus
-            value={every}
-            onChangeText={setEvery}
           />
         )}
         <Select
@@ -137,7 +146,7 @@ function RhythmSheet({ initial, outlook, close }: RhythmRequest & { close: Close
               label={t('rhythm.firstVisit')}
               value={shownFirst ?? plan?.firstVisit ?? ''}
               onChange={pickFirstVisit}
-              error={errors.firstVisit}
+              error={form.errorOf('firstVisit')}
             />
           )}
           <Select<Due | 'days'>
@@ -147,20 +156,18 @@ function RhythmSheet({ initial, outlook, close }: RhythmRequest & { close: Close
               value,
               label: value === 'days' ? t('due.someDays') : dueText(locale, value),
             }))}
-            value={dueKind}
-            onChange={setDueKind}
+            {...form.bind('dueKind')}
           />
         </Columns>
       )}
       {dueKind === 'days' && (
-        <Field
+        <FormField
+          form={form}
+          name="due"
           testID="rhythm-days-to-pay"
           label={t('due.howMany')}
           inputMode="numeric"
           selectTextOnFocus
-          value={daysToPay}
-          onChangeText={setDaysToPay}
-          error={errors.due}
         />
       )}
       <Block testID="rhythm-summary">
@@ -180,7 +187,7 @@ function RhythmSheet({ initial, outlook, close }: RhythmRequest & { close: Close
       <Button
         testID="confirm"
         label={t('common.done')}
-        onPress={submit(async (_, timing) => !problem && close(timing))}
+        onPress={form.submit(async (_, timing) => !problem && close(timing))}
       />
     </SheetBody>
   );

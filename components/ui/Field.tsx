@@ -10,7 +10,6 @@ import {
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { RADIUS, SIZE } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
-import { useLocale } from '@/hooks/useLocale';
 import { Icon, type IconName } from './Icon';
 import { Column, layout, Spread } from './Layout';
 import { Text, textStyle } from './Text';
@@ -87,11 +86,6 @@ export function Field({ label, aside, error, ...input }: LabelledProps & InputPr
       <Input aria-label={label} error={error} {...input} />
     </Labelled>
   );
-}
-
-export function AmountField(field: Partial<LabelledProps> & InputProps) {
-  const { t, money } = useLocale();
-  return <Field label={t('money.amount')} placeholder={money(0)} inputMode="decimal" {...field} />;
 }
 
 export function SearchField({ label, ...input }: { label: string } & InputProps) {

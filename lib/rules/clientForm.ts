@@ -1,6 +1,5 @@
 import {
   type ContactInput,
-  type Problems,
   reviewContact,
   reviewService,
   type ServiceInput,
@@ -11,6 +10,7 @@ import type { Client, Schedule } from './entities';
 import { parsePaidDay } from './inputs';
 import { isSame } from './lists';
 import { orRefusal, Refusal } from './refusal';
+import type { Problems } from './review';
 import { EVERY_WEEKDAY, fallingOn, type Rhythm, RHYTHMS, takesDates } from './scheduling/rhythm';
 import { isActive } from './scheduling/terms';
 import { parseAmount } from './typedNumbers';

@@ -2,15 +2,10 @@ import type { Sql } from '@/lib/db/database';
 import { voidReceiptsOfClient } from '@/lib/db/queries/paymentRows';
 import { schedulesOf } from '@/lib/db/queries/scheduling';
 import { clientDrafts, clients, serviceTypes, taxRates } from '@/lib/db/tables';
-import {
-  accepted,
-  type ContactInput,
-  reviewContact,
-  reviewService,
-  type ServiceInput,
-} from '@/lib/rules/clientInput';
+import { type ContactInput, reviewContact, reviewService, type ServiceInput } from '@/lib/rules/clientInput';
 import { calendar, type Day, earlier } from '@/lib/rules/days';
 import type { Client, Schedule } from '@/lib/rules/entities';
+import { accepted } from '@/lib/rules/review';
 import { duplicateKey, searchKey } from '@/lib/rules/text';
 import { FREE_CLIENT_LIMIT } from '@/lib/rules/premium';
 import { found, Refusal } from '@/lib/rules/refusal';

@@ -1,29 +1,30 @@
 import { useState } from 'react';
 import { MethodSelect } from '@/components/payments/MethodSelect';
 import { Button } from '@/components/ui/Button';
+import { FormField } from '@/components/ui/FormField';
 import { Columns } from '@/components/ui/Layout';
 import { Caption, SwitchRow } from '@/components/ui/Rows';
 import { useLocale } from '@/hooks/useLocale';
-import { FormField } from './FormField';
 import type { ClientForm } from './useClientForm';
 
 export function ContactFields({ state }: { state: ClientForm }) {
   const { t, refusal } = useLocale();
-  const { values, choose, reading } = state;
+  const { form, values, choose, reading } = state;
   const [showsMore, setShowsMore] = useState(values.method + values.taxNumber + values.notes !== '');
   return (
     <>
       <Caption text={t('form.contact')} />
-      <FormField state={state} name="phone" label={t('form.phone')} inputMode="tel" />
+      <FormField form={form} name="phone" testID="client-phone" label={t('form.phone')} inputMode="tel" />
       <FormField
-        state={state}
+        form={form}
         name="email"
+        testID="client-email"
         label={t('form.email')}
         inputMode="email"
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <FormField state={state} name="address" label={t('form.address')} />
+      <FormField form={form} name="address" testID="client-address" label={t('form.address')} />
       {showsMore ? (
         <>
           <Columns>
@@ -34,14 +35,15 @@ export function ContactFields({ state }: { state: ClientForm }) {
               error={reading.problems.method && refusal(reading.problems.method)}
             />
             <FormField
-              state={state}
+              form={form}
               name="taxNumber"
+              testID="client-taxNumber"
               label={t('business.taxNumber')}
               autoCapitalize="characters"
               autoCorrect={false}
             />
           </Columns>
-          <FormField state={state} name="notes" label={t('form.notes')} multiline />
+          <FormField form={form} name="notes" testID="client-notes" label={t('form.notes')} multiline />
         </>
       ) : (
         <Button

@@ -5,6 +5,7 @@ import { askForRhythm, type Timing } from '@/components/terms/RhythmSheet';
 import { Banner } from '@/components/ui/Banner';
 import { DateField } from '@/components/ui/DateField';
 import { FieldButton } from '@/components/ui/Field';
+import { AmountField, FormField } from '@/components/ui/FormField';
 import { Columns } from '@/components/ui/Layout';
 import { useLocale, useToday } from '@/hooks/useLocale';
 import { joined } from '@/lib/i18n/phrases';
@@ -13,7 +14,6 @@ import type { ClientFormValues } from '@/lib/rules/clientForm';
 import { cadenceOf, frequencyOf, RHYTHMS } from '@/lib/rules/scheduling/rhythm';
 import { latestTerms } from '@/lib/rules/scheduling/terms';
 import type { ClientFormData } from '@/lib/services/reads/clients';
-import { FormField } from './FormField';
 import { SavePreview } from './SavePreview';
 import type { ClientForm } from './useClientForm';
 
@@ -47,8 +47,8 @@ function useMoreSheet({ schedule, values, previewWith, chooseDays }: ClientForm)
 
 export function ServiceFields({ state, data }: { state: ClientForm; data: ClientFormData }) {
   const locale = useLocale();
-  const { t, money, refusal } = locale;
-  const { values, choose, reading, dayWas } = state;
+  const { t, refusal } = locale;
+  const { form, values, choose, reading, dayWas } = state;
   const { rhythm, due } = values;
   const { problems } = reading;
   const openMore = useMoreSheet(state);
@@ -63,21 +63,16 @@ export function ServiceFields({ state, data }: { state: ClientForm; data: Client
       <ServiceSelect types={data.serviceTypes} value={values.serviceTypeId} onChange={state.chooseService} />
       {isOneOfSeveral && (
         <FormField
-          state={state}
+          form={form}
           name="label"
+          testID="client-label"
           label={t('form.label')}
           aside={t('common.optional')}
           autoCapitalize="words"
         />
       )}
       <Columns>
-        <FormField
-          state={state}
-          name="amount"
-          label={t('money.amount')}
-          placeholder={money(0)}
-          inputMode="decimal"
-        />
+        <AmountField form={form} name="amount" testID="client-amount" />
         <TaxSelect
           rates={data.taxRates}
           value={values.taxRateId}

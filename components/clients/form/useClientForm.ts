@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { type FieldErrors, useForm, useWatch } from 'react-hook-form';
 import { useAutosave } from '@/hooks/useAutosave';
 import { useLocale, useToday } from '@/hooks/useLocale';
 import { useRead } from '@/hooks/useRead';
+import { useReviewedForm } from '@/hooks/useReviewedForm';
 import {
   changedFields,
   type ClientDraft,
@@ -31,7 +31,6 @@ export interface FormStart extends Pick<ClientFormData, 'target' | 'schedule'> {
   keepsDay: boolean;
 }
 
-type Field = keyof ClientFormValues;
 type Reading = ReturnType<typeof parseForm>;
 
 /** What the terms would bill, whatever is still missing from the rest of the form. Null while they are not valid. */
@@ -57,22 +56,10 @@ export function useClientForm({
 }: FormStart) {
   const locale = useLocale();
   const today = useToday();
-  const read = (typed: ClientFormValues) => parseForm(typed, parts, locale.decimals, today, schedule);
+  const review = (typed: ClientFormValues) => parseForm(typed, parts, locale.decimals, today, schedule);
 
-  const form = useForm<ClientFormValues>({
-    defaultValues: { ...initial, ...draft },
-    resolver(typed) {
-      const problems = Object.entries(read(typed).problems);
-      if (problems.length === 0) return { values: typed, errors: {} };
-      const errors = problems.map(([field, problem]) => [
-        field,
-        { type: problem.code, message: locale.refusal(problem) },
-      ]);
-      return { values: {}, errors: Object.fromEntries(errors) as FieldErrors<ClientFormValues> };
-    },
-  });
-  const values = useWatch({ control: form.control }) as ClientFormValues;
-  const reading = read(values);
+  const form = useReviewedForm({ ...initial, ...draft }, review);
+  const { typed: values, reading, subscribe, set: suggest } = form;
   const request = planRequest(reading);
   const preview = useRead(
     useCallback(
@@ -88,7 +75,6 @@ export function useClientForm({
   const [dayWas, setDayWas] = useState<Rhythm | null>(null);
   const { saver } = useAutosave();
   const changes = useMemo(() => changedFields(values, initial), [values, initial]);
-  const { subscribe } = form;
   const isNew = parts.service && !schedule;
   useEffect(
     () =>
@@ -105,11 +91,6 @@ export function useClientForm({
     [subscribe, saver, target, initial, isNew, chosen],
   );
 
-  function suggest(fields: Partial<ClientFormValues>) {
-    for (const [field, value] of Object.entries(fields))
-      form.setValue(field as Field, value, { shouldValidate: form.formState.isSubmitted });
-  }
-
   function choose(fields: Partial<ClientFormValues>) {
     Object.keys(fields).forEach((field) => chosen.add(field));
     suggest(fields);
@@ -123,7 +104,7 @@ export function useClientForm({
     );
 
   return {
-    form,
+    form: { ...form, set: choose },
     schedule,
     values,
     reading,
@@ -133,7 +114,7 @@ export function useClientForm({
     choose,
     /** What the terms would bill with these fields instead. */
     previewWith(app: App, fields: Partial<ClientFormValues>) {
-      const other = read({ ...values, ...fields });
+      const other = review({ ...values, ...fields });
       const asked = planRequest(other);
       return asked
         ? previewOf(app, target, asked)
@@ -153,7 +134,7 @@ export function useClientForm({
     chooseStart(startDate: Day) {
       choose({ startDate });
       const hasOneDay = ![null, 'daily'].includes(frequencyOf(values.rhythm));
-      if (schedule || chosen.has('day') || !hasOneDay || read({ ...values, startDate }).problems.startDate)
+      if (schedule || chosen.has('day') || !hasOneDay || review({ ...values, startDate }).problems.startDate)
         return;
       setDayWas((was) => (was && frequencyOf(was) === frequencyOf(values.rhythm) ? was : values.rhythm));
       suggest({ rhythm: fallingOn(values.rhythm, startDate) });

@@ -2,7 +2,9 @@ import { calendar, type Day } from './days';
 import type { Schedule } from './entities';
 import { covers } from './scheduling/terms';
 
-export type Standing = 'overdue' | 'paidAhead' | 'upToDate' | 'paused' | 'inactive';
+/** What a client's charges alone say. */
+export type Balance = 'overdue' | 'paidAhead' | 'upToDate';
+export type Standing = Balance | 'paused' | 'inactive';
 
 /** The pause that a service is in, or goes into for good tomorrow. */
 export const currentPause = ({ pauses }: Schedule, today: Day) =>
@@ -10,14 +12,9 @@ export const currentPause = ({ pauses }: Schedule, today: Day) =>
   pauses.find((pause) => covers(pause, today));
 
 /** An inactive client who still owes shows as overdue: the debt matters more. */
-export function standingOf(
-  { isLate, isAhead }: { isLate: boolean; isAhead: boolean },
-  schedules: readonly Schedule[],
-  today: Day,
-): Standing {
-  if (isLate) return 'overdue';
+export function standingOf(balance: Balance, schedules: readonly Schedule[], today: Day): Standing {
+  if (balance === 'overdue') return balance;
   const pauses = schedules.map((schedule) => currentPause(schedule, today));
   if (pauses.every((pause) => pause?.ends)) return 'inactive';
-  if (pauses.every(Boolean)) return 'paused';
-  return isAhead ? 'paidAhead' : 'upToDate';
+  return pauses.every(Boolean) ? 'paused' : balance;
 }

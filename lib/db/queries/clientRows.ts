@@ -3,6 +3,7 @@ import type { Day } from '@/lib/rules/days';
 import type { Client, ServiceType } from '@/lib/rules/entities';
 import type { Tally } from '@/lib/rules/money';
 import type { ClientOrder } from '@/lib/rules/searching';
+import type { Balance } from '@/lib/rules/standing';
 import type { Sql } from '../database';
 import { serviceTypes } from '../tables';
 import { hasOverdue, overdueOf } from './chargeRows';
@@ -11,8 +12,9 @@ import { clientsMatching, rowsMatching } from './clientFilter';
 /** As a limit. */
 export const EVERY_ROW = -1;
 
-export interface ListedClient
-  extends Pick<Client, 'id' | 'name' | 'address'>, Record<'isLate' | 'isAhead' | 'owed', number> {
+export interface ListedClient extends Pick<Client, 'id' | 'name' | 'address'> {
+  owed: number;
+  balance: Balance;
   /** Among their charges. Null unless the list is in that order. */
   nextVisit: Day | null;
 }
@@ -27,16 +29,26 @@ const ORDERS: Record<ClientOrder, string> = {
 const NEXT_VISIT = `(SELECT min(visitDate) FROM charges INDEXED BY charges_by_client
   WHERE clientId = k.id AND dueDate >= ?1 AND visitDate >= ?1 AND kind IN ('scheduled', 'oneOff') AND status <> 'cancelled')`;
 
+/** Of the client aliased `k`, on the day `?1`. */
+const BALANCE = `CASE
+  WHEN ${hasOverdue('k.id')} THEN 'overdue'
+  WHEN EXISTS (SELECT 1 FROM charges INDEXED BY credit_by_client WHERE clientId = k.id AND kind = 'credit')
+    OR EXISTS (SELECT 1 FROM charges INDEXED BY charges_by_client
+      WHERE clientId = k.id AND dueDate > ?1 AND visitDate > ?1 AND paymentId IS NOT NULL) THEN 'paidAhead'
+  ELSE 'upToDate' END`;
+
+export async function balanceOf(sql: Sql, clientId: string, today: Day): Promise<Balance | undefined> {
+  const query = `SELECT ${BALANCE} AS balance FROM clients k WHERE k.id = ?2`;
+  return (await sql.first<{ balance: Balance }>(query, [today, clientId]))?.balance;
+}
+
 export function clientsListed(sql: Sql, filter: ClientFilter, order: ClientOrder, today: Day, limit: number) {
   const { text, params } = clientsMatching(filter);
   return sql.all<ListedClient>(
-    `SELECT k.id, k.name, k.address, ${hasOverdue('k.id')} AS isLate, ${order === 'nextVisit' ? NEXT_VISIT : 'NULL'} AS nextVisit,
+    `SELECT k.id, k.name, k.address, ${BALANCE} AS balance, ${order === 'nextVisit' ? NEXT_VISIT : 'NULL'} AS nextVisit,
        ${overdueOf('k.id')} + (SELECT total(total) FROM charges INDEXED BY charges_by_client
-         WHERE clientId = k.id AND dueDate = ?1 AND status = 'pending') AS owed,
-       EXISTS (SELECT 1 FROM charges INDEXED BY credit_by_client WHERE clientId = k.id AND kind = 'credit')
-       OR EXISTS (SELECT 1 FROM charges INDEXED BY charges_by_client
-         WHERE clientId = k.id AND dueDate > ?1 AND visitDate > ?1 AND paymentId IS NOT NULL) AS isAhead
-     FROM clients k WHERE ${text} ORDER BY ${ORDERS[order]} k.searchKey, k.id LIMIT ?`,
+         WHERE clientId = k.id AND dueDate = ?1 AND status = 'pending') AS owed
+    FROM clients k WHERE ${text} ORDER BY ${ORDERS[order]} k.searchKey, k.id LIMIT ?`,
     [today, ...params, limit],
   );
 }

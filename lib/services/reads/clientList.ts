@@ -42,7 +42,7 @@ export function readClients(app: App, filter: ClientFilter, limit: number, order
     ]);
     const page = isByVisit ? (await byNextVisit(sql, listed, today)).slice(0, limit) : listed;
     const schedules = groupedBy(await schedulesOf(sql, idsOf(page)), ({ clientId }) => clientId);
-    const rows = page.map(({ isLate, isAhead, ...client }) => {
+    const rows = page.map(({ balance, ...client }) => {
       const own = schedules.get(client.id) ?? [];
       const [only] = own.length === 1 ? own : [];
       const { unit, every } = only ? termsOn(only, today).rhythm : {};
@@ -54,7 +54,7 @@ export function readClients(app: App, filter: ClientFilter, limit: number, order
         serviceCount: own.length,
         unit,
         every,
-        standing: standingOf({ isLate: isLate === 1, isAhead: isAhead === 1 }, own, today),
+        standing: standingOf(balance, own, today),
       };
     });
     return { rows, counts };

@@ -1,5 +1,6 @@
 import type { Sql } from '@/lib/db/database';
 import { HISTORY_PARTS, historyRows, tallyHistory } from '@/lib/db/queries/chargeRows';
+import { balanceOf } from '@/lib/db/queries/clientRows';
 import { deletedPaymentsOf, paymentRowsOf, refundsOf, tallyPaymentsOf } from '@/lib/db/queries/paymentRows';
 import { schedulesOf } from '@/lib/db/queries/scheduling';
 import { clientDrafts, clients, serviceTypes, taxRates } from '@/lib/db/tables';
@@ -28,23 +29,23 @@ async function moneyOfClient(sql: Sql, id: string, limit: number) {
 export function readClient(app: App, id: string, limit: number, view: ClientView = 'charges') {
   return app.db.read(async (sql) => {
     const today = todayOf(app);
-    const [client, { account, schedules, rates, ledger }, types, tallies, rows, money] = await Promise.all([
+    const [client, balance, { account, schedules, rates }, types, tallies, rows, money] = await Promise.all([
       clients.get(sql, id),
+      balanceOf(sql, id, today),
       openForMoney(app, sql, today, id),
       serviceTypes.list(sql).then(byId),
       tallyHistory(sql, id, today),
       view === 'payments' ? [] : historyRows(sql, id, today, limit, view === 'dropped'),
       view === 'payments' ? moneyOfClient(sql, id, limit) : null,
     ]);
-    if (!client) return null;
+    if (!client || !balance) return null;
     const ahead = paidAheadOf(account, schedules, rates, today);
-    const isLate = ledger.rows.some(({ status }) => status === 'overdue');
     return {
       client,
       view,
       tallies,
       ahead,
-      standing: standingOf({ isLate, isAhead: ahead.total > 0 }, schedules, today),
+      standing: standingOf(balance, schedules, today),
       services: schedules.map((schedule) => ({
         schedule,
         typeName: types.get(schedule.serviceTypeId)?.name ?? null,

@@ -21,7 +21,7 @@ import { joined, type Money, type Spare, spareOf, take, takeLatest } from './mon
 export interface Account {
   clientId: string;
   bills: Bill[];
-  /** Oldest first. */
+  /** Money that pays no charge: credit, tips and what was refunded. Oldest first. */
   spare: Spare[];
 }
 
@@ -60,6 +60,7 @@ function spareRow(clientId: string, spare: Spare, id: string): Charge {
 
 /** The rows of what differs between two states of an account, and the ids of the bills and spare money they replace. */
 export function rowsChanged(before: Account, after: Account, today: Day, newId: () => string) {
+  // By identity: a rule gives back the same object for what it leaves alone.
   const [had, has] = [before, after].map(({ bills, spare }) => new Set<object>([...bills, ...spare]));
   const isNew = (item: object) => !had?.has(item);
   return {
@@ -156,6 +157,7 @@ export function rebill(account: Account, bills: readonly Bill[]): { account: Acc
     const was = before.get(bill.id);
     if (!was || bill === was || !hasMoney(bill)) return bill;
     if (isLive(was) && !isLive(bill) && bill.cancelReason !== 'writtenOff') {
+      // `passedOn` is how `reclaim` finds this money if the bill is opened again.
       freed.push(...bill.paid);
       return { ...bill, paid: [], passedOn: bill.paid.map(({ paymentId, total }) => ({ paymentId, total })) };
     }

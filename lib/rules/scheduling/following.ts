@@ -34,6 +34,7 @@ export const isFuture = (bill: Bill, { today, held }: Pick<Following, 'today' | 
 const isReachable = (bill: Bill, following: Following) =>
   following.remakes === true || isFuture(bill, following);
 
+/** New terms may change it. A `fixed` one was adjusted or moved by hand, and stays as the user left it. */
 export const followsTerms = (bill: Bill, following: Following) =>
   isLive(bill) && !bill.fixed && isReachable(bill, following);
 
@@ -115,6 +116,7 @@ function isOff(schedule: Schedule, bill: Bill, visit: Visit | undefined): boolea
   return visit?.worked ? visit.paused : isPaused(schedule, bill.visitDate);
 }
 
+/** A paused charge comes back once its day is no longer paused, unless it is too late to bill that day. */
 function revived(bill: Bill, { was, visit }: Held, following: Following): Bill {
   const { before, after, rates, billedOn } = following;
   const open = { ...bill, cancelReason: null };
@@ -130,6 +132,7 @@ function revived(bill: Bill, { was, visit }: Held, following: Following): Bill {
 export function follow(charge: Bill, held: Held, following: Following): Bill | null {
   const { before, after } = following;
   const { was, visit } = held;
+  // It held a visit and now holds none, or it held none and its day has another cadence now.
   const hasLostVisit =
     !visit &&
     (was ||
@@ -138,9 +141,11 @@ export function follow(charge: Bill, held: Held, following: Following): Bill | n
   if (kept !== charge) return kept;
   if (charge.cancelReason === 'paused') return revived(charge, held, following);
 
+  // It falls on a day of the new rhythm, so it becomes that rhythm's charge.
   const adopted = visit && visit.cadence !== charge.cadence && visit.cadence !== was?.cadence;
   const bill = adopted ? { ...charge, cadence: visit.cadence } : charge;
   const next = !hasLostVisit && followsTerms(bill, following) ? followed(bill, held, following) : bill;
+  // A new pause covers it, or it has just moved into an old one.
   const isNewlyOff =
     isOff(after, next, visit) && (!isOff(before, bill, was) || next.visitDate !== bill.visitDate);
   if (!isLive(bill) || !isFuture(bill, following) || !isNewlyOff) return next;

@@ -21,6 +21,7 @@ export function withDays(schedule: Schedule, { days, nth, ...wanted }: Rhythm, t
   const all = [first, ...schedule.changes.flatMap(({ from, rhythm }) => (rhythm ? { from, rhythm } : []))];
   const cadence = cadenceOf({ ...wanted, days, nth });
   const lastOther = all.map(({ rhythm }) => cadenceOf(rhythm) === cadence).lastIndexOf(false);
+  // The rhythms since the cadence last changed. They differ only in their days, so each takes the new ones.
   const run = all.slice(lastOther + 1);
   const onNewDays = (rhythm: Anchored): Anchored => ({ ...rhythm, days, nth });
   if (run.slice(-1).every(({ rhythm }) => sameRhythm(rhythm, onNewDays(rhythm)))) return schedule;
@@ -92,6 +93,7 @@ export function withLaterVisitsMoved(
 
   const from = earlier(day, bill.scheduledFor);
   const rhythm = shifted(termsOn(before, bill.scheduledFor).rhythm, bill.scheduledFor, day);
+  // New days that were still to come would undo the move. Prices that are to come stay.
   const changes = before.changes.map((change) => {
     const { rhythm: _rhythm, ...others } = change;
     return change.from > from ? others : change;

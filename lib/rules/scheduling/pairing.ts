@@ -20,6 +20,7 @@ export const wholeCycles = (dated: DatedTerms, { from, to }: DayRange): DayRange
   to: placeOf(termsOn(dated, to), to).to,
 });
 
+/** A month's fee and a single visit can fall on one day, and neither stands for the other. */
 const dayKey = (day: Day, cadence: string) => (isByTheMonth(cadence) ? `${day} month` : day);
 
 /**
@@ -30,12 +31,14 @@ export function pairUp(dated: DatedTerms, range: DayRange, charges: readonly Hol
   const free = new Map(visitsOf(dated, range).map((visit) => [dayKey(visit.day, visit.cadence), visit]));
   const visitOf = new Map<string, Visit>();
 
+  /** Gives the charges that found no visit. One with no cadence, such as a one-off, never holds one. */
   function pairWith(find: (day: Day, cadence: string) => Visit | undefined, holders: readonly Holder[]) {
     return holders.filter(({ id, scheduledFor, cadence }) => {
       const visit = cadence && find(scheduledFor, cadence);
       if (!visit) return cadence !== null;
       visitOf.set(id, visit);
-      return !free.delete(dayKey(visit.day, visit.cadence));
+      free.delete(dayKey(visit.day, visit.cadence));
+      return false;
     });
   }
 
@@ -44,6 +47,7 @@ export function pairUp(dated: DatedTerms, range: DayRange, charges: readonly Hol
     const visit = onSameDay(day, cadence);
     return visit?.cadence === cadence ? visit : undefined;
   }
+  // Of two charges on one day, the one made under the visit's own cadence has the first claim.
   const onOtherDays = pairWith(onSameDay, pairWith(ofSameCadence, charges));
 
   if (onOtherDays.length > 0) {

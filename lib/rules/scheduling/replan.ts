@@ -30,14 +30,15 @@ export interface Replanned {
 
 const NO_PAIRS: Pairing = { visitOf: new Map(), unheld: [] };
 
-function rangeFor(lines: readonly Schedule[], bills: readonly Bill[], days: DayRange): DayRange {
+/** These days, stretched to the last charge or filled day, and then to whole cycles of each schedule. */
+function rangeFor(schedules: readonly Schedule[], bills: readonly Bill[], days: DayRange): DayRange {
   const to = [
     ...bills.map(({ scheduledFor }) => scheduledFor),
-    ...lines.map(({ filledThrough }) => filledThrough),
+    ...schedules.map(({ filledThrough }) => filledThrough),
   ];
   const range = { from: days.from, to: to.reduce(later, days.to) };
-  return lines
-    .map((line) => wholeCycles(line, range))
+  return schedules
+    .map((schedule) => wholeCycles(schedule, range))
     .reduce((a, b) => ({ from: earlier(a.from, b.from), to: later(a.to, b.to) }));
 }
 
@@ -79,7 +80,8 @@ function topUp(bill: Bill, { was, visit }: Held, following: Following, newId: ()
 
 /**
  * The one place that decides what a revision does to a schedule's charges. It pairs them with the visits of the old
- * terms and of the new, and acts only where the two differ.
+ * terms and of the new, and acts only where the two differ. With Mondays changed to Thursdays, next Monday's charge
+ * holds that Monday before and that Thursday after, so it moves. A skipped one pairs up too, so its week stays unbilled.
  */
 export function replan(revision: Revision, existing: readonly Bill[], planning: Planning): Replanned {
   const { today, answers, horizons } = planning;
@@ -89,6 +91,7 @@ export function replan(revision: Revision, existing: readonly Bill[], planning: 
   const offers: Replanned['offers'] = [];
   if (revision.removes) return { schedule: before, bills: [], offers, cut: { months: [], chosen } };
 
+  // 1. Settle how a month that a pause cuts short is billed, and which past days may still get a charge.
   const firstDay = earlier(today, past?.from ?? today);
   const canChange = (bill: Bill) =>
     bill.cancelReason === 'paused' || (isLive(bill) && isFuture(bill, planning));
@@ -111,11 +114,13 @@ export function replan(revision: Revision, existing: readonly Bill[], planning: 
     after,
     billedOn({ day, worked }) {
       if (day >= today || (isAskedFor(day) && (!past?.asks || answers.addPast))) return day;
+      // A month that is resumed after its billing day is billed today.
       return worked && resumesMonth && day >= month.from ? today : null;
     },
     offer: (answer, bill) => offers.push([answer, bill]),
   };
 
+  // 2. Past charges are owed, so they go or are made again only if the user says so.
   const isBeforeStart = (bill: Bill) =>
     after.startDate > before.startDate &&
     bill.kind === 'scheduled' &&
@@ -131,6 +136,7 @@ export function replan(revision: Revision, existing: readonly Bill[], planning: 
   });
   const bills = shift ? shifted(remaining, shift, following) : remaining;
 
+  // 3. Each charge follows its visit from the old terms to the new.
   const from = revision.remakes ? earlier(before.startDate, firstDay) : firstDay;
   const range = rangeFor([before, after], bills, { from, to: horizons.others });
   const old = revision.before ? pairUp(before, range, existing) : NO_PAIRS;
@@ -141,7 +147,7 @@ export function replan(revision: Revision, existing: readonly Bill[], planning: 
     return next ? [next, ...more] : more;
   });
 
-  // A visit that the old terms had too, and that was left unbilled, stays so.
+  // 4. Bill the visits that no charge holds. One that the old terms had too, and that was left unbilled, stays so.
   const leftUnbilled = new Set(
     old.unheld.filter(({ paused }) => !paused).map(({ day, cadence }) => day + cadence),
   );

@@ -10,20 +10,34 @@ import { charges, taxRates } from '../tables';
 const fixture = (name) => readFileSync(`testing/fixtures/${name}`);
 const open = (connection) => openDatabase(queued(connection), { beforeMigrating: async () => undefined });
 
-test.each([
-  ['database-v1.db', () => makeWorld({ bytes: fixture('database-v1.db'), setUp: false })],
-  ['database-v1-restored.db', () => makeWorld({ bytes: fixture('database-v1-restored.db'), setUp: false })],
-  [
-    'backup-v1.json',
-    async () => {
-      const world = await makeWorld({ setUp: false });
-      await world.restoreText(fixture('backup-v1.json'));
-      return world;
-    },
-  ],
-])('%s opens whole', async (_, openWorld) => {
+async function exportedFrom(name) {
+  const isDatabase = name.endsWith('.db');
+  const world = await makeWorld({
+    bytes: isDatabase ? fixture(name) : undefined,
+    setUp: false,
+    premium: false,
+  });
+  if (!isDatabase) await world.restoreText(fixture(name));
+  return JSON.parse(await world.exportText());
+}
+
+test.each(['database-v2.db', 'backup-v2.json'])('%s opens whole', async (name) => {
+  const { version: _version, entitlement: _entitlement, ...stored } = JSON.parse(fixture('backup-v2.json'));
+  expect(await exportedFrom(name)).toMatchObject(stored);
+});
+
+test.each(['database-v1.db', 'database-v2.db'])('%s ends with the schema of a new install', async (name) => {
+  async function schemaOf(bytes) {
+    const connection = await connect(bytes);
+    await open(connection);
+    return connection.all('SELECT name, sql FROM sqlite_schema ORDER BY name');
+  }
+  expect(await schemaOf(fixture(name))).toEqual(await schemaOf());
+});
+
+test.each(['database-v1.db', 'database-v1-restored.db', 'backup-v1.json'])('%s opens whole', async (name) => {
   const stored = JSON.parse(fixture('backup-v1.json'));
-  const opened = JSON.parse(await (await openWorld()).exportText());
+  const opened = await exportedFrom(name);
   const without = (fields) => (record) =>
     Object.fromEntries(Object.entries(record).filter(([field]) => !fields.includes(field)));
   const { businessProfile, taxRates: rates, logo, nextReceiptNumber } = stored;

@@ -106,12 +106,10 @@ export async function* storedBookText(turn: Turn, options: Options): AsyncGenera
   let missed = false;
   let done = 0;
   const list = (table: string) =>
-    oneAhead(
-      piecesOf(turn, prefix + table, rowsPerPiece, (count) => {
-        if (count === 'missed') missed = true;
-        else if (table === 'charges') onProgress?.((done += count) / Math.max(1, chargeCount));
-      }),
-    );
+    piecesOf(turn, prefix + table, rowsPerPiece, (count) => {
+      if (count === 'missed') missed = true;
+      else if (table === 'charges') onProgress?.((done += count) / Math.max(1, chargeCount));
+    });
   // What a restore does not need is no loss to the book.
   const extra = (table: string) => piecesOf(turn, table, rowsPerPiece, () => undefined);
   async function firstOf<Row>(pieces: AsyncIterable<string>): Promise<Row | undefined> {
@@ -122,7 +120,7 @@ export async function* storedBookText(turn: Turn, options: Options): AsyncGenera
   const isCurrent = (await turn((sql) => columnsOf(sql, `${prefix}charges`))).includes('paymentId');
   const lists = (isCurrent ? LISTS : VERSION_1_LISTS).map((name) => [
     name,
-    list(name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`)),
+    oneAhead(list(name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`))),
   ]);
   yield* backupText({
     version: isCurrent ? BACKUP_VERSION : 1,

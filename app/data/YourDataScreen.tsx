@@ -50,7 +50,7 @@ export function YourDataScreen({ navigation }: ScreenProps<'YourData'>) {
       </Block>
       <FellDueBanner count={summary.fellDue} />
       <Button testID="data-export" icon="share" label={t('data.export')} onPress={exportAndShare} />
-      {summary.exported && (
+      {summary.hasExport && (
         <>
           <Caption text={t('data.exported')} aside={state.exportedAt ? when(state.exportedAt) : undefined} />
           <RowGroup>

@@ -8,6 +8,7 @@ import { currentExport, dismissExportNudge, exportAll } from '../exporting';
 import { chooseFolder } from '../outsideFolder';
 import { editPayment } from '../payments';
 import { makeReceipt } from '../receipts';
+import { readDataSummary } from '@/lib/services/reads/yourData';
 import { readDashboard } from '../reads/dashboard';
 
 const exported = (world) => [...world.files.keys()].filter((path) => !path.startsWith('copies/')).sort();
@@ -41,13 +42,15 @@ test('the backup can be shared before the last two spreadsheets, and if those fa
   const world = await gardenRound();
   await world.exportText();
   await world.add({ name: 'Newcomer' });
-  const holdsNewcomer = () => ON_THE_6TH.map((path) => world.files.get(path).includes('Newcomer'));
+  const holdsNewcomer = () => ON_THE_6TH.map((path) => world.files.get(path)?.includes('Newcomer'));
   const onBackup = jest.fn(() =>
     jest.spyOn(world.app.files, 'write').mockRejectedValueOnce(new Error('disk full')),
   );
   await expect(exportAll(world.app, onBackup)).rejects.toThrow('disk full');
   expect(onBackup.mock.calls).toEqual([[{ folder: 'exports', name: 'payments-2027-01-06.json' }]]);
-  expect(holdsNewcomer()).toEqual([true, false, false, true]);
+  expect(holdsNewcomer()).toEqual([true, undefined, undefined, true]);
+  const { hasExport, state } = await readDataSummary(world.app);
+  expect([hasExport, state.exportedRevision]).toEqual([true, state.revision]);
   expect(world.textOf((await currentExport(world.app)).clients)).toContain('Newcomer');
 });
 

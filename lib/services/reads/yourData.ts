@@ -6,7 +6,7 @@ import type { Day } from '@/lib/rules/days';
 import { shouldSuggestExport } from '@/lib/rules/exportNudge';
 import type { App } from '../app';
 import { listCopies } from '../copies';
-import { lastExported } from '../exporting';
+import { hasExport } from '../exporting';
 import { undoAmong } from '../restoring';
 import { countFellDue } from './fellDue';
 
@@ -25,7 +25,7 @@ export async function readDataSummary(app: App) {
     ...stored,
     copies,
     undo: undoAmong(copies, stored.state),
-    exported: await lastExported(app),
+    hasExport: await hasExport(app),
   };
 }
 

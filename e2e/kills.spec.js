@@ -48,6 +48,7 @@ test(`killed ${KILLS} times during writes, every confirmed payment is there and 
     await phone.back();
     await phone.tap('tab-clients');
     await phone.id('search').fill('Debtor');
+    await expect(phone.id('client-row')).toHaveCount(clients.length);
     await phone.openClient(clients[round % clients.length].name);
     async function readyToPay() {
       await phone.tap('payment-record');

@@ -278,6 +278,7 @@ test('a statement is ticked off with one day and method, across searches, until 
     ['luis', 'Dec 21'],
   ]) {
     await phone.id('search').fill(search);
+    await expect(phone.id('charge-row').filter({ hasNotText: search })).toHaveCount(0);
     await phone.rows(row).getByRole('checkbox').click();
   }
   await phone.press('Collect 2 · $105.00');

@@ -102,6 +102,7 @@ test.describe('in Spanish', () => {
     // 6 January is a holiday.
     await phone.tap('card-pending');
     await phone.id('search').fill('dona');
+    await expect(phone.rows('Julián')).toHaveCount(0);
     await phone.openRow(/Carmen.*\D6 ene/);
     await phone.press('Omitir este cobro');
     await expect(phone.id('charge-summary')).toContainText('Omitido');

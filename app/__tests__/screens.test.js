@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { rowText } from '@/components/charges/rowText';
 import { gardenRound } from '@/testing/books';
 import { launchApp, settle, tap, tapText, type } from '@/testing/phone/app';
+import { makeWorld } from '@/testing/world';
 
 jest.mock('@/components/charges/rowText', () => {
   const actual = jest.requireActual('@/components/charges/rowText');
@@ -18,6 +19,21 @@ test('one collection redraws only the rows that changed', async () => {
   await tap('charge-collect', 1);
   await waitFor(() => expect(screen.getAllByTestId('charge-row')).toHaveLength(3));
   expect(new Set(rowText.mock.calls.map(([row]) => row.dueDate))).toEqual(new Set(['2026-12-21']));
+});
+
+test('a tick that a finger is on never becomes another charge’s when the list moves up', async () => {
+  const world = await makeWorld();
+  for (let number = 10; number < 40; number += 1)
+    await world.add({ name: `Flat ${number}`, collectionDay: 3 });
+  await launchApp(world);
+  const ticks = () =>
+    screen.getAllByTestId('charge-collect').map((tick) => [tick, tick.props.accessibilityLabel]);
+  const before = new Map(ticks());
+  await tap('charge-collect');
+  await waitFor(() => expect(ticks()[0][1]).toMatch('Flat 11'));
+  const kept = ticks().filter(([tick]) => before.has(tick));
+  expect(kept.length).toBeGreaterThan(10);
+  expect(kept.map(([, label]) => label)).toEqual(kept.map(([tick]) => before.get(tick)));
 });
 
 test('a failed write leaves the screen as it was, keeps what was typed, and says so', async () => {

@@ -96,6 +96,8 @@ function Card({ row, context, selected, leaving, onPress, onCollect }: ChargeRow
       </Touchable>
       {collectable && (
         <Touchable
+          // The list recycles rows. A press that began on one charge must not end on another.
+          key={row.id}
           testID="charge-collect"
           aria-label={collectLabel}
           onPress={(tap) => !dragging.current && onCollect(row, tap)}

@@ -38,6 +38,8 @@ export const LateClientCard = memo(function LateClientCard({
       {onCollect && (
         <View style={layout.spaced}>
           <Button
+            // The list recycles rows. A press that began on one client must not end on another.
+            key={id}
             compact
             kind="second"
             icon="check"

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { Fragment, type ReactElement, type ReactNode, useDeferredValue, useMemo } from 'react';
+import { Fragment, useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import { Column, layout } from './Layout';
@@ -17,6 +17,16 @@ const idOf = (item: { id: string }) => item.id;
 // Filtering would otherwise hold on to a row and scroll the header away.
 const FOLLOW_NO_ROW = { disabled: true };
 
+/** Each id keeps its slot, and a new one takes a slot that has come free, so that its views are used again. */
+function useSlots(ids: string[]): string[] {
+  const [slots, setSlots] = useState(ids);
+  const unplaced = ids.filter((id) => !slots.includes(id));
+  if (unplaced.length === 0) return slots;
+  const next = slots.map((id) => (ids.includes(id) ? id : (unplaced.shift() ?? id))).concat(unplaced);
+  setSlots(next);
+  return next;
+}
+
 /**
  * The first rows are drawn with the header, and the others a moment later. FlashList alone would draw and measure
  * them in four or five passes before it showed any.
@@ -28,6 +38,8 @@ export function List<Item extends { id: string }>({
   rowsInView = 7,
   ...props
 }: ListProps<Item>) {
+  const first = data.slice(0, rowsInView);
+  const slots = useSlots(first.map(idOf));
   const isOpen = useDeferredValue(true, false);
   const others = useMemo(() => (isOpen ? data.slice(rowsInView) : []), [isOpen, data, rowsInView]);
   return (
@@ -38,8 +50,8 @@ export function List<Item extends { id: string }>({
         <>
           <Column style={layout.spaced}>{header}</Column>
           {data.length === 0 && empty}
-          {data.slice(0, rowsInView).map((item) => (
-            <Fragment key={item.id}>{props.renderItem({ item })}</Fragment>
+          {first.map((item) => (
+            <Fragment key={slots.indexOf(item.id)}>{props.renderItem({ item })}</Fragment>
           ))}
         </>
       }

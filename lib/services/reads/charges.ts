@@ -1,5 +1,7 @@
 import { deletedPaymentsOf, methodsInUse, receiptsOfPayments } from '@/lib/db/queries/paymentRows';
-import { charges, clients, payments, schedules } from '@/lib/db/tables';
+import { schedulesOf } from '@/lib/db/queries/scheduling';
+import { charges, clients, payments, serviceTypes } from '@/lib/db/tables';
+import { serviceNamesIn } from '@/lib/i18n/termsText';
 import { isOpen, isSpare } from '@/lib/rules/charges';
 import { earlier } from '@/lib/rules/days';
 import { creditOf } from '@/lib/rules/ledger/account';
@@ -19,17 +21,18 @@ export function readCharge(app: App, id: string) {
     const asked = await charges.get(sql, id);
     if (!asked || isSpare(asked)) return null;
     const { clientId } = asked;
-    const [ledger, client, schedule, serviceOf, deleted] = await Promise.all([
+    const [ledger, client, schedules, types, deleted] = await Promise.all([
       openLedger(app, sql, today, {
         chargeIds: [id],
         windows: [[clientId, earlier(today, asked.scheduledFor)]],
       }),
       clients.get(sql, clientId),
-      schedules.get(sql, asked.scheduleId),
-      serviceNamer(sql, [clientId]),
+      schedulesOf(sql, [clientId]),
+      serviceTypes.list(sql),
       deletedPaymentsOf(sql, clientId),
     ]);
     const { account, bill } = billIn(ledger, id);
+    const schedule = schedules.find((each) => each.id === bill.scheduleId) ?? null;
     const own = account.bills.filter(({ scheduleId }) => scheduleId === bill.scheduleId);
     const paidBy = await payments.getMany(
       sql,
@@ -39,7 +42,7 @@ export function readCharge(app: App, id: string) {
       bill,
       charge: found(ledger.rows.find((row) => row.id === bill.id)),
       client: found(client),
-      serviceName: serviceOf(bill),
+      serviceName: serviceNamesIn({ serviceTypes: types, schedules })(bill),
       credit: creditOf(account),
       payments: paidBy
         .map((payment) => {

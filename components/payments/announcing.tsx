@@ -86,7 +86,8 @@ export function announceCollected(done: Collected, action?: NoticeAction): void 
 export function runCollect(collect: (app: App) => Promise<Collected>): Promise<boolean> {
   return attempt(async (app) => {
     const done = await collect(app);
-    // In React's background, so that the new figures are drawn before the toast.
+    // The new figures come first: the toast waits for their read, and is drawn in React's background.
+    await app.db.drained();
     startTransition(() => announceCollected(done));
   });
 }

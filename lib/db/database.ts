@@ -18,6 +18,8 @@ export interface Database {
   /** One transaction. Its commit is announced unless it is `quiet`. */
   write<T>(work: (sql: Sql) => Promise<T>, options?: { quiet: boolean }): Promise<T>;
   onCommit(listener: () => void): () => void;
+  /** Resolves once all that is in the queue has run. After a write, that is the reads that its commit set off. */
+  drained(): Promise<void>;
   /** A read for work in the background, which `idleMs` leaves out. */
   readAside<T>(work: (sql: Sql) => Promise<T>): Promise<T>;
   /** How long ago the last read or write ended. Zero while one is under way. */
@@ -77,6 +79,7 @@ export function queued(connection: Connection): Database {
   return {
     read,
     readAside,
+    drained: () => inTurn(async () => undefined),
     idleMs: () => (underWay > 0 ? 0 : performance.now() - idleSince),
     async write(work, options) {
       const result = await read(() => transact(work));

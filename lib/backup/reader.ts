@@ -1,42 +1,14 @@
 import { parseChunked } from '@discoveryjs/json-ext';
 import * as z from 'zod/mini';
-import { type OnProgress, pacer } from '@/lib/pace';
+import { pacer } from '@/lib/pace';
 import type { Flaw } from '@/lib/rules/flaws';
 import { Refusal } from '@/lib/rules/refusal';
 import { checkerFor, type Checking } from './checking';
-import { type Backup, BACKUP_FORMAT, BACKUP_VERSION, type Source } from './format';
+import { type Backup, BACKUP_FORMAT, BACKUP_VERSION } from './format';
 import { joinParts, partsOf } from './lines';
 import { reconciled } from './reconciling';
 import { checkRecords } from './records';
 import { parseVersion1 } from './version1/reader';
-
-const MAX_MEGABYTES = 500;
-
-export function checkSize({ size }: Pick<Source, 'size'>): void {
-  if (size > MAX_MEGABYTES * 2 ** 20) throw new Refusal('backupTooLarge', { max: MAX_MEGABYTES });
-}
-
-/** A file's text, a piece at a time. One that cannot be a backup is refused at its first piece. */
-export async function* textOf(source: Source, onProgress?: OnProgress): AsyncGenerator<string> {
-  checkSize(source);
-  const decoder = new TextDecoder('utf-8', { fatal: true });
-  let start = '';
-  let done = 0;
-  for await (const chunk of source.chunks()) {
-    let text: string;
-    try {
-      text = decoder.decode(chunk, { stream: true });
-    } catch {
-      throw new Refusal('backupNotText');
-    }
-    start ||= text.trimStart().slice(0, 1000);
-    if (start !== '' && !start.startsWith('{'))
-      throw new Refusal(/^(?:[^,;\n]*[,;]){5}/.test(start) ? 'backupIsCsv' : 'backupForeign');
-    onProgress?.((done += chunk.length) / source.size);
-    yield text;
-  }
-  if (start === '') throw new Refusal('backupEmpty');
-}
 
 const label = z.looseObject({ format: z.literal(BACKUP_FORMAT) });
 

@@ -1,7 +1,7 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { Source } from '@/lib/backup/format';
-import { checkSize } from '@/lib/backup/reader';
+import { checkSize } from '@/lib/backup/source';
 import { typeOf } from './fileTypes';
 import type { Files, Folder, PickedFile, StoredFile } from './ports';
 

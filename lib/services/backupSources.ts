@@ -1,5 +1,6 @@
 import type { Source } from '@/lib/backup/format';
-import { checkSize, parseBackup, type Salvage, salvageBackup, textOf } from '@/lib/backup/reader';
+import { parseBackup, type Salvage, salvageBackup } from '@/lib/backup/reader';
+import { checkSize, textOf } from '@/lib/backup/source';
 import { bookText } from '@/lib/backup/writer';
 import { storedBookText } from '@/lib/db/asBackup';
 import { saysDamaged } from '@/lib/db/damage';

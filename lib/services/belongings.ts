@@ -1,4 +1,4 @@
-import { textOf } from '@/lib/backup/reader';
+import { textOf } from '@/lib/backup/source';
 import type { Database, Sql } from '@/lib/db/database';
 import {
   getAppState,

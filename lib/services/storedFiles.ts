@@ -1,6 +1,7 @@
 import type { Source } from '@/lib/backup/format';
 import { auditBackup } from '@/lib/backup/audit';
-import { salvageBackup, textOf } from '@/lib/backup/reader';
+import { salvageBackup } from '@/lib/backup/reader';
+import { textOf } from '@/lib/backup/source';
 import type { Content, StoredFile } from '@/lib/device/ports';
 import type { OnProgress, Pause } from '@/lib/pace';
 import { keepRefusal } from '@/lib/rules/refusal';

@@ -1,7 +1,7 @@
 import { seededBook } from '@/testing/books';
 import { fileOf } from '@/testing/files';
 import { auditBackup } from '../audit';
-import { textOf } from '../reader';
+import { textOf } from '../source';
 
 const audit = (text) => auditBackup(textOf(fileOf(text, 5000)));
 

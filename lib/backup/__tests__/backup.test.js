@@ -3,7 +3,8 @@ import { localeFor } from '@/lib/i18n/locale';
 import { collect } from '@/lib/services/collecting';
 import { fileOf } from '@/testing/files';
 import { makeWorld } from '@/testing/world';
-import { parseBackup, salvageBackup, textOf } from '../reader';
+import { parseBackup, salvageBackup } from '../reader';
+import { textOf } from '../source';
 import { bookText } from '../writer';
 
 const text = readFileSync('testing/fixtures/backup-v1.json', 'utf8');

@@ -7,7 +7,8 @@ import { makeReceipt } from '@/lib/services/receipts';
 import { fileOf } from '@/testing/files';
 import { rhythmOf } from '@/testing/service';
 import { makeWorld } from '@/testing/world';
-import { parseBackup, salvageBackup, textOf } from '../reader';
+import { parseBackup, salvageBackup } from '../reader';
+import { textOf } from '../source';
 import { bookText } from '../writer';
 
 const english = localeFor({ language: 'en', region: 'US', currency: 'USD' });

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
-import { parseBackup, textOf } from '@/lib/backup/reader';
+import { parseBackup } from '@/lib/backup/reader';
+import { textOf } from '@/lib/backup/source';
 import { gardenRound, randomFrom } from '@/testing/books';
 import { fileOf } from '@/testing/files';
 import { makeWorld } from '@/testing/world';

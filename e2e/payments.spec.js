@@ -309,3 +309,20 @@ test('an earlier week has its own title, and stepping back to this one follows i
   await phone.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await expect(phone.id('list-summary')).toContainText(/\$0\.00.*Jan 11 – Jan 17/);
 });
+
+test('a Save that fails moves to the wrong field, and its error goes as that is put right', async ({
+  garden: phone,
+}) => {
+  await phone.openClient('Luis Ortega');
+  await phone.tap('payment-record');
+  await phone.id('payment-note').fill('Left under the mat');
+  await phone.tap('payment-save');
+  const errors = phone.page.getByRole('dialog').getByRole('alert');
+  await expect(errors).toHaveCount(1);
+  await expect(phone.id('payment-amount')).toBeFocused();
+  await phone.page.keyboard.type('25');
+  await expect(errors).toHaveCount(0);
+  await expect(phone.id('payment-note')).toHaveValue('Left under the mat');
+  await phone.tap('payment-save');
+  await expect(phone.id('client-owed')).toHaveText('$95.00');
+});

@@ -30,7 +30,7 @@ export const files: Files = {
     const stream = await (await handleOf(file, { create: true })).createWritable();
     try {
       for await (const piece of content)
-        await stream.write(typeof piece === 'string' ? new TextEncoder().encode(piece) : piece.slice());
+        await stream.write(typeof piece === 'string' ? piece : piece.slice());
     } catch (error) {
       await stream.abort();
       throw error;

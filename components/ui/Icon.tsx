@@ -22,12 +22,7 @@ const sized = styleFor((fontSize: number) => ({
 /** A glyph of the font, which the root has loaded. The library's own component checks that for each icon. */
 export function Icon({ name, size = 18, tone = 'ink' }: IconProps) {
   return (
-    <Text
-      aria-hidden
-
-      allowFontScaling={false}
-      style={[sized(size), inked(useColors()[tone])]}
-    >
+    <Text aria-hidden allowFontScaling={false} style={[sized(size), inked(useColors()[tone])]}>
       {String.fromCodePoint(Number(Feather.glyphMap[name]))}
     </Text>
   );

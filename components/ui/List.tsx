@@ -41,6 +41,7 @@ export function List<Item extends { id: string }>({
   const first = data.slice(0, rowsInView);
   const slots = useSlots(first.map(idOf));
   const isOpen = useDeferredValue(true, false);
+  const [wasScrolled, setScrolled] = useState(false);
   const others = useMemo(() => (isOpen ? data.slice(rowsInView) : []), [isOpen, data, rowsInView]);
   return (
     <FlashList
@@ -59,8 +60,9 @@ export function List<Item extends { id: string }>({
       maintainVisibleContentPosition={FOLLOW_NO_ROW}
       keyboardShouldPersistTaps="handled"
       onEndReachedThreshold={1}
-      // The phone's default. A browser's is twice that, which makes every list slower to open.
-      drawDistance={250}
+      // At the top FlashList already draws a screenful past the header. Later, the phone's default is enough.
+      drawDistance={wasScrolled ? 250 : 0}
+      onScroll={() => setScrolled(true)}
       {...props}
     />
   );

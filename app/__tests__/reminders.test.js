@@ -106,3 +106,17 @@ test('a summary opens its list, also over another list', async () => {
     await waitFor(() => expect(screen.getByTestId('list-total')).toHaveTextContent(total));
   }
 });
+
+test('a tap for several visits shows that client’s charges, also when their payments are open', async () => {
+  const { world, charge } = await dueYesterday();
+  await world.addService({ id: charge.clientId }, { collectionDay: 2 });
+  await launchApp(world);
+  await tap('tab-clients');
+  await tap('client-row');
+  await tap('client-payments');
+  expect(screen.getByTestId('client-payments')).toBeChecked();
+
+  act(() => device.tapListeners.forEach((listener) => listener(tapOn(charge.id))));
+  await settle();
+  expect(screen.getByTestId('client-charges')).toBeChecked();
+});

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { ChargeGroups, type ShownGroup } from '@/components/charges/ChargeGroups';
 import { ClientOptions } from '@/components/clients/ClientOptions';
 import { ClientServices } from '@/components/clients/ClientServices';
@@ -15,9 +15,10 @@ import { usePagedRead } from '@/hooks/useRead';
 import { type ClientView, readClient } from '@/lib/services/reads/clients';
 
 export function ClientScreen({ route, navigation }: ScreenProps<'Client'>) {
-  const { id } = route.params;
+  // In the route, so that a link to this screen can switch it while it is open.
+  const { id, view = 'charges' } = route.params;
+  const setView = (next: ClientView) => navigation.setParams({ view: next });
   const { t } = useLocale();
-  const [view, setView] = useState<ClientView>(route.params.view ?? 'charges');
   const { data, loadMore } = usePagedRead(
     useCallback((app, limit) => readClient(app, id, limit, view), [id, view]),
   );

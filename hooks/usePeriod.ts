@@ -4,13 +4,13 @@ import { NEW_YEAR, periodAround, stepped, type Period, type PeriodUnit } from '@
 import { useSession } from '@/stores/session';
 import { useToday } from './useLocale';
 
+type Chosen = { unit: Exclude<PeriodUnit, 'custom'>; day?: Day } | { range: DayRange };
+
 /** A month, quarter, year or range that the user steps through. Until they leave the present, it follows today. */
-export function usePeriod(initial: Exclude<PeriodUnit, 'custom'>) {
+export function usePeriod() {
   const today = useToday();
   const yearStart = useSession((session) => session.profile?.yearStart ?? NEW_YEAR);
-  const [chosen, setChosen] = useState<{ unit: typeof initial; day?: Day } | { range: DayRange }>({
-    unit: initial,
-  });
+  const [chosen, setChosen] = useState<Chosen>({ unit: 'month' });
   const period = useMemo(
     (): Period =>
       'range' in chosen

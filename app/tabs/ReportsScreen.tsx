@@ -26,7 +26,7 @@ const LOCKED = ['againstExpected', 'taxes', 'chart', 'late'] as const;
 export function ReportsScreen() {
   const { t } = useLocale();
   const navigator = useNavigator();
-  const choice = usePeriod('month');
+  const choice = usePeriod();
   const { period, yearStart } = choice;
   const [breakdown, setBreakdown] = useState<Breakdown>('method');
   const { data, loadMore } = usePagedRead(

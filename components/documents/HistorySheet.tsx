@@ -18,7 +18,7 @@ function HistorySheet({ close }: { close: Close<HistoryChoice> }) {
   const { t } = useLocale();
   const [withNotes, setWithNotes] = useState(false);
   const [hasPeriod, setHasPeriod] = useState(false);
-  const choice = usePeriod('month');
+  const choice = usePeriod();
   const options = { withNotes, range: hasPeriod ? choice.period : undefined };
   return (
     <SheetBody title={t('clients.exportHistory')} onCancel={close}>

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
@@ -41,41 +41,52 @@ function Notice({ type, text1 = '', props: { onUndo, action }, hide }: ToastConf
     </Touchable>
   );
   return (
-    <View style={styles.clearOfTicks}>
-      <View
-        testID="toast"
-        role="alert"
-        style={[useCardStyle(), layout.row, styles.notice, cramped && styles.stacked, edge]}
+    <View
+      testID="toast"
+      role="alert"
+      style={[useCardStyle(), layout.row, styles.notice, cramped && styles.stacked, edge]}
+    >
+      {onUndo ? (
+        button({ label: t('common.undo'), onPress: onUndo }, 'toast-undo')
+      ) : (
+        <Icon name={failed ? 'alert-circle' : 'check-circle'} tone={failed ? 'overdue' : 'collected'} />
+      )}
+      <Text
+        variant={onUndo ? 'small' : 'body'}
+        tone="ink"
+        style={[layout.fill, styles.text, cramped && action && styles.ownLine]}
       >
-        {onUndo ? (
-          button({ label: t('common.undo'), onPress: onUndo }, 'toast-undo')
-        ) : (
-          <Icon name={failed ? 'alert-circle' : 'check-circle'} tone={failed ? 'overdue' : 'collected'} />
-        )}
-        <Text
-          variant={onUndo ? 'small' : 'body'}
-          tone="ink"
-          style={[layout.fill, styles.text, cramped && action && styles.ownLine]}
-        >
-          {text1}
-        </Text>
-        {action && button(action, 'toast-action')}
-      </View>
+        {text1}
+      </Text>
+      {action && button(action, 'toast-action')}
     </View>
   );
 }
 
-// The library keeps a hidden toast mounted, where a screen reader could still reach its Undo.
-const render = (params: ToastConfigParams<NoticeProps>) => (params.isVisible ? <Notice {...params} /> : null);
-const KINDS = { success: render, error: render };
-
 export function Toasts() {
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const footer = useFooterHeight();
   const overSheet = useOpenSheets(({ sheets }) => sheets.length > 0);
+  const [height, setHeight] = useState(0);
+  // A sheet has its buttons at the bottom. The area moves, because the library fixes a toast's side when it shows it.
+  const reach = overSheet
+    ? { height: top + height + 2 * SPACE.gap }
+    : { bottom: bottom + Math.max(footer, SIZE.tabBar) };
+  // The library keeps a hidden toast mounted, where a screen reader could still reach its Undo.
+  const render = (params: ToastConfigParams<NoticeProps>) =>
+    params.isVisible && (
+      <View style={styles.clearOfTicks} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
+        <Notice {...params} />
+      </View>
+    );
   return (
-    <View style={[styles.area, { bottom: bottom + (overSheet ? 0 : Math.max(footer, SIZE.tabBar)) }]}>
-      <Toast config={KINDS} position="bottom" bottomOffset={10} swipeable={false} />
+    <View style={[styles.area, reach]}>
+      <Toast
+        config={{ success: render, error: render }}
+        position="bottom"
+        bottomOffset={SPACE.gap}
+        swipeable={false}
+      />
     </View>
   );
 }

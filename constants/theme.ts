@@ -49,6 +49,7 @@ export const FACES = {
   caption: 'DMMono_400Regular',
 };
 
-export const SPACE = { margin: 16, gap: 10 };
+/** `atEnd` lets the last row scroll clear of a toast or a floating button. */
+export const SPACE = { margin: 16, gap: 10, atEnd: 88 };
 export const RADIUS = { block: 24, card: 18, field: 14, sheet: 28, well: 10 };
 export const SIZE = { touch: 44, well: 36, field: 50, button: 56, tabBar: 56, page: 640 };

@@ -21,3 +21,15 @@ test('a toast leaves the buttons of an open sheet free, and comes down when the 
   const back = await phone.id('back').boundingBox();
   expect((await toast.boundingBox()).y).toBeGreaterThan(bottomOf(back));
 });
+
+test('a screen’s last button scrolls clear of a toast', async ({ garden: phone }, testInfo) => {
+  await phone.buyPremium();
+  await phone.tap('charge-collect');
+  await phone.id('toast').click({ trial: true });
+  await phone.tap('client-add');
+  const last = phone.button('Save and add another');
+  await last.evaluate((button) => button.scrollIntoView());
+  const toast = await phone.id('toast').boundingBox();
+  await phone.page.screenshot({ path: testInfo.outputPath('over-form.png') });
+  expect(bottomOf(await last.boundingBox())).toBeLessThan(toast.y);
+});

@@ -115,7 +115,7 @@ export function ClientsScreen({ route }: BottomTabScreenProps<TabRoutes, 'client
     <Frame
       holdsList
       aboveTabs
-      clearance={SIZE.tabBar + SIZE.button + SPACE.margin}
+      clearance={SIZE.button + SPACE.margin}
       footer={
         chosen && (
           <ClientsBar services={{ clientIds: [...chosen.keys()], serviceTypeId }} onDone={selection.stop} />

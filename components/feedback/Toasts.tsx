@@ -69,9 +69,7 @@ export function Toasts() {
   const overSheet = useOpenSheets(({ sheets }) => sheets.length > 0);
   const [height, setHeight] = useState(0);
   // A sheet has its buttons at the bottom. The area moves, because the library fixes a toast's side when it shows it.
-  const reach = overSheet
-    ? { height: top + height + 2 * SPACE.gap }
-    : { bottom: bottom + Math.max(footer, SIZE.tabBar) };
+  const reach = overSheet ? { height: top + height + 2 * SPACE.gap } : { bottom: bottom + footer };
   // The library keeps a hidden toast mounted, where a screen reader could still reach its Undo.
   const render = (params: ToastConfigParams<NoticeProps>) =>
     params.isVisible && (

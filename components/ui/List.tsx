@@ -69,6 +69,5 @@ export function List<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  // The last row can scroll clear of a toast or a floating button.
-  content: { paddingHorizontal: SPACE.margin, paddingBottom: 88 },
+  content: { paddingHorizontal: SPACE.margin, paddingBottom: SPACE.atEnd },
 });

@@ -26,7 +26,7 @@ interface FrameProps {
 
 export function Frame({ children, header, footer, holdsList, aboveTabs, clearance = 0 }: FrameProps) {
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const onFooterLayout = useFooterClearance(footer ? 'measure' : clearance);
+  const onFooterLayout = useFooterClearance(footer ? 'measure' : clearance, aboveTabs ? SIZE.tabBar : 0);
   const edges = {
     paddingTop: top,
     paddingBottom: aboveTabs ? 0 : bottom,
@@ -99,7 +99,7 @@ export function PageTitle({
 }
 const styles = StyleSheet.create({
   page: { width: '100%', maxWidth: SIZE.page, alignSelf: 'center' },
-  content: { paddingHorizontal: SPACE.margin, paddingBottom: 24, gap: SPACE.gap },
+  content: { paddingHorizontal: SPACE.margin, paddingBottom: SPACE.atEnd, gap: SPACE.gap },
   footer: { paddingHorizontal: SPACE.margin, paddingTop: 8, paddingBottom: 12 },
   bar: { paddingHorizontal: SPACE.margin - 4, paddingVertical: 8 },
   action: { minWidth: SIZE.touch },
